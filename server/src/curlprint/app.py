@@ -1,0 +1,39 @@
+"""Builds the API from settings and services."""
+
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+from importlib.metadata import version
+
+from fastapi import FastAPI
+
+from curlprint.config import Settings
+from curlprint.database import create_database_engine, create_session_factory
+from curlprint.error_handlers import register_error_handlers
+from curlprint.errors import ErrorResponse
+from curlprint.routers import ROUTERS
+from curlprint.services import AppServices
+
+
+def create_app(settings: Settings, services: AppServices) -> FastAPI:
+    engine = create_database_engine(settings)
+
+    @asynccontextmanager
+    async def manage_lifespan(_app: FastAPI) -> AsyncIterator[None]:
+        yield
+        await engine.dispose()
+
+    app = FastAPI(
+        title="Curlprint API",
+        version=version("curlprint"),
+        lifespan=manage_lifespan,
+        generate_unique_id_function=lambda route: route.name,
+        separate_input_output_schemas=False,
+        responses={"default": {"model": ErrorResponse, "description": "Error"}},
+    )
+    app.state.settings = settings
+    app.state.services = services
+    app.state.session_factory = create_session_factory(engine)
+    register_error_handlers(app)
+    for router in ROUTERS:
+        app.include_router(router)
+    return app

@@ -1,0 +1,100 @@
+"""Creates accounts, and starts, rotates and revokes their sessions."""
+
+from pydantic import SecretStr
+from sqlalchemy import bindparam, delete, func, select, update
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from curlprint.auth.models import AuthSessionRow, UserRow
+from curlprint.auth.passwords import hash_password, verify_password
+from curlprint.auth.schemas import AuthResponse, SignInRequest, SignUpRequest, User
+from curlprint.auth.tokens import (
+    TokenClaims,
+    TokenType,
+    UnauthenticatedError,
+    decode_token,
+    encode_token,
+)
+from curlprint.errors import ApiError, ErrorCode
+
+# Built once, because every authenticated request runs it.
+_SELECT_USER_BY_AUTH_SESSION = (
+    select(UserRow).join(AuthSessionRow).where(AuthSessionRow.id == bindparam("auth_session_id"))
+)
+
+
+async def register_user(session: AsyncSession, request: SignUpRequest) -> UserRow:
+    password_hash = await hash_password(request.password)
+    user = await session.scalar(
+        insert(UserRow)
+        .values(email=request.email, password_hash=password_hash, display_name=request.display_name)
+        .on_conflict_do_nothing(index_elements=[UserRow.email])
+        .returning(UserRow)
+    )
+    if user is None:
+        raise ApiError(ErrorCode.EMAIL_TAKEN, "An account with this email already exists")
+    return user
+
+
+async def authenticate_credentials(session: AsyncSession, request: SignInRequest) -> UserRow:
+    user = await session.scalar(select(UserRow).where(UserRow.email == request.email))
+    is_valid = await verify_password(request.password, user.password_hash if user else None)
+    if user is None or not is_valid:
+        raise ApiError(ErrorCode.INVALID_CREDENTIALS, "email and password match no account")
+    return user
+
+
+async def authenticate_access_token(
+    session: AsyncSession, access_token: str, secret: SecretStr
+) -> UserRow:
+    claims = decode_token(access_token, TokenType.ACCESS, secret)
+    user = await session.scalar(
+        _SELECT_USER_BY_AUTH_SESSION, {"auth_session_id": claims.auth_session_id}
+    )
+    if user is None:
+        raise UnauthenticatedError("The session was revoked")
+    return user
+
+
+async def start_auth_session(
+    session: AsyncSession, user: UserRow, secret: SecretStr
+) -> AuthResponse:
+    auth_session = AuthSessionRow(user_id=user.id)
+    session.add(auth_session)
+    await session.flush()
+    return _issue_tokens(user, auth_session, secret)
+
+
+async def rotate_tokens(
+    session: AsyncSession, claims: TokenClaims, secret: SecretStr
+) -> AuthResponse | None:
+    """Exchange a refresh token for its successor. Return None if it is revoked or superseded.
+
+    A token stays valid until its successor is first used, so a lost response signs no one out.
+    """
+    auth_session = await session.scalar(
+        update(AuthSessionRow)
+        .where(
+            AuthSessionRow.id == claims.auth_session_id,
+            AuthSessionRow.last_used_generation <= claims.generation,
+        )
+        .values(last_used_generation=claims.generation, refreshed_at=func.now())
+        .returning(AuthSessionRow)
+    )
+    if auth_session is None:
+        return None
+    user = await session.get_one(UserRow, auth_session.user_id)
+    return _issue_tokens(user, auth_session, secret)
+
+
+async def revoke_auth_session(session: AsyncSession, claims: TokenClaims) -> None:
+    await session.execute(delete(AuthSessionRow).where(AuthSessionRow.id == claims.auth_session_id))
+
+
+def _issue_tokens(user: UserRow, auth_session: AuthSessionRow, secret: SecretStr) -> AuthResponse:
+    claims = TokenClaims(user.id, auth_session.id, auth_session.last_used_generation + 1)
+    return AuthResponse(
+        access_token=encode_token(claims, TokenType.ACCESS, secret),
+        refresh_token=encode_token(claims, TokenType.REFRESH, secret),
+        user=User.model_validate(user),
+    )

@@ -1,0 +1,8 @@
+"""The `curlprint` command."""
+
+import typer
+
+from curlprint.auth.cli import app as users_app
+
+app = typer.Typer(help="Operate a Curlprint server.", no_args_is_help=True, add_completion=False)
+app.add_typer(users_app, name="users")

@@ -1,0 +1,13 @@
+"""Every router of the API."""
+
+from curlprint.accounts.router import router as accounts_router
+from curlprint.auth.router import router as auth_router
+from curlprint.health.router import router as health_router
+from curlprint.profiles.router import router as profiles_router
+
+ROUTERS = (
+    health_router,
+    auth_router,
+    accounts_router,
+    profiles_router,
+)
