@@ -53,4 +53,4 @@ def decode_token(token: str, token_type: TokenType, secret: SecretStr) -> TokenC
 
 
 def _load_key(secret: SecretStr) -> jwt.Key:
-    return jwt.Key.load(secret.get_secret_value(), ALGORITHM)
+    return jwt.Key.from_secret(secret.get_secret_value(), ALGORITHM)
