@@ -1,0 +1,156 @@
+"""The rule by which a label supports each kind of claim."""
+
+from collections.abc import Callable
+from dataclasses import dataclass, field
+
+from curlprint.ingredients.functions import IngredientFunction as Function
+from curlprint.labels.match_words import extract_match_words
+from curlprint.labels.schemas import ClaimEvidence, ClaimKind, FreeOfGroup, LabelItem, MatchKind
+from curlprint.labels.schemas import ClaimReason as Reason
+from curlprint.labels.schemas import ClaimStatus as Status
+
+_LEADING_COUNT = 5
+_SILICONES = {Function.SILICONE_INSOLUBLE, Function.SILICONE_SOLUBLE}
+_MOISTURIZERS = {Function.HUMECTANT, Function.EMOLLIENT}
+_PROTEIN_ALTERNATIVES = {Function.AMINO_ACID, Function.CERAMIDE, Function.BOND_BUILDER}
+_SMOOTHERS = _SILICONES | {
+    Function.FILM_FORMER,
+    Function.CONDITIONING_AGENT,
+    Function.OIL,
+    Function.BUTTER,
+}
+_HEAVY_FUNCTIONS = {Function.BUTTER, Function.OIL, Function.WAX, Function.SILICONE_INSOLUBLE}
+_GROUP_FUNCTIONS = {
+    FreeOfGroup.SULFATES: {Function.SURFACTANT_HARSH},
+    FreeOfGroup.SILICONES: _SILICONES,
+    FreeOfGroup.FRAGRANCE: {Function.FRAGRANCE},
+    FreeOfGroup.PROTEIN: {Function.PROTEIN},
+    FreeOfGroup.DRYING_ALCOHOLS: {Function.DRYING_ALCOHOL},
+}
+
+
+@dataclass(frozen=True, slots=True)
+class RuleResult:
+    status: Status
+    reason: Reason
+    evidence: list[ClaimEvidence] = field(default_factory=list)
+
+
+def check_benefit(kind: ClaimKind, items: list[LabelItem]) -> RuleResult:
+    match kind:
+        case ClaimKind.MOISTURE:
+            return _check_moisture(items)
+        case ClaimKind.REPAIR:
+            return _check_repair(items)
+        case ClaimKind.DEFINITION:
+            return _check_presence(_find_functions(items, {Function.FILM_FORMER}), items)
+        case ClaimKind.FRIZZ_CONTROL:
+            return _check_frizz_control(items)
+        case ClaimKind.VOLUME:
+            return _check_volume(items[:_LEADING_COUNT])
+        case ClaimKind.DETANGLING:
+            return _check_presence(_find_functions(items, {Function.CONDITIONING_AGENT}), items)
+        case _:
+            return RuleResult(Status.UNVERIFIABLE, Reason.NOT_CHECKABLE)
+
+
+def check_named_ingredient(name: str, inci_name: str | None, items: list[LabelItem]) -> RuleResult:
+    """Look for an item that has every word of `name`, or is the entry `inci_name`."""
+    words = set(extract_match_words(name))
+    evidence = _find_items(
+        items,
+        lambda item: (
+            words.issubset(item.match_words)
+            or (inci_name is not None and item.inci_name == inci_name)
+        ),
+    )
+    return _check_presence(evidence, items)
+
+
+def check_free_of(
+    group: FreeOfGroup, items: list[LabelItem], may_contain: list[LabelItem]
+) -> RuleResult:
+    if members := _find_items(items, lambda item: _is_group_member(item, group)):
+        return RuleResult(Status.UNSUPPORTED, Reason.CONTRADICTED, members)
+    if names := [item.name for item in may_contain if _is_group_member(item, group)]:
+        evidence = [ClaimEvidence(name=name, position=None) for name in names]
+        return RuleResult(Status.UNVERIFIABLE, Reason.MAY_CONTAIN, evidence)
+    return _check_unknown_items(items) or _describe_absent_group(group, items)
+
+
+def _describe_absent_group(group: FreeOfGroup, items: list[LabelItem]) -> RuleResult:
+    sulfonates = _find_functions(items, {Function.SURFACTANT_HARSH})
+    if group is FreeOfGroup.SULFATES and sulfonates:
+        return RuleResult(Status.SUPPORTED, Reason.SULFONATE_PRESENT, sulfonates)
+    fatty_alcohols = _find_functions(items, {Function.FATTY_ALCOHOL})
+    if group is FreeOfGroup.DRYING_ALCOHOLS and fatty_alcohols:
+        return RuleResult(Status.SUPPORTED, Reason.FATTY_ALCOHOL_PRESENT, fatty_alcohols)
+    return RuleResult(Status.SUPPORTED, Reason.GROUP_ABSENT)
+
+
+def _is_group_member(item: LabelItem, group: FreeOfGroup) -> bool:
+    if group is FreeOfGroup.PARABENS:
+        return any(word.endswith("paraben") for word in item.match_words)
+    if group is FreeOfGroup.SULFATES and any(w.endswith("sulfonate") for w in item.match_words):
+        return False
+    return not _GROUP_FUNCTIONS[group].isdisjoint(item.functions)
+
+
+def _check_moisture(items: list[LabelItem]) -> RuleResult:
+    leading_items = items[:_LEADING_COUNT]
+    if evidence := _find_functions(leading_items, _MOISTURIZERS):
+        return RuleResult(Status.SUPPORTED, Reason.IN_FIRST_FIVE, evidence)
+    evidence = _find_functions(items, _MOISTURIZERS)
+    reason = Reason.ONLY_AFTER_FIRST_FIVE if evidence else Reason.ABSENT
+    return _check_unknown_items(leading_items) or RuleResult(Status.UNSUPPORTED, reason, evidence)
+
+
+def _check_repair(items: list[LabelItem]) -> RuleResult:
+    proteins = _find_functions(items, {Function.PROTEIN})
+    if not proteins and (evidence := _find_functions(items, _PROTEIN_ALTERNATIVES)):
+        return RuleResult(Status.PARTLY_SUPPORTED, Reason.PROTEIN_ALTERNATIVE, evidence)
+    return _check_presence(proteins, items)
+
+
+def _check_frizz_control(items: list[LabelItem]) -> RuleResult:
+    if evidence := _find_functions(items[:_LEADING_COUNT], _SMOOTHERS):
+        return RuleResult(Status.SUPPORTED, Reason.IN_FIRST_FIVE, evidence)
+    if evidence := _find_functions(items, _SMOOTHERS):
+        return RuleResult(Status.PARTLY_SUPPORTED, Reason.ONLY_AFTER_FIRST_FIVE, evidence)
+    return _check_presence([], items)
+
+
+def _check_volume(leading_items: list[LabelItem]) -> RuleResult:
+    if evidence := _find_functions(leading_items, _HEAVY_FUNCTIONS):
+        return RuleResult(Status.UNVERIFIABLE, Reason.HEAVY_IN_FIRST_FIVE, evidence)
+    return _check_unknown_items(leading_items) or RuleResult(
+        Status.SUPPORTED, Reason.NO_HEAVY_IN_FIRST_FIVE
+    )
+
+
+def _check_presence(evidence: list[ClaimEvidence], items: list[LabelItem]) -> RuleResult:
+    if evidence:
+        return RuleResult(Status.SUPPORTED, Reason.PRESENT, evidence)
+    return _check_unknown_items(items) or RuleResult(Status.UNSUPPORTED, Reason.ABSENT)
+
+
+def _check_unknown_items(items: list[LabelItem]) -> RuleResult | None:
+    """Return an unverifiable result if `items` has unknown names, which prove no absence."""
+    evidence = _find_items(items, lambda item: item.match_kind is MatchKind.UNKNOWN)
+    return (
+        RuleResult(Status.UNVERIFIABLE, Reason.UNKNOWN_INGREDIENTS, evidence) if evidence else None
+    )
+
+
+def _find_functions(items: list[LabelItem], functions: set[Function]) -> list[ClaimEvidence]:
+    return _find_items(items, lambda item: not functions.isdisjoint(item.functions))
+
+
+def _find_items(
+    items: list[LabelItem], predicate: Callable[[LabelItem], bool]
+) -> list[ClaimEvidence]:
+    return [
+        ClaimEvidence(name=item.name, position=position)
+        for position, item in enumerate(items, start=1)
+        if predicate(item)
+    ]

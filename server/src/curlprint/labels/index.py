@@ -1,0 +1,111 @@
+"""Looks up dictionary entries by name."""
+
+from collections import defaultdict
+from collections.abc import Iterable
+from dataclasses import dataclass
+
+from rapidfuzz import process
+from rapidfuzz.distance import OSA
+
+from curlprint.ingredients.dictionary import IngredientEntry
+from curlprint.labels.match_words import extract_match_words, extract_words
+from curlprint.labels.matching.plants import PlantVocabulary, is_plant_entry
+from curlprint.labels.text.splitting import PARENTHETICAL
+
+
+@dataclass(frozen=True, slots=True)
+class IndexedName:
+    """One of an entry's names: its INCI name, its common name or an alias."""
+
+    text: str
+    words: list[str]
+    entry: IngredientEntry
+
+
+class IngredientIndex:
+    """An immutable index. Names compare by their letters and digits, whatever lies between."""
+
+    def __init__(self, entries: Iterable[IngredientEntry]) -> None:
+        entries = list(entries)
+        names = _list_names(entries)
+        self._names_by_key = {"".join(name.words): name for name in names}
+        self._keys_by_length: dict[int, list[str]] = defaultdict(list)
+        for key in self._names_by_key:
+            self._keys_by_length[len(key)].append(key)
+        self._names_by_first_word: dict[str, list[IndexedName]] = defaultdict(list)
+        self._words_by_inci_name: dict[str, set[str]] = defaultdict(set)
+        for name in names:
+            self._names_by_first_word[name.words[0]].append(name)
+            self._words_by_inci_name[name.entry.inci_name].update(name.words)
+        self._match_words_by_inci_name = {
+            entry.inci_name: extract_entry_match_words(entry) for entry in entries
+        }
+        self.words = frozenset(word for name in names for word in name.words)
+        self.first_words = frozenset(self._names_by_first_word)
+        self.final_words = frozenset(name.words[-1] for name in names)
+        self.plants = PlantVocabulary((name.words, name.entry) for name in names)
+
+    def find_entry(self, name: str) -> IngredientEntry | None:
+        """Return the entry that has `name` as its INCI name, common name or alias."""
+        return self.find_entry_by_words(extract_words(name))
+
+    def find_entry_by_words(self, words: list[str]) -> IngredientEntry | None:
+        name = self._names_by_key.get("".join(words))
+        return name.entry if name else None
+
+    def find_entry_by_mixed_names(self, words: list[str]) -> IngredientEntry | None:
+        """Return the entry for one of its names mixed with words of its other names.
+
+        Examples are "water aqua eau" and "cocos nucifera coconut oil".
+        """
+        word_set = set(words)
+        for word in words:
+            for name in self._names_by_first_word.get(word, ()):
+                entry_words = self._words_by_inci_name[name.entry.inci_name]
+                if word_set <= entry_words and word_set.issuperset(name.words):
+                    return name.entry
+        return None
+
+    def find_similar_names(
+        self, words: list[str], max_distance: int
+    ) -> list[tuple[IndexedName, int]]:
+        """Return the names within `max_distance` edits and their distances, closest first."""
+        key = "".join(words)
+        candidate_keys: list[str] = []
+        for length in range(len(key) - max_distance, len(key) + max_distance + 1):
+            candidate_keys += self._keys_by_length.get(length, ())
+        results = process.extract(
+            key, candidate_keys, scorer=OSA.distance, score_cutoff=max_distance, limit=None
+        )
+        return [(self._names_by_key[key], int(distance)) for key, distance, _ in results]
+
+    def get_match_words(self, entry: IngredientEntry) -> list[str]:
+        return self._match_words_by_inci_name[entry.inci_name]
+
+
+def _list_names(entries: list[IngredientEntry]) -> list[IndexedName]:
+    """Return every name, in ascending priority for a key that several entries share."""
+    texts = [
+        *((entry.common_name, entry) for entry in entries if entry.common_name),
+        *((alias, entry) for entry in entries for alias in entry.aliases),
+        *((entry.inci_name, entry) for entry in entries),
+    ]
+    shortened_texts = [
+        (" ".join(PARENTHETICAL.sub(" ", text).split()), entry)
+        for text, entry in texts
+        if " (" in text
+    ]
+    names = (
+        IndexedName(text, extract_words(text), entry) for text, entry in shortened_texts + texts
+    )
+    return [name for name in names if name.words]
+
+
+def extract_entry_match_words(entry: IngredientEntry) -> list[str]:
+    """Return the match words that `entry` contributes to a label item."""
+    # The words of a chemical's longer aliases would combine into the names of other chemicals:
+    # "Sodium Lauryl Ether Sulfate" has every word of "Sodium Lauryl Sulfate".
+    aliases = [alias for alias in entry.aliases if is_plant_entry(entry) or alias.isalpha()]
+    return extract_match_words(
+        " ".join([entry.inci_name, entry.common_name or "", *entry.keywords, *aliases])
+    )

@@ -1,0 +1,54 @@
+"""The parser's intermediate results."""
+
+from dataclasses import dataclass
+
+from curlprint.ingredients.dictionary import IngredientEntry
+from curlprint.ingredients.functions import IngredientFunction
+from curlprint.labels.schemas import MatchKind
+
+# The functions behind the avoid groups, and the one that withholds the score.
+WARNING_FUNCTIONS = frozenset(
+    {
+        IngredientFunction.SURFACTANT_HARSH,
+        IngredientFunction.SILICONE_INSOLUBLE,
+        IngredientFunction.SILICONE_SOLUBLE,
+        IngredientFunction.FRAGRANCE,
+        IngredientFunction.PROTEIN,
+        IngredientFunction.DRYING_ALCOHOL,
+        IngredientFunction.CHEMICAL_TREATMENT,
+    }
+)
+
+
+@dataclass(frozen=True, slots=True)
+class Match:
+    """What a name was recognized as. `entry` is None when a family rule recognized it."""
+
+    kind: MatchKind
+    functions: tuple[IngredientFunction, ...]
+    explanation: str
+    entry: IngredientEntry | None
+
+    @classmethod
+    def from_entry(cls, entry: IngredientEntry, kind: MatchKind = MatchKind.EXACT) -> "Match":
+        return cls(kind, entry.functions, entry.explanation, entry)
+
+    @classmethod
+    def from_family(cls, description: str, *functions: IngredientFunction) -> "Match":
+        return cls(MatchKind.INFERRED, functions, f"Inferred from its name: {description}.", None)
+
+
+@dataclass(slots=True)
+class ParsedItem:
+    """A cleaned printed name. `match` is None when the name is unknown."""
+
+    name: str
+    match: Match | None
+
+    @property
+    def warning_functions(self) -> frozenset[IngredientFunction]:
+        return WARNING_FUNCTIONS.intersection(self.match.functions if self.match else ())
+
+
+def count_recognized(items: list[ParsedItem]) -> int:
+    return sum(item.match is not None for item in items)

@@ -1,0 +1,43 @@
+"""Cleans a printed name for display, and reduces it to the words that identify it."""
+
+import re
+
+from curlprint.labels.match_words import extract_words
+from curlprint.labels.text.splitting import PARENTHETICAL
+
+_EDGE_PUNCTUATION = " .,:;/+&#=~<>?'-"
+_EMPTY_PARENTHESES = re.compile(r"\([\s\d+]{0,3}\)")
+_QUALIFIER = re.compile(
+    r"""\b(?:
+        certified|cert|usda|organic(?:ally\sgrown)?|org|bio|biologique|(?:fair|community)\s?traded?
+      | (?:100\s)?pure|raw|(?:extra\s)?virgin|(?:un)?refined|(?:cold|expeller)\spressed|fresh
+      | wild\s?(?:crafted|harvested)|non\sgmo|vegan|(?:food|cosmetic)\sgrade|usp|nf
+      | de\s?ioni[sz]ed|distilled|purified|filtered|deminerali[sz]ed
+      | (?:plant|vegetable|coconut|corn|naturally)\s(?:derived|based|sourced)|(?:all\s)?natural
+    )\b
+    | (?<=\w)\s(?:(?:derived|sourced|made)\s)?from\s(?:\w+\s){0,2}\w+$""",
+    re.VERBOSE,
+)
+
+
+def clean_name(text: str) -> str:
+    """Return `text` without footnote markers, stray punctuation and line breaks."""
+    text = text.replace("*", " ")
+    if "(" in text or ")" in text:
+        text = _remove_stray_parentheses(_EMPTY_PARENTHESES.sub(" ", text))
+    name = " ".join(text.split()).strip(_EDGE_PUNCTUATION)
+    return f"{name}." if name.endswith(("Denat", "denat", "DENAT")) else name
+
+
+def extract_name_words(name: str) -> list[str]:
+    """Return the words of `name` outside parentheses, less qualifiers such as "organic"."""
+    return remove_qualifiers(extract_words(PARENTHETICAL.sub(" ", name)))
+
+
+def remove_qualifiers(words: list[str]) -> list[str]:
+    """Return `words` less those that describe grade or source, such as "cold pressed"."""
+    return _QUALIFIER.sub("", " ".join(words)).split()
+
+
+def _remove_stray_parentheses(text: str) -> str:
+    return re.sub(rf"({PARENTHETICAL.pattern})|[()]", lambda match: match[1] or " ", text)

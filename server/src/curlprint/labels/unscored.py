@@ -1,0 +1,39 @@
+"""Decides whether a product gets no score."""
+
+import re
+
+from curlprint.ingredients.functions import IngredientFunction
+from curlprint.labels.match_words import extract_words
+from curlprint.labels.schemas import LabelItem, MatchKind, UnscoredReason
+
+_WATER_INCI_NAMES = ("Aqua", "Water")
+_RELAXER_NAME = re.compile(r"\b(?:relaxers?|lye|defrisant|defrisage|texturizer (?:kit|system))\b")
+_AFTERCARE_NAME = re.compile(r"\b(?:(?:post|pre|after|for) relaxers?|neutrali[sz]ing shampoo$)")
+
+
+def determine_unscored_reason(
+    ingredients: list[LabelItem], may_contain: list[LabelItem], product_name: str
+) -> UnscoredReason | None:
+    if not ingredients:
+        return UnscoredReason.INGREDIENTS_UNKNOWN
+    if _is_incomplete(ingredients):
+        return UnscoredReason.INCOMPLETE_LABEL
+    # A range of dyes often shares one label, with the precursors under "may contain".
+    if _is_relaxer_name(product_name) or any(
+        IngredientFunction.CHEMICAL_TREATMENT in item.functions
+        for item in ingredients + may_contain
+    ):
+        return UnscoredReason.CHEMICAL_TREATMENT
+    return None
+
+
+def _is_incomplete(ingredients: list[LabelItem]) -> bool:
+    unknown_count = [item.match_kind for item in ingredients].count(MatchKind.UNKNOWN)
+    return 2 * unknown_count > len(ingredients) or all(
+        item.inci_name in _WATER_INCI_NAMES for item in ingredients
+    )
+
+
+def _is_relaxer_name(product_name: str) -> bool:
+    name = " ".join(extract_words(product_name))
+    return bool(_RELAXER_NAME.search(name)) and not _AFTERCARE_NAME.search(name)
