@@ -3,6 +3,7 @@
 from curlprint.accounts.router import router as accounts_router
 from curlprint.auth.router import router as auth_router
 from curlprint.health.router import router as health_router
+from curlprint.labels.router import router as labels_router
 from curlprint.profiles.router import router as profiles_router
 
 ROUTERS = (
@@ -10,4 +11,5 @@ ROUTERS = (
     auth_router,
     accounts_router,
     profiles_router,
+    labels_router,
 )
