@@ -1,0 +1,89 @@
+"""Suggests published products that suit a profile and hold nothing on its avoid-list."""
+
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, and_, case, exists, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from curlprint.auth.models import UserRow
+from curlprint.catalog.models import IS_PUBLISHED, ProductRow
+from curlprint.catalog.queries import (
+    SUMMARY_COLUMNS,
+    build_visibility_condition,
+    fetch_summaries,
+    parse_summary,
+)
+from curlprint.catalog.schemas import ProductSummary, RecommendationQuery, Recommendations
+from curlprint.catalog.service import ProductNotFoundError
+from curlprint.favorites.models import FavoriteRow
+from curlprint.profiles.schemas import HairProfile
+from curlprint.scoring.expressions import (
+    build_avoided_condition,
+    build_score,
+    build_supported_goal_count,
+)
+from curlprint.scoring.rules import SCORING_RULES
+
+_ALTERNATIVE_COUNT = 3
+_RATING_ORDER = (ProductRow.rating_avg.desc().nulls_last(), ProductRow.id)
+
+
+async def list_recommendations(
+    session: AsyncSession, query: RecommendationQuery, user_id: UUID, profile: HairProfile
+) -> Recommendations:
+    score = build_score(ProductRow, profile).label("score")
+    great_match_score = SCORING_RULES.great_match_min_score
+    # Supported goals break ties among the closest matches only.
+    goal_count = case((score < great_match_score, build_supported_goal_count(ProductRow, profile)))
+    is_favorite = exists().where(
+        FavoriteRow.user_id == user_id, FavoriteRow.product_id == ProductRow.id
+    )
+    statement = (
+        select(*SUMMARY_COLUMNS, score)
+        .where(_build_candidate_condition(profile), ~is_favorite)
+        .order_by(score.desc(), goal_count.desc(), *_RATING_ORDER)
+        .limit(query.limit)
+    )
+    if query.categories:
+        statement = statement.where(ProductRow.category.in_(query.categories))
+
+    rows = (await session.execute(statement)).mappings().all()
+    return Recommendations(
+        recommended=[parse_summary(row) for row in rows if row["score"] >= great_match_score],
+        closest_matches=[parse_summary(row) for row in rows if row["score"] < great_match_score],
+    )
+
+
+async def list_alternatives(
+    session: AsyncSession, product_id: UUID, viewer: UserRow, profile: HairProfile
+) -> list[ProductSummary]:
+    """Return better matches in the product's category. An unscored product has none."""
+    score = build_score(ProductRow, profile)
+    # Any acceptable product is better than an avoided one, whatever that one scores.
+    min_score = case(
+        (build_avoided_condition(ProductRow, profile), SCORING_RULES.ok_min_score), else_=score + 1
+    )
+    statement = select(
+        ProductRow.category, ProductRow.is_scorable, min_score.label("min_score")
+    ).where(ProductRow.id == product_id, build_visibility_condition(viewer))
+    product = (await session.execute(statement)).one_or_none()
+    if product is None:
+        raise ProductNotFoundError(product_id)
+    if not product.is_scorable:
+        return []
+
+    return await fetch_summaries(
+        session,
+        select(*SUMMARY_COLUMNS)
+        .where(
+            _build_candidate_condition(profile),
+            ProductRow.category == product.category,
+            score >= product.min_score,
+        )
+        .order_by(score.desc(), *_RATING_ORDER)
+        .limit(_ALTERNATIVE_COUNT),
+    )
+
+
+def _build_candidate_condition(profile: HairProfile) -> ColumnElement[bool]:
+    return and_(IS_PUBLISHED, ProductRow.is_scorable, ~build_avoided_condition(ProductRow, profile))

@@ -1,0 +1,121 @@
+"""Searches published products by text, category, score and avoid-list."""
+
+from collections.abc import Mapping, Sequence
+from typing import Any
+
+from sqlalchemy import ColumnElement, and_, exists, or_, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from curlprint.catalog.barcodes import normalize_barcode
+from curlprint.catalog.models import IS_PUBLISHED, POPULARITY_ORDER, ProductRow
+from curlprint.catalog.queries import SUMMARY_COLUMNS, fetch_summaries
+from curlprint.catalog.schemas import ProductPage, ProductSearchQuery
+from curlprint.catalog.spelling import find_corrections
+from curlprint.profiles.schemas import HairProfile
+from curlprint.scoring.expressions import build_avoided_condition, build_score
+from curlprint.text_search import build_relevance_rank, build_word_condition, extract_search_words
+
+_Conditions = Sequence[ColumnElement[bool]]
+
+
+async def search_products(
+    session: AsyncSession, query: ProductSearchQuery, profile: HairProfile | None
+) -> ProductPage:
+    """Return a page of matches. The score and avoid filters of `query` need `profile`."""
+    filters = _build_filters(query, profile)
+    if not query.q:
+        return await _fetch_page(session, query, filters, _build_profile_order(profile))
+    if barcode := _find_barcode(query.q):
+        return await _fetch_page(session, query, [*filters, ProductRow.barcode == barcode])
+    if words := extract_search_words(query.q):
+        return await _search_by_words(session, query, filters, words)
+    return ProductPage(items=[], next_offset=None, is_fuzzy_match=False)
+
+
+async def _search_by_words(
+    session: AsyncSession, query: ProductSearchQuery, filters: _Conditions, words: Sequence[str]
+) -> ProductPage:
+    exact_match = _build_text_condition(words, corrections={})
+    rank = build_relevance_rank(ProductRow.search_text, words)
+    exact_page = await _fetch_page(session, query, [*filters, exact_match], [rank])
+    if exact_page.items:
+        return exact_page
+
+    # A page that only the filters or the offset left empty is no sign of a typo.
+    has_exact_match = select(exists().where(IS_PUBLISHED, exact_match))
+    if (filters or query.offset) and await session.scalar(has_exact_match):
+        return exact_page
+    corrections = await find_corrections(session, words)
+    if not corrections:
+        return exact_page
+
+    fuzzy_match = _build_text_condition(words, corrections)
+    corrected_words = [corrections.get(word, [word])[0] for word in words]
+    rank = build_relevance_rank(ProductRow.search_text, corrected_words)
+    fuzzy_page = await _fetch_page(session, query, [*filters, fuzzy_match], [rank])
+    fuzzy_page.is_fuzzy_match = bool(fuzzy_page.items)
+    return fuzzy_page
+
+
+async def _fetch_page(
+    session: AsyncSession,
+    query: ProductSearchQuery,
+    conditions: _Conditions,
+    order: Sequence[ColumnElement[Any]] = (),
+) -> ProductPage:
+    products = await fetch_summaries(
+        session,
+        select(*SUMMARY_COLUMNS)
+        .where(IS_PUBLISHED, *conditions)
+        .order_by(*order, *POPULARITY_ORDER)
+        .offset(query.offset)
+        .limit(query.limit + 1),
+    )
+    return ProductPage(
+        items=products[: query.limit],
+        next_offset=query.get_next_offset(len(products)),
+        is_fuzzy_match=False,
+    )
+
+
+def _build_filters(query: ProductSearchQuery, profile: HairProfile | None) -> _Conditions:
+    filters = []
+    if query.category:
+        filters.append(ProductRow.category == query.category)
+    if profile and query.exclude_avoided:
+        filters.append(ProductRow.is_scorable & ~build_avoided_condition(ProductRow, profile))
+    if profile and query.min_score is not None:
+        score = build_score(ProductRow, profile)
+        filters.append(ProductRow.is_scorable & (score >= query.min_score))
+    return filters
+
+
+def _build_profile_order(profile: HairProfile | None) -> list[ColumnElement[Any]]:
+    """Order by best match, with avoided products and then unscored ones last."""
+    if profile is None:
+        return []
+    return [
+        ProductRow.is_scorable.desc(),
+        build_avoided_condition(ProductRow, profile).is_(True),
+        build_score(ProductRow, profile).desc(),
+    ]
+
+
+def _build_text_condition(
+    words: Sequence[str], corrections: Mapping[str, Sequence[str]]
+) -> ColumnElement[bool]:
+    """Match the rows that have each of `words`, as typed or in a corrected spelling."""
+    spelling_groups = [dict.fromkeys([*corrections.get(word, ()), word]) for word in words]
+    return and_(
+        *(
+            or_(*(build_word_condition(ProductRow.search_text, spelling) for spelling in spellings))
+            for spellings in spelling_groups
+        )
+    )
+
+
+def _find_barcode(text: str) -> str | None:
+    try:
+        return normalize_barcode(text)
+    except ValueError:
+        return None

@@ -1,0 +1,81 @@
+"""Builds the score and the avoid status as SQL expressions, from the rule table."""
+
+from sqlalchemy import ColumnElement, Integer, any_, case, cast, false, func, literal, or_
+from sqlalchemy.dialects.postgresql import TSQUERY
+
+from curlprint.labels.match_words import extract_match_words
+from curlprint.profiles.schemas import AvoidGroup, HairProfile
+from curlprint.scoring.match_vector import build_match_query
+from curlprint.scoring.models import HALF_POINTS_PER_POINT, ScoringColumnsMixin
+from curlprint.scoring.rules import SCORING_RULES, is_rule_applicable
+
+ScoredModel = type[ScoringColumnsMixin]
+
+
+def build_score(model: ScoredModel, profile: HairProfile) -> ColumnElement[int]:
+    """Return the score of a row. It is meaningful only where `is_scorable` is true."""
+    # Integer arithmetic rounds half up. Rounding a float would round half to even.
+    score: ColumnElement[int] = (_build_half_points(model, profile) + 1) // HALF_POINTS_PER_POINT
+    for violation in _build_violations(model, profile, include_may_contain=False):
+        score -= case((violation, SCORING_RULES.avoid_penalty), else_=0)
+
+    # LEAST ignores the NULL of a cap that does not apply.
+    score_caps = [
+        case((_build_group_condition(model, rule.group, include_may_contain=False), rule.score_cap))
+        for rule in SCORING_RULES.avoid_groups
+        if rule.group in profile.avoid and rule.score_cap is not None
+    ]
+    capped_score = func.least(score, SCORING_RULES.max_score, *score_caps)
+    return func.greatest(capped_score, SCORING_RULES.min_score, type_=Integer)
+
+
+def build_avoided_condition(model: ScoredModel, profile: HairProfile) -> ColumnElement[bool]:
+    """Return whether a row lists, or may contain, an entry of the profile's avoid-list."""
+    return or_(false(), *_build_violations(model, profile, include_may_contain=True))
+
+
+def build_supported_goal_count(model: ScoredModel, profile: HairProfile) -> ColumnElement[int]:
+    goal_count: ColumnElement[int] = literal(0)
+    for goal in profile.goals:
+        goal_count += cast(any_(model.supported_goals) == goal.value, Integer)
+    return goal_count
+
+
+def build_term_condition(
+    model: ScoredModel, term: str, *, include_may_contain: bool
+) -> ColumnElement[bool]:
+    """Return whether one label item of a row has every word of `term`."""
+    match_words = extract_match_words(term)
+    if not match_words:
+        return false()
+    match_query = build_match_query(match_words, include_may_contain=include_may_contain)
+    return model.match_vector.bool_op("@@")(cast(match_query, TSQUERY))
+
+
+def _build_half_points(model: ScoredModel, profile: HairProfile) -> ColumnElement[int]:
+    half_points: ColumnElement[int] = literal(SCORING_RULES.base_score * HALF_POINTS_PER_POINT)
+    for rule_index, rule in enumerate(SCORING_RULES.rules):
+        if is_rule_applicable(rule, profile):
+            half_points += model.rule_weights[rule_index] * rule.points
+    return half_points
+
+
+def _build_violations(
+    model: ScoredModel, profile: HairProfile, *, include_may_contain: bool
+) -> list[ColumnElement[bool]]:
+    group_violations = [
+        _build_group_condition(model, group, include_may_contain=include_may_contain)
+        for group in profile.avoid
+    ]
+    term_violations = [
+        build_term_condition(model, term, include_may_contain=include_may_contain)
+        for term in profile.custom_avoid
+    ]
+    return group_violations + term_violations
+
+
+def _build_group_condition(
+    model: ScoredModel, group: AvoidGroup, *, include_may_contain: bool
+) -> ColumnElement[bool]:
+    avoid_groups = model.all_avoid_groups if include_may_contain else model.listed_avoid_groups
+    return any_(avoid_groups) == group.value

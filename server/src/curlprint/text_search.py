@@ -1,0 +1,46 @@
+"""Matches a search query against a text column, ignoring case, accents and punctuation."""
+
+from collections.abc import Sequence
+
+from sqlalchemy import ColumnElement, SQLColumnExpression, and_, case
+
+from curlprint.labels.match_words import extract_words
+
+# Letters that Unicode does not decompose into a base letter and an accent.
+_LETTER_REPLACEMENTS = str.maketrans({"æ": "ae", "œ": "oe", "ø": "o", "ł": "l", "đ": "d", "ı": "i"})
+_TRADEMARK_SIGNS = str.maketrans("", "", "™℠")
+
+
+def extract_search_words(text: str) -> list[str]:
+    """Return the words of `text`. They hold only letters and digits, so no LIKE wildcard."""
+    return extract_words(
+        text.translate(_TRADEMARK_SIGNS).casefold().translate(_LETTER_REPLACEMENTS)
+    )
+
+
+def build_search_text(*fields: str) -> str:
+    """Return the value of a search column: the words of `fields`, each between spaces.
+
+    A word with inner punctuation is also stored joined, so that "loreal" finds "L'Oréal".
+    """
+    word_groups = [extract_search_words(token) for field in fields for token in field.split()]
+    words = [word for group in word_groups for word in group]
+    joined_words = ["".join(group) for group in word_groups if len(group) > 1]
+    return f" {' '.join(words + joined_words)} "
+
+
+def build_word_condition(search_text: SQLColumnExpression[str], word: str) -> ColumnElement[bool]:
+    return search_text.like(f"%{word}%")
+
+
+def build_relevance_rank(
+    search_text: SQLColumnExpression[str], words: Sequence[str]
+) -> ColumnElement[int]:
+    """Rank a match from 0 (the exact phrase) to 3 (inside other words, as "oil" in "coil")."""
+    phrase = " ".join(words)
+    return case(
+        (search_text.like(f"% {phrase} %"), 0),
+        (search_text.like(f"% {phrase}%"), 1),
+        (and_(*(search_text.like(f"% {word}%") for word in words)), 2),
+        else_=3,
+    )
