@@ -3,11 +3,19 @@
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from curlprint.auth.models import UserRow
+from curlprint.catalog.models import ProductRow
+from curlprint.catalog.reanalysis import build_outdated_condition, reanalyze_products
+from curlprint.ingredients.bundled_sync import sync_bundled_entries
+from curlprint.ingredients.dictionary import load_bundled_entries
+from dev.sample_catalog.seed import seed_sample_catalog
 from dev.seed.logins import seed_logins
 
 
 async def seed_database(session: AsyncSession) -> None:
-    if await session.scalar(select(UserRow.id).limit(1)):
+    """Seed an empty database. A seeded one only receives dictionary and parser changes."""
+    if await session.scalar(select(ProductRow.id).limit(1)):
+        await sync_bundled_entries(session, load_bundled_entries())
+        await reanalyze_products(session, build_outdated_condition())
         return
+    await seed_sample_catalog(session)
     await seed_logins(session)

@@ -2,9 +2,13 @@
 
 from curlprint.accounts.router import router as accounts_router
 from curlprint.auth.router import router as auth_router
+from curlprint.catalog.router import router as catalog_router
+from curlprint.favorites.router import router as favorites_router
 from curlprint.health.router import router as health_router
+from curlprint.ingredients.router import router as ingredients_router
 from curlprint.labels.router import router as labels_router
 from curlprint.profiles.router import router as profiles_router
+from curlprint.scoring.router import router as scoring_router
 
 ROUTERS = (
     health_router,
@@ -12,4 +16,8 @@ ROUTERS = (
     accounts_router,
     profiles_router,
     labels_router,
+    scoring_router,
+    catalog_router,
+    favorites_router,
+    ingredients_router,
 )
