@@ -7,6 +7,7 @@ from curlprint.favorites.router import router as favorites_router
 from curlprint.health.router import router as health_router
 from curlprint.ingredients.router import router as ingredients_router
 from curlprint.labels.router import router as labels_router
+from curlprint.ocr.router import router as ocr_router
 from curlprint.profiles.router import router as profiles_router
 from curlprint.scoring.router import router as scoring_router
 
@@ -20,4 +21,5 @@ ROUTERS = (
     catalog_router,
     favorites_router,
     ingredients_router,
+    ocr_router,
 )
