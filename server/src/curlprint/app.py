@@ -6,10 +6,12 @@ from importlib.metadata import version
 
 from fastapi import FastAPI
 
+from curlprint.body_limits import BodyLimitMiddleware
 from curlprint.config import Settings
 from curlprint.database import create_database_engine, create_session_factory
 from curlprint.error_handlers import register_error_handlers
 from curlprint.errors import ErrorResponse
+from curlprint.observability.request_logging import RequestLoggingMiddleware
 from curlprint.routers import ROUTERS
 from curlprint.services import AppServices
 
@@ -33,6 +35,8 @@ def create_app(settings: Settings, services: AppServices) -> FastAPI:
     app.state.settings = settings
     app.state.services = services
     app.state.session_factory = create_session_factory(engine)
+    app.add_middleware(BodyLimitMiddleware)
+    app.add_middleware(RequestLoggingMiddleware)
     register_error_handlers(app)
     for router in ROUTERS:
         app.include_router(router)

@@ -2,6 +2,7 @@
 
 import hashlib
 from dataclasses import dataclass
+from ipaddress import AddressValueError, IPv6Address, IPv6Network
 from typing import Annotated
 
 from fastapi import Depends, Request
@@ -43,13 +44,22 @@ class RateLimiter:
         await self.count_request(limit, self.client_address)
 
 
+def normalize_client_address(host: str) -> str:
+    """Reduce an IPv6 address to its /64 network, all of which one subscriber controls."""
+    try:
+        address = IPv6Address(host)
+    except AddressValueError:
+        return host
+    return str(address.ipv4_mapped or IPv6Network((int(address), 64), strict=False))
+
+
 async def get_rate_limiter(
     request: Request, settings: SettingsDependency, services: ServicesDependency
 ) -> RateLimiter:
     return RateLimiter(
         strategy=FixedWindowRateLimiter(services.rate_limit_storage),
         multiplier=settings.rate_limit_multiplier,
-        client_address=request.client.host if request.client else "unknown",
+        client_address=normalize_client_address(request.client.host if request.client else ""),
     )
 
 

@@ -7,10 +7,11 @@ from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 
 from curlprint.auth.models import UserRow
 from curlprint.auth.service import authenticate_access_token
-from curlprint.auth.tokens import UnauthenticatedError
+from curlprint.auth.tokens import TokenClaims, TokenType, UnauthenticatedError, decode_token
 from curlprint.config import SettingsDependency
 from curlprint.database import SessionDependency
 from curlprint.errors import ApiError, ErrorCode
+from curlprint.observability.context import current_user_id
 
 _BearerCredentials = Annotated[
     HTTPAuthorizationCredentials | None, Depends(HTTPBearer(auto_error=False))
@@ -23,7 +24,9 @@ async def get_optional_user(
     """Return None for a guest. An invalid token is a 401, so that the app refreshes it."""
     if credentials is None:
         return None
-    return await authenticate_access_token(session, credentials.credentials, settings.token_secret)
+    user = await authenticate_access_token(session, credentials.credentials, settings.token_secret)
+    current_user_id.set(str(user.id))
+    return user
 
 
 OptionalUser = Annotated[UserRow | None, Depends(get_optional_user)]
@@ -42,3 +45,14 @@ async def require_editor(user: CurrentUser) -> UserRow:
     if not user.is_editor:
         raise ApiError(ErrorCode.FORBIDDEN, "This route requires the editor flag")
     return user
+
+
+async def require_token_claims(
+    credentials: _BearerCredentials, settings: SettingsDependency
+) -> TokenClaims:
+    if credentials is None:
+        raise UnauthenticatedError("The Authorization header is missing")
+    return decode_token(credentials.credentials, TokenType.ACCESS, settings.token_secret)
+
+
+CurrentTokenClaims = Annotated[TokenClaims, Depends(require_token_claims)]

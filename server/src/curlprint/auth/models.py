@@ -30,3 +30,16 @@ class AuthSessionRow(Base):
     last_used_generation: Mapped[int] = mapped_column(default=0)
     """The generation of the newest refresh token that has been exchanged."""
     refreshed_at: Mapped[datetime] = mapped_column(server_default=func.now())
+
+
+class PasswordResetRow(Base):
+    """A member's newest reset code. Requesting another replaces it."""
+
+    __tablename__ = "password_resets"
+
+    user_id: Mapped[UUID] = mapped_column(
+        ForeignKey("users.id", ondelete="CASCADE"), primary_key=True
+    )
+    code_hash: Mapped[str]
+    attempt_count: Mapped[int]
+    expires_at: Mapped[datetime]

@@ -1,0 +1,27 @@
+"""Erases an account."""
+
+from datetime import timedelta
+
+from sqlalchemy import delete
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from curlprint.accounts.mail_messages import build_account_deleted_message
+from curlprint.auth.models import UserRow
+from curlprint.catalog.models import IS_PUBLISHED, ProductRow
+from curlprint.mail.delivery import queue_mail
+from curlprint.media.attachments import queue_member_file_deletion
+
+CONFIRMATION_MAIL_LIFETIME = timedelta(days=1)
+
+
+async def delete_account(session: AsyncSession, user: UserRow, *, delete_reviews: bool) -> None:
+    """Delete the member's rows, and queue the deletion of their files and a confirmation mail.
+
+    Their published products stay in the catalog, without a submitter.
+    """
+    await session.execute(delete(ProductRow).filter_by(submitted_by=user.id).where(~IS_PUBLISHED))
+    # Foreign keys cascade to the other tables. The deleted sessions revoke every token.
+    await session.execute(delete(UserRow).filter_by(id=user.id))
+    queue_member_file_deletion(session, user.id)
+    message = build_account_deleted_message(user.email, are_reviews_deleted=delete_reviews)
+    queue_mail(session, message, CONFIRMATION_MAIL_LIFETIME)

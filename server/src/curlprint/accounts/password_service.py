@@ -1,0 +1,93 @@
+"""Changes a password, given the current one or an emailed reset code."""
+
+import hmac
+import secrets
+import string
+from datetime import timedelta
+from uuid import UUID
+
+from pydantic import SecretStr
+from sqlalchemy import delete, func, select, update
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from curlprint.accounts.mail_messages import build_reset_code_message
+from curlprint.accounts.schemas import RESET_CODE_LENGTH, ChangePasswordRequest
+from curlprint.auth.models import AuthSessionRow, PasswordResetRow, UserRow
+from curlprint.auth.passwords import hash_password, verify_password
+from curlprint.errors import ApiError, ErrorCode
+from curlprint.mail.delivery import queue_mail
+
+RESET_CODE_LIFETIME_MINUTES = 15
+MAX_RESET_ATTEMPT_COUNT = 5
+
+
+async def change_password(
+    session: AsyncSession, user: UserRow, request: ChangePasswordRequest, auth_session_id: UUID
+) -> None:
+    if not await verify_password(request.current_password, user.password_hash):
+        # Not a 401, which the app answers by refreshing its tokens.
+        raise ApiError(ErrorCode.WRONG_PASSWORD, "currentPassword does not match the account")
+    await replace_password(session, user, request.new_password, auth_session_id)
+
+
+async def replace_password(
+    session: AsyncSession, user: UserRow, password: str, kept_auth_session_id: UUID | None = None
+) -> None:
+    """Set the password, and revoke the reset code and all sessions but `kept_auth_session_id`."""
+    user.password_hash = await hash_password(password)
+    await session.execute(delete(PasswordResetRow).filter_by(user_id=user.id))
+    await session.execute(
+        delete(AuthSessionRow).where(
+            AuthSessionRow.user_id == user.id,
+            AuthSessionRow.id.is_distinct_from(kept_auth_session_id),
+        )
+    )
+
+
+async def issue_reset_code(session: AsyncSession, email: str, secret: SecretStr) -> None:
+    """Queue a mail with a new code if `email` has an account, and otherwise do nothing."""
+    user_id = await session.scalar(select(UserRow.id).filter_by(email=email))
+    if user_id is None:
+        return
+    code = "".join(secrets.choice(string.digits) for _ in range(RESET_CODE_LENGTH))
+    lifetime = timedelta(minutes=RESET_CODE_LIFETIME_MINUTES)
+    values = {
+        "code_hash": _hash_reset_code(email, code, secret),
+        "attempt_count": 0,
+        "expires_at": func.now() + lifetime,
+    }
+    await session.execute(
+        insert(PasswordResetRow)
+        .values(user_id=user_id, **values)
+        .on_conflict_do_update(index_elements=[PasswordResetRow.user_id], set_=values)
+    )
+    message = build_reset_code_message(email, code, RESET_CODE_LIFETIME_MINUTES)
+    queue_mail(session, message, lifetime)
+
+
+async def authenticate_reset_code(
+    session: AsyncSession, email: str, code: str, secret: SecretStr
+) -> UserRow | None:
+    """Count one attempt, and return the account if `code` is its valid reset code."""
+    # The row lock that the update takes makes concurrent attempts count one after another.
+    reset = await session.scalar(
+        update(PasswordResetRow)
+        .where(
+            PasswordResetRow.user_id.in_(select(UserRow.id).filter_by(email=email)),
+            PasswordResetRow.attempt_count < MAX_RESET_ATTEMPT_COUNT,
+            PasswordResetRow.expires_at > func.now(),
+        )
+        .values(attempt_count=PasswordResetRow.attempt_count + 1)
+        .returning(PasswordResetRow)
+    )
+    code_hash = _hash_reset_code(email, code, secret)
+    if reset is None or not hmac.compare_digest(reset.code_hash, code_hash):
+        return None
+    return await session.get_one(UserRow, reset.user_id)
+
+
+def _hash_reset_code(email: str, code: str, secret: SecretStr) -> str:
+    """The hash is keyed, because every 6-digit code could be tried against a plain one."""
+    message = f"password-reset:{email}:{code}".encode()
+    return hmac.new(secret.get_secret_value().encode(), message, "sha256").hexdigest()
