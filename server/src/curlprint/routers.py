@@ -1,5 +1,6 @@
 """Every router of the API."""
 
+from curlprint.accounts.password_router import router as password_router
 from curlprint.accounts.router import router as accounts_router
 from curlprint.auth.router import router as auth_router
 from curlprint.catalog.router import router as catalog_router
@@ -7,8 +8,10 @@ from curlprint.favorites.router import router as favorites_router
 from curlprint.health.router import router as health_router
 from curlprint.ingredients.router import router as ingredients_router
 from curlprint.labels.router import router as labels_router
+from curlprint.media.router import router as media_router
 from curlprint.ocr.router import router as ocr_router
 from curlprint.profiles.router import router as profiles_router
+from curlprint.progress.router import router as progress_router
 from curlprint.scoring.router import router as scoring_router
 
 ROUTERS = (
@@ -22,4 +25,7 @@ ROUTERS = (
     favorites_router,
     ingredients_router,
     ocr_router,
+    password_router,
+    media_router,
+    progress_router,
 )
