@@ -1,0 +1,75 @@
+import { createApiClients } from '@/api/client';
+import { createQueryClient } from '@/api/queryClient';
+import type { DeviceServices, Unsubscribe } from '@/services/types';
+import { openNamespace } from '@/storage/namespace';
+import { createActiveAccount } from '@/store/activeAccount';
+import { createAuthStore } from '@/store/auth';
+import { createProductsStore } from '@/store/products';
+import { createProfileStore } from '@/store/profile';
+import { createRecentScansStore } from '@/store/recentScans';
+import { createScoresStore } from '@/store/scores';
+import { createScoringRulesStore } from '@/store/scoringRules';
+import { createSettingsStore } from '@/store/settings';
+import type { AccountScope } from '@/sync/accountScope';
+import { createConnectivity } from '@/sync/connectivity';
+
+/** Builds every feature's store for one account. */
+function createStores(scope: AccountScope) {
+  const profile = createProfileStore(scope);
+  const products = createProductsStore(scope);
+  return {
+    photos: scope.photoSync,
+    unsentChanges: scope.unsentChanges,
+    profile,
+    products,
+    scores: createScoresStore(profile, createScoringRulesStore(scope)),
+    recentScans: createRecentScansStore(scope, products),
+    settings: createSettingsStore(scope),
+  };
+}
+
+export type Stores = ReturnType<typeof createStores>;
+
+/** Builds the app's object graph. Nothing is read or requested until `start` is called. */
+export function createAppContext(services: DeviceServices) {
+  const connectivity = createConnectivity(services);
+  const clients = createApiClients(services, connectivity.setIsOnline);
+  const queryClient = createQueryClient();
+  const sharedNamespace = openNamespace(services.keyValueStorage, 'shared');
+  const dependencies = { ...clients, services, connectivity, queryClient, sharedNamespace };
+  const activeAccount = createActiveAccount(dependencies, createStores);
+  const auth = createAuthStore(dependencies, activeAccount);
+  let unsubscribeFromTriggers: Unsubscribe | undefined;
+
+  /** Sends what is queued and refreshes what is shown. Never rejects. */
+  async function synchronizeData() {
+    await Promise.all([
+      auth.refreshUser(),
+      activeAccount.state.getState().scope.synchronizeData(),
+      queryClient.refetchQueries({ type: 'active', stale: true }),
+    ]);
+  }
+
+  return {
+    ...clients,
+    services,
+    connectivity,
+    queryClient,
+    auth,
+    account: activeAccount.state,
+    synchronizeData,
+
+    async start() {
+      unsubscribeFromTriggers = connectivity.subscribeToSyncTriggers(() => void synchronizeData());
+      await auth.restoreSession();
+      void auth.refreshUser();
+    },
+
+    stop() {
+      unsubscribeFromTriggers?.();
+      void auth.suspendSession();
+    },
+  };
+}
+
+export type AppContext = ReturnType<typeof createAppContext>;

@@ -1,0 +1,3 @@
+export const syncCopy = {
+  profileDescription: 'Your hair profile',
+};
