@@ -1,0 +1,15 @@
+export function createEventChannel<Payload>() {
+  const listeners = new Set<(payload: Payload) => void>();
+
+  return {
+    subscribe: (listener: (payload: Payload) => void) => {
+      listeners.add(listener);
+      return () => {
+        listeners.delete(listener);
+      };
+    },
+    emit: (payload: Payload) => {
+      listeners.forEach((listener) => listener(payload));
+    },
+  };
+}
