@@ -18,7 +18,7 @@ const FUNCTIONS_BY_NAME = {
   Parfum: ['fragrance'],
 } satisfies Record<string, IngredientFunction[]>;
 
-type IngredientName = keyof typeof FUNCTIONS_BY_NAME;
+export type IngredientName = keyof typeof FUNCTIONS_BY_NAME;
 
 export function createIngredient(overrides: Partial<LabelItem> = {}): LabelItem {
   const name = overrides.name ?? 'Water';

@@ -1,15 +1,17 @@
+import type { HairProfile } from '@/api/schema';
 import {
   createIngredients,
   createLabel,
   createNeutralIngredients,
   createUnknownIngredient,
+  type IngredientName,
 } from '@test/factories/labels';
 import { createModel, SCORING_RULES } from '@test/factories/scoringRules';
 
 import { flagIngredients } from './flagIngredients';
 import { createScoringModel } from './scoringModel';
 
-test.each([
+test.each<[IngredientName, Partial<HairProfile>, string, string]>([
   ['Parfum', { avoid: ['fragrance'] }, 'red', 'avoided'],
   ['Dimethicone', { curlPattern: '4A' }, 'red', 'losesPoints'],
   ['Shea Butter', { porosity: 'low' }, 'amber', 'losesPoints'],
