@@ -18,6 +18,7 @@ from curlprint.tasks.celery_queue import CeleryTaskQueue
 
 MAX_WEBSOCKET_MESSAGE_BYTES = 16 * 1024
 SHUTDOWN_TIMEOUT_SECONDS = 20
+WORKER_HEALTHCHECK_TIMEOUT_SECONDS = 60
 
 
 def create_production_app() -> FastAPI:
@@ -48,6 +49,8 @@ def run_server() -> None:
         forwarded_allow_ips=settings.trusted_proxies,
         ws_max_size=MAX_WEBSOCKET_MESSAGE_BYTES,
         timeout_graceful_shutdown=SHUTDOWN_TIMEOUT_SECONDS,
+        # On a busy host the default of 5 s kills each worker before it has imported this module.
+        timeout_worker_healthcheck=WORKER_HEALTHCHECK_TIMEOUT_SECONDS,
         log_config=None,
         # Uvicorn's access log contains query strings.
         access_log=False,
