@@ -3,7 +3,8 @@
 from itertools import pairwise
 
 from curlprint.labels.schemas import LabelItem, MatchKind
-from curlprint.ocr.extraction import MIN_PARAGRAPH_DISTANCE, ExtractedList, ListBlock
+from curlprint.ocr.blocks import ListBlock
+from curlprint.ocr.extraction import ExtractedList
 from curlprint.ocr.layout import TextLine, estimate_line_spacing
 
 MIN_BOX_CONFIDENCE = 0.9
@@ -13,9 +14,9 @@ MAX_EXCLUDED_NAME_COUNT = 2
 MIN_FRAME_DISTANCE = 0.3
 MAX_WORD_GAP = 1.5
 # In line spacings.
-SKIPPED_LINE_DISTANCE = 1.7
+SKIPPED_LINE_DISTANCE = 1.6
 # Shares of the widest line's width.
-MAX_UNUSED_WIDTH = 0.15
+MAX_UNUSED_WIDTH = 0.05
 MIN_FULL_LINE_WIDTH = 0.75
 
 
@@ -44,7 +45,7 @@ def _has_many_doubtful_names(items: list[LabelItem]) -> bool:
 
 
 def _lacks_heading(block: ListBlock) -> bool:
-    return block.heading_line is None
+    return not block.segments[0].has_heading
 
 
 def _has_doubtful_box(block: ListBlock) -> bool:
@@ -81,7 +82,7 @@ def _has_truncated_line(block: ListBlock) -> bool:
         _estimate_width(segment.line, next_segment.text.split(",")[0])
         < (1 - MAX_UNUSED_WIDTH) * max_width
         for segment, next_segment in pairwise(block.segments)
-        if segment.line != next_segment.line and not segment.text.endswith(".")
+        if segment.text and segment.line != next_segment.line and not segment.text.endswith(".")
     )
 
 
@@ -92,8 +93,9 @@ def _estimate_width(line: TextLine, appended_text: str) -> float:
 def _has_uncertain_end(block: ListBlock) -> bool:
     last_segment = block.segments[-1]
     if last_segment.text.endswith("."):
-        return False
-    if last_segment.text.endswith((",", "-")) or block.next_text_distance < MIN_PARAGRAPH_DISTANCE:
+        # The period may be a misread comma.
+        return block.next_segment is not None and block.next_segment.name_count > 0
+    if last_segment.text.endswith((",", "-")) or not block.ends_paragraph:
         return True
     # A full line without a period may have been followed by a line that was not detected.
     max_width = max((line.width for line in block.lines[:-1]), default=float("inf"))

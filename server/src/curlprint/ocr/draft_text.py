@@ -14,7 +14,7 @@ def format_draft_text(extracted_list: ExtractedList) -> str:
 
 
 def _format_block(block: ListBlock) -> str:
-    text = "\n".join(segment.text for segment in block.segments)
+    text = "\n".join(segment.text for segment in block.segments if segment.text)
     text = _WORD_BREAK.sub("", text).replace("-\n", "-")
     # In a list without separators, only the line breaks divide the names.
     if _SEPARATOR.search(text):

@@ -2,39 +2,36 @@
 
 import re
 
-from rapidfuzz import fuzz, process
+from rapidfuzz import fuzz
 
 from curlprint.labels.match_words import extract_words
 
-HEADING_WORDS = ("ingredients", "inci", "composition", "inhaltsstoffe")
 MIN_HEADING_SIMILARITY = 75
 
-_CANDIDATE = re.compile(
-    r"""
-      # A word before a colon, or before the water with which most lists begin.
-      \b(?P<word>\w{4,}) (?i:\slist)? (?:\s?\(\w+\))? \s? (?: : | [;.-]?\s(?=(?i:aqua|water)\b) )
-      # A line's first word, unless it is in lower case.
-    | ^(?i:(?:(?:in)?active|other|full)\s)? (?P<first_word>[A-Z]\w{3,}) (?i:\slist)? [\s;.-]*
+_LONG_WORD = re.compile(r"\w{8,}")
+_HEADING_WORD = r"(?:ingredients|inci|composition|inhaltsstoffe)\b"
+_HEADING_WORDS = rf"{_HEADING_WORD} (?:\s?[/(]\s?{_HEADING_WORD}\)?)* (?:\slist)?"
+_HEADING = re.compile(
+    rf"""
+      # Before a colon, or before the water with which most lists begin.
+      \b{_HEADING_WORDS} (?:\s?\([^()]*\))? \s? (?: : | [;.-]?\s(?=(?:aqua|water)\b) )
+      # Alone or before punctuation, unlike the wrapped sentence "ingredients like shea butter".
+    | ^(?:(?:(?:in)?active|other|full)\s)? {_HEADING_WORDS} \s? (?:[;.-]|$)
     """,
-    re.VERBOSE,
+    re.IGNORECASE | re.VERBOSE,
 )
-_HIGHLIGHT_PREFIX = re.compile(r"\b(?:key|hero|featured|star)\s$", re.IGNORECASE)
+HIGHLIGHT_HEADING = re.compile(r"\b(?:key|hero|featured|star)\s?ingr", re.IGNORECASE)
 
 
-def find_heading_end(line: str) -> int | None:
-    """Return the offset at which the list begins. "Key ingredients" does not head a list."""
-    ends = [
-        match.end()
-        for match in _CANDIDATE.finditer(line)
-        if _is_heading_word(match["word"] or match["first_word"])
-        and not _HIGHLIGHT_PREFIX.search(line[: match.start()])
-    ]
-    return max(ends, default=None)
+def find_text_after_heading(text: str) -> str | None:
+    """Return what follows the heading in `text`, or None. "Key ingredients" heads no list."""
+    text = _LONG_WORD.sub(_normalize_heading_word, text)
+    heading = _HEADING.search(text)
+    if heading is None or HIGHLIGHT_HEADING.search(text):
+        return None
+    return text[heading.end() :].strip()
 
 
-def _is_heading_word(word: str) -> bool:
-    normalized_word = "".join(extract_words(word))
-    match = process.extractOne(
-        normalized_word, HEADING_WORDS, scorer=fuzz.ratio, score_cutoff=MIN_HEADING_SIMILARITY
-    )
-    return match is not None
+def _normalize_heading_word(match: re.Match[str]) -> str:
+    similarity = fuzz.ratio("".join(extract_words(match[0])), "ingredients")
+    return "ingredients" if similarity >= MIN_HEADING_SIMILARITY else match[0]

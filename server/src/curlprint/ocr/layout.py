@@ -10,7 +10,7 @@ from curlprint.ocr.engine_output import TextBox
 
 # In box heights.
 MAX_BASELINE_OFFSET = 0.4
-MAX_LINE_SPACING = 1.4
+MAX_LINE_SPACING = 1.2
 MIN_COLUMN_GAP = 0.5
 
 
@@ -53,9 +53,10 @@ def select_column(boxes: Sequence[TextBox], anchors: Sequence[TextBox]) -> list[
 
 def estimate_line_spacing(lines: Sequence[TextLine]) -> float:
     """Return the usual distance between adjacent `lines`, even if some lines are missing."""
-    upper_bound = MAX_LINE_SPACING * median(line.height for line in lines)
     distances = [below.center_y - above.center_y for above, below in pairwise(lines)]
-    return min(median_low(distances), upper_bound) if distances else lines[0].height
+    if len(distances) > 1:
+        return median_low(distances)
+    return min([*distances, MAX_LINE_SPACING * lines[-1].height])
 
 
 def _is_on_same_line(above: TextBox, below: TextBox) -> bool:

@@ -74,7 +74,8 @@ def _find_corner_points(photo: MatLike) -> FloatArray:
     """Return a sample of (x, y) corner pixels. Straight edges, such as a bottle's, have none."""
     gray = cv2.GaussianBlur(cv2.cvtColor(photo, cv2.COLOR_BGR2GRAY), (0, 0), 1)
     response = cv2.cornerMinEigenVal(gray, blockSize=3)
-    points = np.argwhere(response.T > MIN_RELATIVE_CORNER_RESPONSE * response.max())
+    is_corner = response > MIN_RELATIVE_CORNER_RESPONSE * response.max()
+    points = np.argwhere(is_corner.T)
     return np.random.default_rng(0).permutation(points)[:MAX_POINT_COUNT].astype(np.float64)
 
 

@@ -17,6 +17,8 @@ def measure_sharpness(photo: MatLike) -> float:
 
 
 def _measure_edge_strength(gray: MatLike, sigma: float) -> float:
-    gradient_y, gradient_x = np.gradient(cv2.GaussianBlur(gray, (0, 0), sigma))
+    smoothed = cv2.GaussianBlur(gray, (0, 0), sigma)
+    gradient_x = cv2.Sobel(smoothed, cv2.CV_32F, dx=1, dy=0)
+    gradient_y = cv2.Sobel(smoothed, cv2.CV_32F, dx=0, dy=1)
     strength = np.percentile(np.hypot(gradient_x, gradient_y), EDGE_PERCENTILE)
     return max(float(strength), MIN_EDGE_STRENGTH)
