@@ -13,6 +13,7 @@ def upgrade() -> None:
     _create_ingredients_table()
     _create_search_words_table()
     _create_products_table()
+    _set_product_column_storage()
     _create_favorites_table()
 
 
@@ -69,21 +70,27 @@ def _create_search_words_table() -> None:
 def _create_products_table() -> None:
     op.create_table(
         "products",
+        # PostgreSQL decodes a row from the left, so the columns that scans read come first.
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("status", sa.String(40), nullable=False),
+        sa.Column("category", sa.String(40), nullable=False),
+        sa.Column("is_scorable", sa.Boolean(), nullable=False),
+        sa.Column("review_count", sa.Integer(), nullable=False),
+        sa.Column("search_text", sa.Text(), nullable=False),
+        sa.Column("rule_weights", postgresql.ARRAY(sa.SmallInteger()), nullable=False),
+        sa.Column("listed_avoid_groups", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("all_avoid_groups", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("supported_goals", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("match_vector", postgresql.TSVECTOR(), nullable=False),
+        sa.Column("rating_avg", sa.Double(), nullable=True),
         sa.Column("reject_reason", sa.Text(), nullable=True),
         sa.Column("submitted_by", sa.Uuid(), nullable=True),
         sa.Column("is_editor_modified", sa.Boolean(), nullable=False),
-        sa.Column("review_count", sa.Integer(), nullable=False),
         sa.Column("rebuy_count", sa.Integer(), nullable=False),
-        sa.Column("rating_avg", sa.Double(), nullable=True),
-        sa.Column(
-            "created_at", sa.DateTime(timezone=True), server_default=sa.func.now(), nullable=False
-        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("barcode", sa.Text(), nullable=True),
         sa.Column("name", sa.Text(), nullable=False),
         sa.Column("brand", sa.Text(), nullable=False),
-        sa.Column("category", sa.String(40), nullable=False),
         sa.Column("label_text", sa.Text(), nullable=False),
         sa.Column("claims", postgresql.ARRAY(sa.Text()), nullable=False),
         sa.Column("price_tier", sa.SmallInteger(), nullable=True),
@@ -91,18 +98,11 @@ def _create_products_table() -> None:
         sa.Column("source", sa.Text(), nullable=True),
         sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("label_updated_at", sa.DateTime(timezone=True), nullable=False),
-        sa.Column("search_text", sa.Text(), nullable=False),
         sa.Column("analysis_version", sa.Text(), nullable=False),
         sa.Column("label", sa.JSON(), nullable=False),
         sa.Column("scoring_label", sa.JSON(), nullable=False),
         sa.Column("unknown_names", postgresql.ARRAY(sa.Text()), nullable=False),
         sa.Column("has_inexact_match", sa.Boolean(), nullable=False),
-        sa.Column("is_scorable", sa.Boolean(), nullable=False),
-        sa.Column("rule_weights", postgresql.ARRAY(sa.SmallInteger()), nullable=False),
-        sa.Column("listed_avoid_groups", postgresql.ARRAY(sa.Text()), nullable=False),
-        sa.Column("all_avoid_groups", postgresql.ARRAY(sa.Text()), nullable=False),
-        sa.Column("supported_goals", postgresql.ARRAY(sa.Text()), nullable=False),
-        sa.Column("match_vector", postgresql.TSVECTOR(), nullable=False),
         sa.ForeignKeyConstraint(
             ["submitted_by"],
             ["users.id"],
@@ -134,9 +134,19 @@ def _create_products_table() -> None:
         unique=True,
         postgresql_where=sa.text("status != 'rejected'"),
     )
-    # Scans read these columns, so PostgreSQL must compress and move the label columns first.
+
+
+def _set_product_column_storage() -> None:
+    """Keep the columns that scans read uncompressed and in the row, ahead of the label columns."""
     for column_name in ("search_text", "match_vector"):
         op.execute(f"ALTER TABLE products ALTER COLUMN {column_name} SET STORAGE MAIN")
+    for column_name in (
+        "rule_weights",
+        "listed_avoid_groups",
+        "all_avoid_groups",
+        "supported_goals",
+    ):
+        op.execute(f"ALTER TABLE products ALTER COLUMN {column_name} SET STORAGE PLAIN")
 
 
 def _create_favorites_table() -> None:

@@ -9,6 +9,7 @@ from curlprint.labels.match_words import extract_words
 # Letters that Unicode does not decompose into a base letter and an accent.
 _LETTER_REPLACEMENTS = str.maketrans({"æ": "ae", "œ": "oe", "ø": "o", "ł": "l", "đ": "d", "ı": "i"})
 _TRADEMARK_SIGNS = str.maketrans("", "", "™℠")
+_MIN_SUBSTRING_LENGTH = 3
 
 
 def extract_search_words(text: str) -> list[str]:
@@ -30,7 +31,9 @@ def build_search_text(*fields: str) -> str:
 
 
 def build_word_condition(search_text: SQLColumnExpression[str], word: str) -> ColumnElement[bool]:
-    return search_text.like(f"%{word}%")
+    """Match `word` anywhere or, if it is so short that most texts contain it, as a prefix."""
+    is_short = word.isascii() and len(word) < _MIN_SUBSTRING_LENGTH
+    return search_text.like(f"% {word}%" if is_short else f"%{word}%")
 
 
 def build_relevance_rank(

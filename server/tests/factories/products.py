@@ -9,6 +9,9 @@ from curlprint.catalog.writing import save_product
 from curlprint.ingredients.dictionary import load_bundled_entries
 from curlprint.labels.index import IngredientIndex
 
+_OILS = ("Coconut Oil", "Castor Oil", "Jojoba Oil", "Argan Oil")
+_OILS_BY_SCORE = {60: (), 66: _OILS[:1], 72: _OILS[:2], 78: _OILS[:3], 84: _OILS}
+
 _serial_numbers = count(1)
 
 
@@ -43,3 +46,13 @@ async def create_product(session, *, status=ProductStatus.PUBLISHED, **overrides
     await save_product(session, product, build_product_content(**overrides), get_bundled_index())
     await session.commit()
     return product
+
+
+async def create_product_with_score(session, score, *, extra_ingredient="Citric Acid", **overrides):
+    """Save a product that has `score` for a high-porosity profile with no other rule."""
+    label_text = ", ".join(["Water", *_OILS_BY_SCORE[score], extra_ingredient])
+    return await create_product(session, label_text=label_text, **overrides)
+
+
+def get_names(products):
+    return [product["name"] for product in products]

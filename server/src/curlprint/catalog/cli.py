@@ -6,7 +6,7 @@ from typing import Annotated, TextIO
 import rich.progress
 import typer
 from rich.console import Console
-from sqlalchemy import true
+from sqlalchemy import func, select, true
 from sqlalchemy.exc import IntegrityError
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -16,6 +16,7 @@ from curlprint.catalog.reanalysis import build_outdated_condition, reanalyze_pro
 from curlprint.commands import run_in_transaction
 from curlprint.ingredients.bundled_sync import sync_bundled_entries
 from curlprint.ingredients.dictionary import load_bundled_entries
+from curlprint.ingredients.index_cache import load_ingredient_index
 
 app = typer.Typer(help="Load and maintain the product catalog.", no_args_is_help=True)
 
@@ -72,18 +73,26 @@ def reanalyze_catalog(
     """Load this release's ingredient dictionary, and analyze the stored labels again."""
 
     async def sync_and_reanalyze(session: AsyncSession) -> int:
-        await sync_bundled_entries(session, load_bundled_entries())
+        await _prepare_bulk_write(session)
         condition = true() if include_current else build_outdated_condition()
         return await reanalyze_products(session, condition)
 
     typer.echo(f"Products reanalyzed: {run_in_transaction(sync_and_reanalyze):,}")
 
 
+async def _prepare_bulk_write(session: AsyncSession) -> None:
+    """Wait for any other catalog command to end, then load this release's dictionary."""
+    await session.execute(select(func.pg_advisory_xact_lock(func.hashtext("catalog bulk write"))))
+    await sync_bundled_entries(session, load_bundled_entries())
+
+
 async def _import_lines(session: AsyncSession, lines: TextIO, dry_run: bool) -> ImportReport:
     header = read_header(lines)
     if ignored_titles := header.get_ignored_titles():
         typer.echo(f"Ignored columns: {', '.join(ignored_titles)}", err=True)
-    report = await import_rows(session, read_rows(lines, header))
+    await _prepare_bulk_write(session)
+    index = await load_ingredient_index(session)
+    report = await import_rows(session, read_rows(lines, header), index)
     if dry_run:
         await session.rollback()
     return report

@@ -1,10 +1,10 @@
 """Products, and the vocabulary of their names."""
 
-from datetime import datetime
+from datetime import UTC, datetime
 from typing import Any
 from uuid import UUID, uuid4
 
-from sqlalchemy import JSON, ForeignKey, Index, SmallInteger, Text, func, literal_column
+from sqlalchemy import JSON, ForeignKey, Index, SmallInteger, Text, literal_column
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped, mapped_column
 
@@ -30,7 +30,7 @@ class ProductRow(ScoringColumnsMixin, Base):
     review_count: Mapped[int] = mapped_column(default=0)
     rebuy_count: Mapped[int] = mapped_column(default=0)
     rating_avg: Mapped[float | None]
-    created_at: Mapped[datetime] = mapped_column(server_default=func.now())
+    created_at: Mapped[datetime] = mapped_column(default=lambda: datetime.now(UTC))
 
     # The fields of `ProductContent`.
     barcode: Mapped[str | None]

@@ -1,5 +1,6 @@
 """Brings parser and dictionary changes to the stored products."""
 
+import logging
 from collections.abc import Iterable
 
 from sqlalchemy import ColumnElement, or_, select
@@ -14,7 +15,11 @@ from curlprint.catalog.writing import (
     set_product_content,
 )
 from curlprint.ingredients.index_cache import load_ingredient_index
+from curlprint.labels.errors import LabelLimitError
+from curlprint.labels.index import IngredientIndex
 from curlprint.scoring.expressions import build_term_condition
+
+logger = logging.getLogger(__name__)
 
 
 def build_outdated_condition() -> ColumnElement[bool]:
@@ -52,6 +57,14 @@ async def reanalyze_products(session: AsyncSession, condition: ColumnElement[boo
         )
         products = (await session.scalars(statement)).all()
         for product in products:
-            set_product_content(product, ProductContent.model_validate(product), index)
+            _reanalyze_product(product, index)
         await flush_products(session, products)
     return len(product_ids)
+
+
+def _reanalyze_product(product: ProductRow, index: IngredientIndex) -> None:
+    try:
+        set_product_content(product, ProductContent.model_validate(product), index)
+    except LabelLimitError as error:
+        # A new dictionary entry can split a label into more items than the limit allows.
+        logger.warning("Product %s keeps its previous analysis: %s", product.id, error)

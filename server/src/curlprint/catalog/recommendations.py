@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, case, exists, select
+from sqlalchemy import ColumnElement, and_, case, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from curlprint.auth.models import UserRow
@@ -19,6 +19,7 @@ from curlprint.favorites.models import FavoriteRow
 from curlprint.profiles.schemas import HairProfile
 from curlprint.scoring.expressions import (
     build_avoided_condition,
+    build_compliant_score,
     build_score,
     build_supported_goal_count,
 )
@@ -31,16 +32,14 @@ _RATING_ORDER = (ProductRow.rating_avg.desc().nulls_last(), ProductRow.id)
 async def list_recommendations(
     session: AsyncSession, query: RecommendationQuery, user_id: UUID, profile: HairProfile
 ) -> Recommendations:
-    score = build_score(ProductRow, profile).label("score")
+    score = build_compliant_score(ProductRow, profile).label("score")
     great_match_score = SCORING_RULES.great_match_min_score
     # Supported goals break ties among the closest matches only.
     goal_count = case((score < great_match_score, build_supported_goal_count(ProductRow, profile)))
-    is_favorite = exists().where(
-        FavoriteRow.user_id == user_id, FavoriteRow.product_id == ProductRow.id
-    )
+    favorite_ids = select(FavoriteRow.product_id).where(FavoriteRow.user_id == user_id)
     statement = (
         select(*SUMMARY_COLUMNS, score)
-        .where(_build_candidate_condition(profile), ~is_favorite)
+        .where(_build_candidate_condition(profile), ProductRow.id.not_in(favorite_ids))
         .order_by(score.desc(), goal_count.desc(), *_RATING_ORDER)
         .limit(query.limit)
     )

@@ -3,7 +3,7 @@
 from collections.abc import Mapping, Sequence
 from typing import Any
 
-from sqlalchemy import ColumnElement, and_, exists, or_, select
+from sqlalchemy import ColumnElement, and_, case, exists, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from curlprint.catalog.barcodes import normalize_barcode
@@ -12,10 +12,18 @@ from curlprint.catalog.queries import SUMMARY_COLUMNS, fetch_summaries
 from curlprint.catalog.schemas import ProductPage, ProductSearchQuery
 from curlprint.catalog.spelling import find_corrections
 from curlprint.profiles.schemas import HairProfile
-from curlprint.scoring.expressions import build_avoided_condition, build_score
+from curlprint.scoring.expressions import (
+    build_avoided_condition,
+    build_compliant_score,
+    build_score,
+)
 from curlprint.text_search import build_relevance_rank, build_word_condition, extract_search_words
 
 _Conditions = Sequence[ColumnElement[bool]]
+
+# Both are below every score.
+_AVOIDED_RANK = -1
+_UNSCORED_RANK = -2
 
 
 async def search_products(
@@ -63,13 +71,17 @@ async def _fetch_page(
     conditions: _Conditions,
     order: Sequence[ColumnElement[Any]] = (),
 ) -> ProductPage:
-    products = await fetch_summaries(
-        session,
-        select(*SUMMARY_COLUMNS)
+    ranking = (*order, *POPULARITY_ORDER)
+    # Ranking the ids alone leaves the wide columns unread for every row outside the page.
+    page_ids = (
+        select(ProductRow.id)
         .where(IS_PUBLISHED, *conditions)
-        .order_by(*order, *POPULARITY_ORDER)
+        .order_by(*ranking)
         .offset(query.offset)
-        .limit(query.limit + 1),
+        .limit(query.limit + 1)
+    )
+    products = await fetch_summaries(
+        session, select(*SUMMARY_COLUMNS).where(ProductRow.id.in_(page_ids)).order_by(*ranking)
     )
     return ProductPage(
         items=products[: query.limit],
@@ -85,7 +97,8 @@ def _build_filters(query: ProductSearchQuery, profile: HairProfile | None) -> _C
     if profile and query.exclude_avoided:
         filters.append(ProductRow.is_scorable & ~build_avoided_condition(ProductRow, profile))
     if profile and query.min_score is not None:
-        score = build_score(ProductRow, profile)
+        build_row_score = build_compliant_score if query.exclude_avoided else build_score
+        score = build_row_score(ProductRow, profile)
         filters.append(ProductRow.is_scorable & (score >= query.min_score))
     return filters
 
@@ -94,11 +107,12 @@ def _build_profile_order(profile: HairProfile | None) -> list[ColumnElement[Any]
     """Order by best match, with avoided products and then unscored ones last."""
     if profile is None:
         return []
-    return [
-        ProductRow.is_scorable.desc(),
-        build_avoided_condition(ProductRow, profile).is_(True),
-        build_score(ProductRow, profile).desc(),
-    ]
+    match_rank = case(
+        (~ProductRow.is_scorable, _UNSCORED_RANK),
+        (build_avoided_condition(ProductRow, profile), _AVOIDED_RANK),
+        else_=build_compliant_score(ProductRow, profile),
+    )
+    return [match_rank.desc()]
 
 
 def _build_text_condition(

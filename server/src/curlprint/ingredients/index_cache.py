@@ -19,6 +19,7 @@ async def load_ingredient_index(session: AsyncSession) -> IngredientIndex:
     checksum = await session.scalar(_SELECT_CHECKSUM)
     index = _index_by_checksum.get(checksum)
     if index is None:
+        # Where two entries share a name the later one wins, so editors' entries come last.
         rows = await session.scalars(
             select(IngredientRow).order_by(
                 IngredientRow.is_editor_modified, IngredientRow.inci_name

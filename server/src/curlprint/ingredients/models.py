@@ -10,7 +10,7 @@ from sqlalchemy.orm import Mapped, mapped_column
 from curlprint.database import Base, create_enum_type
 from curlprint.ingredients.dictionary import IngredientEntry
 from curlprint.ingredients.functions import IngredientFunction
-from curlprint.labels.match_words import extract_match_words
+from curlprint.labels.index import extract_entry_match_words
 from curlprint.text_search import build_search_text
 
 
@@ -55,6 +55,4 @@ class IngredientRow(Base):
         self.search_text = build_search_text(
             entry.inci_name, entry.common_name or "", *entry.aliases, *entry.keywords
         )
-        self.match_words = extract_match_words(
-            " ".join([entry.inci_name, entry.common_name or "", *entry.keywords])
-        )
+        self.match_words = extract_entry_match_words(entry)

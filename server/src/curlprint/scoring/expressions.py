@@ -29,6 +29,11 @@ def build_score(model: ScoredModel, profile: HairProfile) -> ColumnElement[int]:
     return func.greatest(capped_score, SCORING_RULES.min_score, type_=Integer)
 
 
+def build_compliant_score(model: ScoredModel, profile: HairProfile) -> ColumnElement[int]:
+    """Return a cheaper `build_score` for a query that excludes the avoided rows."""
+    return build_score(model, profile.model_copy(update={"avoid": [], "custom_avoid": []}))
+
+
 def build_avoided_condition(model: ScoredModel, profile: HairProfile) -> ColumnElement[bool]:
     """Return whether a row lists, or may contain, an entry of the profile's avoid-list."""
     return or_(false(), *_build_violations(model, profile, include_may_contain=True))

@@ -28,11 +28,12 @@ _CATEGORIES_BY_KEYWORD = {
     for spelling in (category.value, *_CATEGORY_SYNONYMS.get(category, ()))
 }
 
+_INVISIBLE_CHARACTERS = re.compile(r"[\x00-\x08\x0e-\x1f\x7f\u200b\ufeff]")
 _CLAIM_SEPARATOR = re.compile(r"[|;\n]")
 _ZERO_FRACTION = re.compile(r"[.,]00?$")
 _SCIENTIFIC_NOTATION = re.compile(r"\d([.,]\d+)?E\+?\d+", re.IGNORECASE)
 # Thousands separators, and the '0123 and ="0123" forms that keep a leading zero.
-_NUMBER_DECORATIONS = re.compile(r"""[.,'’="]""")
+_NUMBER_DECORATIONS = re.compile(r"""[\s.,'’="]""")
 _UPC_A_LENGTH = 12
 _UPC_A_WITHOUT_LEADING_ZEROS = re.compile(r"\d{10,11}")
 
@@ -57,7 +58,12 @@ def parse_row(row: CsvRow) -> ProductContent:
 def _normalize_cell(cell: str) -> str:
     if cell.lower() in _EMPTY_MARKERS:
         return ""
-    return unicodedata.normalize("NFC", "\n".join(cell.splitlines()))
+    text = _INVISIBLE_CHARACTERS.sub("", "\n".join(cell.splitlines()))
+    return unicodedata.normalize("NFC", text)
+
+
+def _normalize_number(cell: str) -> str:
+    return _ZERO_FRACTION.sub("", unicodedata.normalize("NFKC", cell))
 
 
 def _describe_validation_error(error: ValidationError) -> str:
@@ -88,7 +94,7 @@ def _parse_barcode(cell: str) -> str | None:
             f"barcode {cell} is in scientific notation, which loses digits; "
             "format the column as text and enter it again"
         )
-    digits = _NUMBER_DECORATIONS.sub("", _ZERO_FRACTION.sub("", cell))
+    digits = _NUMBER_DECORATIONS.sub("", _normalize_number(cell))
     if _UPC_A_WITHOUT_LEADING_ZEROS.fullmatch(digits):
         digits = digits.zfill(_UPC_A_LENGTH)
     return normalize_barcode(digits)
@@ -102,7 +108,7 @@ def _parse_price_tier(cell: str) -> int | None:
     if not cell:
         return None
     for price_tier in (1, 2, 3):
-        if _ZERO_FRACTION.sub("", cell) in (str(price_tier), "$" * price_tier):
+        if _normalize_number(cell) in (str(price_tier), "$" * price_tier):
             return price_tier
     raise ValueError(f"price_tier must be 1, 2 or 3, got {cell!r}")
 

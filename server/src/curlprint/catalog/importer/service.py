@@ -6,7 +6,7 @@ from itertools import islice
 from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from curlprint.catalog.importer.csv_reader import CsvRow
@@ -14,9 +14,6 @@ from curlprint.catalog.importer.row_parser import parse_row
 from curlprint.catalog.models import IS_NOT_REJECTED, ProductRow
 from curlprint.catalog.schemas import ProductContent, ProductStatus
 from curlprint.catalog.writing import BATCH_SIZE, flush_products, set_product_content
-from curlprint.ingredients.bundled_sync import sync_bundled_entries
-from curlprint.ingredients.dictionary import load_bundled_entries
-from curlprint.ingredients.index_cache import load_ingredient_index
 from curlprint.labels.errors import LabelLimitError
 from curlprint.labels.index import IngredientIndex
 from curlprint.text_search import extract_search_words
@@ -45,11 +42,9 @@ class _ProtectedProductError(Exception):
     """The row matches a product that an import must not change."""
 
 
-async def import_rows(session: AsyncSession, rows: Iterable[CsvRow]) -> ImportReport:
-    # Concurrent imports would each create the products that have no barcode.
-    await session.execute(select(func.pg_advisory_xact_lock(func.hashtext("catalog import"))))
-    await sync_bundled_entries(session, load_bundled_entries())
-    index = await load_ingredient_index(session)
+async def import_rows(
+    session: AsyncSession, rows: Iterable[CsvRow], index: IngredientIndex
+) -> ImportReport:
     ids_by_identity = await _load_ids_by_identity(session)
 
     report = ImportReport()
