@@ -11,8 +11,6 @@ const CAMERA_PERMISSION =
 const PHOTOS_PERMISSION =
   'Curlprint uses only the photos you choose for your progress, reviews and product submissions.';
 
-const { API_BASE_URL, SENTRY_DSN, SUPPORT_EMAIL } = process.env;
-
 const config: ExpoConfig = {
   name: 'Curlprint',
   slug: 'curlprint',
@@ -69,9 +67,13 @@ const config: ExpoConfig = {
       { image: './assets/splash-icon.png', imageWidth: 160, backgroundColor: BACKGROUND_COLOR },
     ],
     // Uploads source maps, and fails a build without SENTRY_ORG, SENTRY_PROJECT and SENTRY_AUTH_TOKEN.
-    ...(SENTRY_DSN ? ['@sentry/react-native/expo'] : []),
+    ...(process.env.SENTRY_DSN ? ['@sentry/react-native/expo'] : []),
   ],
-  extra: { API_BASE_URL, SENTRY_DSN, SUPPORT_EMAIL },
+  extra: {
+    API_BASE_URL: process.env.API_BASE_URL,
+    SENTRY_DSN: process.env.SENTRY_DSN,
+    SUPPORT_EMAIL: process.env.SUPPORT_EMAIL,
+  },
 };
 
 export default config;

@@ -95,8 +95,13 @@ module.exports = defineConfig([
     languageOptions: { sourceType: 'commonjs', globals: { __dirname: 'readonly' } },
   },
   {
-    // A Playwright fixture must destructure its first parameter, and its `use` is not React's.
     files: ['e2e/**/*.ts'],
-    rules: { 'no-empty-pattern': 'off', 'react-hooks/rules-of-hooks': 'off' },
+    rules: {
+      // A Playwright fixture must destructure its first parameter, and its `use` is not React's.
+      'no-empty-pattern': 'off',
+      'react-hooks/rules-of-hooks': 'off',
+      // Metro does not bundle these files.
+      'expo/no-dynamic-env-var': 'off',
+    },
   },
 ]);

@@ -14,29 +14,27 @@ export type Network = ReturnType<typeof createNetwork>;
 
 export function createNetwork(page: Page) {
   const context = page.context();
-  const previewFiles = `${getRunVariable('PREVIEW_URL')}/**`;
+  const apiOrigin = getRunVariable('E2E_API_URL');
+  const apiUrls = `${apiOrigin}/**`;
   let offlineScript: { dispose(): Promise<void> } | undefined;
 
   async function interceptRoute(pattern: RoutePattern, handle: (route: Route) => Promise<void>) {
-    await page.route(`${getRunVariable('E2E_API_URL')}/**`, (route, request) =>
+    await page.route(apiUrls, (route, request) =>
       matchesPattern(pattern, request.method(), request.url()) ? handle(route) : route.fallback(),
     );
   }
 
   return {
-    /** Airplane mode. The app's own files still load, as on a phone, so it can be restarted. */
+    /** Fails every API request. The app's own files still load, so it can be restarted. */
     async goOffline() {
-      await context.route(previewFiles, async (route) =>
-        route.fulfill({ response: await route.fetch() }),
-      );
-      await context.setOffline(true);
-      // Chromium resets navigator.onLine on a reload, although requests still fail.
+      await context.route(apiUrls, abortRoute);
       offlineScript = await page.addInitScript(overrideOnlineStatus, false);
+      await page.evaluate(overrideOnlineStatus, false);
     },
 
     async goOnline() {
+      await context.unroute(apiUrls, abortRoute);
       await offlineScript?.dispose();
-      await context.setOffline(false);
       await page.evaluate(overrideOnlineStatus, true);
     },
 
@@ -53,7 +51,7 @@ export function createNetwork(page: Page) {
       let isFailing = true;
       await interceptRoute(pattern, (route) => {
         if (!isFailing) return route.fallback();
-        return response ? route.fulfill(response) : route.abort();
+        return response ? route.fulfill(response) : abortRoute(route);
       });
       return () => {
         isFailing = false;
@@ -75,7 +73,7 @@ export function createNetwork(page: Page) {
         command.catch(() => {});
       });
       await session.send('Fetch.enable', {
-        patterns: [{ urlPattern: `${getRunVariable('E2E_API_URL')}/*`, requestStage: 'Response' }],
+        patterns: [{ urlPattern: apiUrls, requestStage: 'Response' }],
       });
       return { isDropped: () => isDropped };
     },
@@ -85,12 +83,15 @@ export function createNetwork(page: Page) {
       const requests: string[] = [];
       page.on('request', (request) => {
         const { origin, pathname } = new URL(request.url());
-        if (origin === getRunVariable('E2E_API_URL'))
-          requests.push(`${request.method()} ${pathname}`);
+        if (origin === apiOrigin) requests.push(`${request.method()} ${pathname}`);
       });
       return requests;
     },
   };
+}
+
+function abortRoute(route: Route) {
+  return route.abort('internetdisconnected');
 }
 
 function overrideOnlineStatus(isOnline: boolean) {
