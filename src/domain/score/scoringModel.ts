@@ -58,27 +58,48 @@ export function createScoringModel(profile: HairProfile | null, rules: ScoringRu
 }
 
 export function findMatches(items: ScoringItem[], model: ScoringModel): Matches {
-  const { criteriaByFunction, termsByFirstWord } = model;
   const matches: Matches = new Map();
-
-  function addMatch(criterion: Criterion, index: number) {
-    const indexes = matches.get(criterion);
-    if (!indexes) matches.set(criterion, [index]);
-    else if (!indexes.includes(index)) indexes.push(index);
-  }
-
-  items.forEach(({ functions, matchWords }, index) => {
-    for (const ingredientFunction of functions) {
-      criteriaByFunction.get(ingredientFunction)?.forEach((match) => addMatch(match, index));
-    }
-    if (termsByFirstWord.size === 0) return;
-    for (const matchWord of matchWords) {
-      termsByFirstWord.get(matchWord)?.forEach((term) => {
-        if (term.words.every((word) => matchWords.includes(word))) addMatch(term, index);
-      });
-    }
-  });
+  addFunctionMatches(matches, items, model);
+  if (model.termsByFirstWord.size > 0) addTermMatches(matches, items, model);
   return matches;
+}
+
+// These loops run for every item of every listed product. They use indexes because Hermes has no
+// JIT compiler to remove the cost of iterators and callbacks.
+function addFunctionMatches(matches: Matches, items: ScoringItem[], model: ScoringModel) {
+  for (let itemIndex = 0; itemIndex < items.length; itemIndex++) {
+    const { functions } = items[itemIndex]!;
+    for (let functionIndex = 0; functionIndex < functions.length; functionIndex++) {
+      const criteria = model.criteriaByFunction.get(functions[functionIndex]!);
+      if (!criteria) continue;
+      for (let criterionIndex = 0; criterionIndex < criteria.length; criterionIndex++) {
+        addMatch(matches, criteria[criterionIndex]!, itemIndex);
+      }
+    }
+  }
+}
+
+function addTermMatches(matches: Matches, items: ScoringItem[], model: ScoringModel) {
+  for (let itemIndex = 0; itemIndex < items.length; itemIndex++) {
+    const { matchWords } = items[itemIndex]!;
+    for (let wordIndex = 0; wordIndex < matchWords.length; wordIndex++) {
+      const terms = model.termsByFirstWord.get(matchWords[wordIndex]!);
+      if (!terms) continue;
+      for (const term of terms) {
+        if (hasAllWords(matchWords, term.words)) addMatch(matches, term, itemIndex);
+      }
+    }
+  }
+}
+
+function addMatch(matches: Matches, criterion: Criterion, itemIndex: number) {
+  const indexes = matches.get(criterion);
+  if (!indexes) matches.set(criterion, [itemIndex]);
+  else if (!indexes.includes(itemIndex)) indexes.push(itemIndex);
+}
+
+function hasAllWords(matchWords: string[], termWords: string[]): boolean {
+  return termWords.every((word) => matchWords.includes(word));
 }
 
 export function isAvoidCriterion(criterion: Criterion): criterion is AvoidCriterion {
