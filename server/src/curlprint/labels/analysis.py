@@ -7,7 +7,6 @@ from curlprint.labels.claims.checks import LabelContents, check_claim, check_goa
 from curlprint.labels.errors import LabelLimitError
 from curlprint.labels.index import IngredientIndex
 from curlprint.labels.keywords import infer_keywords
-from curlprint.labels.match_words import extract_match_words
 from curlprint.labels.matching.items import ParsedItem
 from curlprint.labels.parser import ParsedLabel, parse_label
 from curlprint.labels.schemas import (
@@ -62,21 +61,17 @@ def _parse_within_limits(text: str, index: IngredientIndex) -> ParsedLabel:
 def _build_label_item(item: ParsedItem, index: IngredientIndex) -> LabelItem:
     match = item.match
     entry = match.entry if match else None
-    printed_words = extract_match_words(item.name)
-    other_words = index.get_match_words(entry) if entry else infer_keywords(item.name)
+    printed_words = set(index.get_name_match_words(item.name))
+    other_words = index.get_entry_match_words(entry) if entry else infer_keywords(item.name)
+    common_name = entry.common_name if entry else None
+    if common_name and printed_words.issuperset(index.get_name_match_words(common_name)):
+        common_name = None
     return LabelItem(
         name=item.name,
         functions=list(match.functions) if match else [],
-        match_words=list(dict.fromkeys(printed_words + other_words)),
+        match_words=sorted(printed_words.union(other_words)),
         inci_name=entry.inci_name if entry else None,
-        common_name=_select_common_name(entry.common_name, printed_words) if entry else None,
+        common_name=common_name,
         explanation=match.explanation if match else None,
         match_kind=match.kind if match else MatchKind.UNKNOWN,
     )
-
-
-def _select_common_name(common_name: str | None, printed_words: list[str]) -> str | None:
-    """Return `common_name` unless the printed name already has all its words."""
-    if common_name is None or set(printed_words).issuperset(extract_match_words(common_name)):
-        return None
-    return common_name

@@ -9,7 +9,7 @@ from rapidfuzz.distance import OSA
 
 from curlprint.ingredients.dictionary import IngredientEntry
 from curlprint.labels.match_words import extract_match_words, extract_words
-from curlprint.labels.matching.plants import PlantVocabulary, is_plant_entry
+from curlprint.labels.matching.plants import PlantVocabulary, get_plant_words
 from curlprint.labels.text.splitting import PARENTHETICAL
 
 
@@ -28,20 +28,27 @@ class IngredientIndex:
     def __init__(self, entries: Iterable[IngredientEntry]) -> None:
         entries = list(entries)
         names = _list_names(entries)
-        self._names_by_key = {"".join(name.words): name for name in names}
+        self._names_by_key = {_build_key(name.words): name for name in names}
+        self._entries_by_text = {
+            name.text.lower(): self._names_by_key[_build_key(name.words)].entry for name in names
+        }
         self._keys_by_length: dict[int, list[str]] = defaultdict(list)
         for key in self._names_by_key:
             self._keys_by_length[len(key)].append(key)
-        self._names_by_first_word: dict[str, list[IndexedName]] = defaultdict(list)
-        self._words_by_inci_name: dict[str, set[str]] = defaultdict(set)
+        self._names_by_inci_name: dict[str, list[IndexedName]] = defaultdict(list)
+        self._inci_names_by_word: dict[str, set[str]] = defaultdict(set)
         for name in names:
-            self._names_by_first_word[name.words[0]].append(name)
-            self._words_by_inci_name[name.entry.inci_name].update(name.words)
+            self._names_by_inci_name[name.entry.inci_name].append(name)
+            for word in name.words:
+                self._inci_names_by_word[word].add(name.entry.inci_name)
+        self._match_words_by_text = {
+            text: extract_match_words(text) for text in self._entries_by_text
+        }
         self._match_words_by_inci_name = {
             entry.inci_name: extract_entry_match_words(entry) for entry in entries
         }
-        self.words = frozenset(word for name in names for word in name.words)
-        self.first_words = frozenset(self._names_by_first_word)
+        self.words = frozenset(self._inci_names_by_word)
+        self.first_words = frozenset(name.words[0] for name in names)
         self.final_words = frozenset(name.words[-1] for name in names)
         self.plants = PlantVocabulary((name.words, name.entry) for name in names)
 
@@ -49,8 +56,12 @@ class IngredientIndex:
         """Return the entry that has `name` as its INCI name, common name or alias."""
         return self.find_entry_by_words(extract_words(name))
 
+    def find_entry_by_spelling(self, name: str) -> IngredientEntry | None:
+        """A faster `find_entry` for a `name` that differs from the dictionary's only in case."""
+        return self._entries_by_text.get(name.lower())
+
     def find_entry_by_words(self, words: list[str]) -> IngredientEntry | None:
-        name = self._names_by_key.get("".join(words))
+        name = self._names_by_key.get(_build_key(words))
         return name.entry if name else None
 
     def find_entry_by_mixed_names(self, words: list[str]) -> IngredientEntry | None:
@@ -59,10 +70,12 @@ class IngredientIndex:
         Examples are "water aqua eau" and "cocos nucifera coconut oil".
         """
         word_set = set(words)
-        for word in words:
-            for name in self._names_by_first_word.get(word, ()):
-                entry_words = self._words_by_inci_name[name.entry.inci_name]
-                if word_set <= entry_words and word_set.issuperset(name.words):
+        if not word_set or not word_set <= self.words:
+            return None
+        inci_names = set.intersection(*(self._inci_names_by_word[word] for word in word_set))
+        for inci_name in sorted(inci_names):
+            for name in self._names_by_inci_name[inci_name]:
+                if word_set.issuperset(name.words):
                     return name.entry
         return None
 
@@ -70,7 +83,7 @@ class IngredientIndex:
         self, words: list[str], max_distance: int
     ) -> list[tuple[IndexedName, int]]:
         """Return the names within `max_distance` edits and their distances, closest first."""
-        key = "".join(words)
+        key = _build_key(words)
         candidate_keys: list[str] = []
         for length in range(len(key) - max_distance, len(key) + max_distance + 1):
             candidate_keys += self._keys_by_length.get(length, ())
@@ -79,8 +92,27 @@ class IngredientIndex:
         )
         return [(self._names_by_key[key], int(distance)) for key, distance, _ in results]
 
-    def get_match_words(self, entry: IngredientEntry) -> list[str]:
+    def get_entry_match_words(self, entry: IngredientEntry) -> list[str]:
         return self._match_words_by_inci_name[entry.inci_name]
+
+    def get_name_match_words(self, name: str) -> list[str]:
+        """Return `extract_match_words(name)`, which is precomputed for the dictionary's names."""
+        return self._match_words_by_text.get(name.lower()) or extract_match_words(name)
+
+
+def extract_entry_match_words(entry: IngredientEntry) -> list[str]:
+    """Return the match words that `entry` contributes to a label item."""
+    # Only aliases with one distinctive word count ("SLS", "Linseed Oil"). The words of longer ones
+    # combine into other names: "Black Castor Oil" would make castor seed oil a black seed oil.
+    alias_words = [get_plant_words(extract_words(alias)) for alias in entry.aliases]
+    distinctive_words = [words[0] for words in alias_words if len(words) == 1]
+    return extract_match_words(
+        " ".join([entry.inci_name, entry.common_name or "", *entry.keywords, *distinctive_words])
+    )
+
+
+def _build_key(words: list[str]) -> str:
+    return "".join(words).replace("hydrolysed", "hydrolyzed")
 
 
 def _list_names(entries: list[IngredientEntry]) -> list[IndexedName]:
@@ -99,13 +131,3 @@ def _list_names(entries: list[IngredientEntry]) -> list[IndexedName]:
         IndexedName(text, extract_words(text), entry) for text, entry in shortened_texts + texts
     )
     return [name for name in names if name.words]
-
-
-def extract_entry_match_words(entry: IngredientEntry) -> list[str]:
-    """Return the match words that `entry` contributes to a label item."""
-    # The words of a chemical's longer aliases would combine into the names of other chemicals:
-    # "Sodium Lauryl Ether Sulfate" has every word of "Sodium Lauryl Sulfate".
-    aliases = [alias for alias in entry.aliases if is_plant_entry(entry) or alias.isalpha()]
-    return extract_match_words(
-        " ".join([entry.inci_name, entry.common_name or "", *entry.keywords, *aliases])
-    )

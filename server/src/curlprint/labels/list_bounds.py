@@ -2,6 +2,7 @@
 
 from itertools import takewhile
 
+from curlprint.ingredients.functions import IngredientFunction as Function
 from curlprint.labels.index import IngredientIndex
 from curlprint.labels.matching.items import ParsedItem, count_recognized
 from curlprint.labels.text.names import extract_name_words
@@ -10,33 +11,39 @@ from curlprint.labels.text.prose import is_prose
 Fragment = list[ParsedItem]
 Sentence = list[Fragment]
 
-# With this many recognized names, text is a list even if it also holds prose.
+# Marketing names oils, proteins and vitamins, but seldom ingredients with these functions.
+_TECHNICAL_FUNCTIONS = frozenset(
+    {
+        Function.SOLVENT,
+        Function.SURFACTANT_HARSH,
+        Function.SURFACTANT_MILD,
+        Function.PRESERVATIVE,
+        Function.EMULSIFIER,
+        Function.THICKENER,
+        Function.CONDITIONING_AGENT,
+        Function.CHELATOR,
+        Function.PH_ADJUSTER,
+    }
+)
+# With this many recognized names, or technical ones, text is a list even if it also holds prose.
 _MIN_NAMES_IN_FRAGMENT = 4
 _MIN_NAMES_IN_SENTENCE = 5
+_MIN_TECHNICAL_NAMES = 2
 _MIN_INGREDIENT_WORD_LENGTH = 5
 
 
 def select_list_items(sentences: list[Sentence], index: IngredientIndex) -> list[ParsedItem]:
     """Return the items of the list. Unknown text inside the list is kept."""
-    name_counts = [_count_listed_names(sentence) for sentence in sentences]
-    required_count = min(max(name_counts, default=0), _MIN_NAMES_IN_SENTENCE)
-    list_indexes = [
-        sentence_index
-        for sentence_index, name_count in enumerate(name_counts)
-        if name_count >= (required_count if _is_prose_fragment(sentences[sentence_index][0]) else 1)
-        and name_count > 0
-    ]
+    list_indexes = _find_list_sentences(sentences)
     if not list_indexes:
-        return _flatten_fragments(
-            [
-                fragment
-                for sentence in sentences
-                if not _is_prose_fragment(sentence[0])
-                for fragment in sentence
-            ]
-        )
+        return [
+            item
+            for sentence in sentences
+            if not _is_prose_fragment(sentence[0])
+            for item in flatten_fragments(sentence)
+        ]
     start, end = list_indexes[0], list_indexes[-1] + 1
-    is_period_separated = end - start > 1 and all(len(s) == 1 for s in sentences[start:end])
+    is_period_separated = end - start > 1 and max(map(len, sentences[start:end])) == 1
     while start > 0 and _extends_list(sentences[start - 1], is_period_separated, index):
         start -= 1
     while end < len(sentences) and _extends_list(sentences[end], is_period_separated, index):
@@ -44,10 +51,28 @@ def select_list_items(sentences: list[Sentence], index: IngredientIndex) -> list
     return _trim_prose([fragment for sentence in sentences[start:end] for fragment in sentence])
 
 
-def _count_listed_names(sentence: Sentence) -> int:
-    return count_recognized(
-        _flatten_fragments([fragment for fragment in sentence if not _is_prose_fragment(fragment)])
-    )
+def flatten_fragments(fragments: list[Fragment]) -> list[ParsedItem]:
+    return [item for fragment in fragments for item in fragment]
+
+
+def _find_list_sentences(sentences: list[Sentence]) -> list[int]:
+    """Return the indexes of the sentences that list names. One that opens as prose needs many."""
+    listed_items = [
+        flatten_fragments([fragment for fragment in sentence if not _is_prose_fragment(fragment)])
+        for sentence in sentences
+    ]
+    name_counts = list(map(count_recognized, listed_items))
+    required_count = min(max(name_counts, default=0), _MIN_NAMES_IN_SENTENCE)
+    return [
+        sentence_index
+        for sentence_index, name_count in enumerate(name_counts)
+        if name_count > 0
+        and (
+            name_count >= required_count
+            or not _is_prose_fragment(sentences[sentence_index][0])
+            or _has_technical_names(listed_items[sentence_index])
+        )
+    ]
 
 
 def _extends_list(sentence: Sentence, is_period_separated: bool, index: IngredientIndex) -> bool:
@@ -67,29 +92,36 @@ def _trim_prose(fragments: list[Fragment]) -> list[ParsedItem]:
         for fragment_index, fragment in enumerate(fragments)
         if count_recognized(fragment) and not _is_prose_fragment(fragment)
     ]
-    items = _flatten_fragments(fragments)
-    first_offset = sum(map(len, fragments[: name_indexes[0]]))
-    end_offset = sum(map(len, fragments[: name_indexes[-1] + 1]))
-    while items[first_offset].match is None:
-        first_offset += 1
-    while items[end_offset - 1].match is None:
-        end_offset -= 1
-    leading_items = _take_until_prose(items[:first_offset][::-1])[::-1]
-    return leading_items + items[first_offset:end_offset] + _take_until_prose(items[end_offset:])
+    items = flatten_fragments(fragments)
+    start = sum(map(len, fragments[: name_indexes[0]]))
+    end = sum(map(len, fragments[: name_indexes[-1] + 1]))
+    while items[start].match is None:
+        start += 1
+    while items[end - 1].match is None:
+        end -= 1
+    leading_items = _take_until_prose(items[:start][::-1])[::-1]
+    return leading_items + items[start:end] + _take_until_prose(items[end:])
 
 
 def _take_until_prose(items: list[ParsedItem]) -> list[ParsedItem]:
     return list(takewhile(lambda item: not _is_prose_item(item), items))
 
 
-def _flatten_fragments(fragments: list[Fragment]) -> list[ParsedItem]:
-    return [item for fragment in fragments for item in fragment]
-
-
 def _is_prose_fragment(fragment: Fragment) -> bool:
     return (
-        any(map(_is_prose_item, fragment)) and count_recognized(fragment) < _MIN_NAMES_IN_FRAGMENT
+        any(map(_is_prose_item, fragment))
+        and count_recognized(fragment) < _MIN_NAMES_IN_FRAGMENT
+        and not _has_technical_names(fragment)
     )
+
+
+def _has_technical_names(items: list[ParsedItem]) -> bool:
+    technical_names = {
+        item.name.lower()
+        for item in items
+        if item.match and not _TECHNICAL_FUNCTIONS.isdisjoint(item.match.functions)
+    }
+    return len(technical_names) >= _MIN_TECHNICAL_NAMES
 
 
 def _is_prose_item(item: ParsedItem) -> bool:

@@ -19,8 +19,9 @@ def extract_match_words(text: str) -> list[str]:
 
 def extract_words(text: str) -> list[str]:
     """Return the runs of letters and digits in `text`, in lower case and without accents."""
-    unaccented_text = _COMBINING_MARKS.sub("", unicodedata.normalize("NFKD", text))
-    return _WORD.findall(unaccented_text.lower().replace("sulph", "sulf"))
+    if not text.isascii():
+        text = _COMBINING_MARKS.sub("", unicodedata.normalize("NFKD", text))
+    return _WORD.findall(text.lower().replace("sulph", "sulf"))
 
 
 def _singularize_word(word: str) -> str:

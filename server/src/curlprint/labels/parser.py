@@ -5,18 +5,20 @@ from dataclasses import dataclass
 
 from curlprint.labels.fragments import read_fragment
 from curlprint.labels.index import IngredientIndex
-from curlprint.labels.list_bounds import Fragment, Sentence, select_list_items
+from curlprint.labels.list_bounds import Fragment, Sentence, flatten_fragments, select_list_items
 from curlprint.labels.matching.items import ParsedItem, count_recognized
-from curlprint.labels.matching.names import match_name
+from curlprint.labels.rejoining import rejoin_hyphenated_words, rejoin_split_names
 from curlprint.labels.shared_forms import distribute_shared_forms
 from curlprint.labels.text.annotations import remove_annotations, separate_statements
 from curlprint.labels.text.free_of_statements import remove_free_of_statements
-from curlprint.labels.text.names import extract_name_words
 from curlprint.labels.text.normalization import normalize_label_text
-from curlprint.labels.text.sections import split_sections
+from curlprint.labels.text.sections import split_at_headings, split_may_contain
 from curlprint.labels.text.splitting import split_outside_parentheses, split_sentences
 
 _LINE_BREAK = re.compile("\n")
+_WATER_NAME = re.compile(r"(?:aqua|water)\b", re.IGNORECASE)
+_MIN_NAMES_UNDER_HEADING = 2
+_MIN_NAMES_IN_PREAMBLE = 4
 
 
 @dataclass(frozen=True, slots=True)
@@ -26,57 +28,64 @@ class ParsedLabel:
 
 
 def parse_label(text: str, index: IngredientIndex) -> ParsedLabel:
-    text = remove_annotations(remove_free_of_statements(normalize_label_text(text)))
-    sections = split_sections(separate_statements(text))
+    text = rejoin_hyphenated_words(normalize_label_text(text), index)
+    text = remove_annotations(remove_free_of_statements(text))
+    preamble, *sections = (
+        _parse_section(section, index) for section in split_at_headings(separate_statements(text))
+    )
+    if _is_preamble_a_list(preamble, sections):
+        sections.insert(0, preamble)
     return ParsedLabel(
-        ingredients=_parse_list(sections.ingredients, index),
-        may_contain=_parse_list(sections.may_contain, index),
+        ingredients=[item for section in sections for item in section.ingredients],
+        may_contain=[item for section in sections for item in section.may_contain],
+    )
+
+
+def _is_preamble_a_list(preamble: ParsedLabel, sections: list[ParsedLabel]) -> bool:
+    """Tell a list with no heading from a title such as "Shea Butter & Keratin"."""
+    headed_name_count = sum(count_recognized(section.ingredients) for section in sections)
+    return (
+        headed_name_count < _MIN_NAMES_UNDER_HEADING
+        or count_recognized(preamble.ingredients) >= _MIN_NAMES_IN_PREAMBLE
+        or any(_WATER_NAME.match(item.name) for item in preamble.ingredients)
+    )
+
+
+def _parse_section(text: str, index: IngredientIndex) -> ParsedLabel:
+    main_list, may_contain_lists = split_may_contain(text)
+    return ParsedLabel(
+        ingredients=_parse_list(main_list, index),
+        may_contain=[item for names in may_contain_lists for item in _parse_list(names, index)],
     )
 
 
 def _parse_list(text: str, index: IngredientIndex) -> list[ParsedItem]:
+    sentences = _read_sentences(text, index)
+    items = [item for sentence in sentences for item in flatten_fragments(sentence)]
+    if count_recognized(items) == len(items):
+        return items
+    return select_list_items(rejoin_split_names(sentences, index), index)
+
+
+def _read_sentences(text: str, index: IngredientIndex) -> list[Sentence]:
     sentences: list[Sentence] = []
     for fragment_texts in split_sentences(text):
         sentences.append([])
         for fragment_text in distribute_shared_forms(fragment_texts, index):
-            first_line, *other_lines = _read_lines(fragment_text, index)
-            sentences[-1].append(first_line)
-            sentences += ([line] for line in other_lines)
-    return select_list_items(_rejoin_split_names(sentences, index), index)
+            if "\n" in fragment_text:
+                first_line, *other_lines = _read_lines(fragment_text, index)
+                sentences[-1].append(first_line)
+                sentences += ([line] for line in other_lines)
+            else:
+                sentences[-1].append(read_fragment(fragment_text, index))
+    return sentences
 
 
 def _read_lines(text: str, index: IngredientIndex) -> list[Fragment]:
     """Read `text` as one wrapped line, or as separate lines if that recognizes as many names."""
     items = read_fragment(text, index)
-    if "\n" not in text or count_recognized(items) == len(items):
+    if count_recognized(items) == len(items):
         return [items]
     lines = [read_fragment(line, index) for line in split_outside_parentheses(text, _LINE_BREAK)]
     recognized_count = sum(map(count_recognized, lines))
     return lines if recognized_count >= max(count_recognized(items), 1) else [items]
-
-
-def _rejoin_split_names(sentences: list[Sentence], index: IngredientIndex) -> list[Sentence]:
-    """Undo a stray separator inside a name, as in "Cetearyl, Alcohol". Drop empty fragments."""
-    previous_fragment: Fragment = []
-    for sentence in sentences:
-        for fragment in filter(None, sentence):
-            if previous_fragment and (
-                item := _join_items(previous_fragment[-1], fragment[0], index)
-            ):
-                previous_fragment[-1] = item
-                del fragment[0]
-            previous_fragment = fragment or previous_fragment
-    return [list(filter(None, sentence)) for sentence in sentences if any(sentence)]
-
-
-def _join_items(first: ParsedItem, second: ParsedItem, index: IngredientIndex) -> ParsedItem | None:
-    if first.match and second.match:
-        return None
-    name = f"{first.name} {second.name}"
-    item = ParsedItem(name, match_name(extract_name_words(name), index))
-    if item.match is None:
-        return None
-    if known_match := first.match or second.match:
-        is_other_entry = item.match.entry is not None and item.match.entry is not known_match.entry
-        return item if is_other_entry else None
-    return item if item.match.entry or item.warning_functions else None

@@ -1,4 +1,4 @@
-"""Completes plant names that share one form, as in "Extracts of Rosemary, Nettle and Sage"."""
+"""Completes names that share a word, as in "Extracts of Sage and Nettle" or "Oat and Soy Oils"."""
 
 import re
 
@@ -8,42 +8,72 @@ from curlprint.labels.matching.plants import PLANT_FORMS
 from curlprint.labels.text.names import clean_name, extract_name_words
 from curlprint.labels.text.splitting import mask_parentheticals, split_outside_parentheses
 
-_INTRODUCTION = re.compile(
-    r"""\b(?:an?\s)?(?:(?:aqueous|herbal|botanical)\s(?:_+\s)?)?
+_LEADING_FORM = re.compile(
+    r"""\b(?:an?\s)?(?:(?P<aqueous>aqueous\s(?:_+\s)?)|herbal\s|botanical\s)?
     (?P<form>extract|infusion|essential\soil|oil)s?(?:\sblend)?\sof\b:?""",
     re.IGNORECASE | re.VERBOSE,
 )
+_TRAILING_FORM = re.compile(
+    r"\s((?:essential\s)?oil(?=s)|butter(?=s)|extract(?=s)|protein|paraben|alcohol)s?\W{0,3}$",
+    re.IGNORECASE,
+)
 _AND = re.compile(r"(?:^|\s)(?:and|&)\s", re.IGNORECASE)
+# A cheap test that spares most labels the full patterns.
+_SHARED_FORM_HINT = re.compile(r"of\b|and\s|&")
 
 
 def distribute_shared_forms(fragments: list[str], index: IngredientIndex) -> list[str]:
-    """Append the form that "extracts of" or "oils of" announces to each plant that follows."""
+    """Return `fragments` with a shared form appended to each name that lacks it."""
+    if not _SHARED_FORM_HINT.search(" ".join(fragments).lower()):
+        return fragments
+    return _distribute_trailing_forms(_distribute_leading_forms(fragments, index), index)
+
+
+def _distribute_leading_forms(fragments: list[str], index: IngredientIndex) -> list[str]:
     completed_fragments = []
     form = None
     for fragment in fragments:
         text = fragment
-        if introduction := _find_introduction(fragment, index):
-            form = introduction["form"].title().replace("Infusion", "Extract")
-            completed_fragments.append(fragment[: introduction.start()])
-            text = fragment[introduction.end() :]
+        match = _LEADING_FORM.search(mask_parentheticals(fragment))
+        if match and not index.find_entry(fragment):
+            form = match["form"].title().replace("Infusion", "Extract")
+            prefix = fragment[: match.start()].strip()
+            completed_fragments += filter(None, [prefix, "Water" if match["aqueous"] else None])
+            text = fragment[match.end() :]
         if form is None:
             completed_fragments.append(text)
             continue
-        for part in filter(str.strip, split_outside_parentheses(text, _AND)):
-            form = form if _is_plant_without_form(part, index) else None
+        for part in _split_at_and(text):
+            form = form if form and _accepts_form(part, form, index) else None
             completed_fragments.append(f"{clean_name(part)} {form}" if form else part)
     return completed_fragments
 
 
-def _find_introduction(fragment: str, index: IngredientIndex) -> re.Match[str] | None:
-    if "of" not in fragment.lower() or index.find_entry(fragment):
-        return None
-    return _INTRODUCTION.search(mask_parentheticals(fragment))
+def _distribute_trailing_forms(fragments: list[str], index: IngredientIndex) -> list[str]:
+    completed_fragments: list[str] = []
+    for fragment in fragments:
+        match = _AND.search(fragment) and _TRAILING_FORM.search(fragment)
+        if not match:
+            completed_fragments.append(fragment)
+            continue
+        completed_fragments += _split_at_and(fragment)
+        for part_index in reversed(range(len(completed_fragments) - 1)):
+            part = completed_fragments[part_index]
+            if not _accepts_form(part, match[1], index):
+                break
+            completed_fragments[part_index] = f"{clean_name(part)} {match[1]}"
+    return completed_fragments
 
 
-def _is_plant_without_form(text: str, index: IngredientIndex) -> bool:
+def _split_at_and(text: str) -> list[str]:
+    return [part.strip() for part in split_outside_parentheses(text, _AND) if part.strip()]
+
+
+def _accepts_form(text: str, form: str, index: IngredientIndex) -> bool:
     words = extract_name_words(text)
-    return (
-        PLANT_FORMS.isdisjoint(words)
-        and infer_botanical_family([*words, "extract"], index.plants) is not None
-    )
+    if not words or not PLANT_FORMS.isdisjoint(words):
+        return False
+    if index.find_entry_by_words([*words, *form.lower().split()]):
+        return True
+    is_plant_form = form.lower().split()[-1] in PLANT_FORMS
+    return is_plant_form and infer_botanical_family([*words, "extract"], index.plants) is not None

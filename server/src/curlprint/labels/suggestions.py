@@ -1,12 +1,12 @@
 """Suggests dictionary names for the printed names that a member should check."""
 
 from curlprint.labels.index import IngredientIndex
+from curlprint.labels.matching.misspellings import find_misspelled_entry
 from curlprint.labels.schemas import DoubtfulName, LabelAnalysis, LabelItem, MatchKind
 from curlprint.labels.text.names import extract_name_words
 
 _MAX_SUGGESTION_COUNT = 3
 _CHARACTERS_PER_EDIT = 3
-_DOUBTFUL_MATCH_KINDS = (MatchKind.UNKNOWN, MatchKind.MISSPELLING)
 
 
 def list_doubtful_names(analysis: LabelAnalysis, index: IngredientIndex) -> list[DoubtfulName]:
@@ -14,12 +14,19 @@ def list_doubtful_names(analysis: LabelAnalysis, index: IngredientIndex) -> list
     items_by_name = {
         item.name: item
         for item in analysis.ingredients + analysis.may_contain
-        if item.match_kind in _DOUBTFUL_MATCH_KINDS
+        if _is_doubtful(item, index)
     }
     return [
         DoubtfulName(name=name, suggestions=_suggest_names(item, index))
         for name, item in items_by_name.items()
     ]
+
+
+def _is_doubtful(item: LabelItem, index: IngredientIndex) -> bool:
+    if item.match_kind is MatchKind.INFERRED:
+        # A family rule also accepts some misspellings, such as "Behetrimonium Chloride".
+        return find_misspelled_entry(extract_name_words(item.name), index) is not None
+    return item.match_kind is not MatchKind.EXACT
 
 
 def _suggest_names(item: LabelItem, index: IngredientIndex) -> list[str]:

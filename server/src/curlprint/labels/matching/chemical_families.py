@@ -16,6 +16,7 @@ from curlprint.labels.matching.nomenclature import (
     FATTY_ACID_ESTER,
     FATTY_ALKYL,
     FATTY_STEM,
+    INNER_WORD,
     NUMBER,
     POLYETHER,
     POLYMER,
@@ -30,21 +31,16 @@ _SILICONE_NAME = rf"""
     (?:{CATION}\s)? (?:(?:{SUBSTITUENT}|{_SOLUBLE_GROUP}|{ETHOXYLATE}\s{NUMBER}\spg)\s){{0,6}}
     {SILICONE}
     (?:(?:\s(?:{SUBSTITUENT}|{_SOLUBLE_GROUP})){{0,3}}
-       \s(?:{_SOLUBLE_GROUP}|{POLYMER}|{ANION}|{FATTY_ACID_ESTER}|ether|esters?
-           |phosphate|succinate|thiosulfate|acetate|benzoate|phthalate|silylate|beeswax))?
-"""
-# A word of a monomer or of a protein's source. The excluded words end a neighbouring name.
-_INNER_WORD = rf"""
-    (?:(?!(?:sulfate|sulfonate|alcohol|denat|ethanol|parfum|fragrance|aqua|water|limonene|linalool
-            |{POLYMER}|{SILICONE}|{PROTEIN})\b)[a-z0-9]+)
+       \s(?:{_SOLUBLE_GROUP}|{POLYMER}|{ANION}|{FATTY_ACID_ESTER}|ether|esters?|beeswax
+           |(?:phosph|succin|thiosulf|acet|benzo|phthal|silyl|adip|lact|polyacryl)ate))?
 """
 _PROTEIN_NAME = rf"""
-    (?:{CATION}\s)? (?:{SUBSTITUENT}\s){{0,3}}
-    (?: hydroly[sz]ed\s (?:{_INNER_WORD}\s){{0,5}} {PROTEIN}
-      | hydroly[sz]ed\s (?:silk|quinoa|oats?|soy|wheat|actin|fibronectin)
-      | (?:[a-z]+\s[a-z]+\s(?:[a-z]+\s)?(?=seed|kernel|germ|bran))? {_INNER_WORD}\s
-            (?:proteins?|peptides?)
-      | (?:[sr]h\s)? (?:di|tri|tetra|penta|hexa|hepta|octa|nona|deca|oligo|poly)peptide\s{NUMBER})
+    (?:(?:{CATION}|quaternium\s{NUMBER})\s){{0,2}} (?:{SUBSTITUENT}\s){{0,3}}
+    (?: (?:hydrol[iy][sz]ed\s (?:{INNER_WORD}\s){{0,5}})? {PROTEIN}
+      | hydrol[iy][sz]ed\s (?:silk|(?:chenopodium\s)?quinoa|oats?|soy(?:bean)?|wheat) (?:\sseed)?
+      | (?:(?:{INNER_WORD}\s){{1,3}}(?:seed|kernel|germ|bran|gluten)|{INNER_WORD})
+            \s(?:protein|(?:poly)?peptide)s?
+      | (?:(?:[sr]h|sr)\s)? [a-z]+peptide\s{NUMBER} (?:\s(?:sp|amide|acetate|dimer|hcl)){{0,2}})
     (?:\spg\spropyl\s[a-z]*silane[a-z]+|\shydrolysate|\sextract)?
 """
 
@@ -76,14 +72,14 @@ _RULES = (
         Function.SILICONE_SOLUBLE,
     ),
     _define_rule(
-        rf"""{_SILICONE_NAME}
-        | (?=.*\b{SILICONE}\b) (?:(?:{_INNER_WORD}|{SILICONE})\s){{1,9}} {POLYMER}""",
+        rf"""{_SILICONE_NAME} | silicone(?:\soil)?
+        | (?=.*\b{SILICONE}\b) (?:(?:{INNER_WORD}|{SILICONE})\s){{1,9}} {POLYMER}""",
         "a silicone, which smooths hair and can build up",
         Function.SILICONE_INSOLUBLE,
     ),
     _define_rule(
         rf"""{_PROTEIN_NAME}
-        | (?:{_INNER_WORD}\s){{1,6}} {PROTEIN}\s (?:{_INNER_WORD}\s){{0,3}} {POLYMER}""",
+        | (?:{INNER_WORD}\s){{1,6}} {PROTEIN}\s (?:{INNER_WORD}\s){{0,3}} {POLYMER}""",
         "a protein or peptide, which clings to hair and makes it feel stronger",
         Function.PROTEIN,
     ),
@@ -101,13 +97,13 @@ _RULES = (
         Function.DRYING_ALCOHOL,
     ),
     _define_rule(
-        rf"(?:hydrogenated\s)?(?:{FATTY_ALKYL}|{FATTY_STEM}|{CARBON_RANGE})\salcohols?",
+        rf"(?:hydrogenated\s)?(?:{FATTY_ALKYL}|{FATTY_STEM}|{CARBON_RANGE})\salcoh?ols?",
         "a fatty alcohol, which softens hair and does not dry it",
         Function.FATTY_ALCOHOL,
         Function.EMOLLIENT,
     ),
     _define_rule(
-        rf"poly\s?quat(?:ernium)?\s?{NUMBER}",
+        rf"poly\s?quat(?:ernium)?(?:\s?{NUMBER})?",
         "a conditioning polymer, which coats hair and reduces static",
         Function.CONDITIONING_AGENT,
         Function.FILM_FORMER,
@@ -115,13 +111,15 @@ _RULES = (
     _define_rule(
         rf"""quaternium\s?{NUMBER} | [a-z]+amidopropyl\sdimethylamine(?:\slactate)?
         | (?:(?:{SUBSTITUENT}|{POLYETHER}|guar|starch|cassia)\s){{0,3}}
-          [a-z]*(?:imonium|ylmonium|alkonium)\s{ANION}(?:\sphosphate)?""",
+          [a-z]*(?:imonium|ylmonium|alkonium) (?:\s{ANION}(?:\sphosphate)?)?""",
         "a conditioning agent, which clings to hair and eases detangling",
         Function.CONDITIONING_AGENT,
     ),
     _define_rule(
         rf"""(?:(?:{SUBSTITUENT}|coco)\s){{1,2}} (?:betaine|(?:hydroxy)?sultaine|glucamide)
-        | (?:{FATTY_ALKYL}\s){{1,2}} glucoside
+        | (?:{FATTY_ALKYL}\s){{1,2}} glucoside | [a-z]+amine\soxide
+        | (?:iso)?{FATTY_STEM}amide\s(?:[dm]ea|[dm]ipa)
+        | {CATION}\s [a-z]+oyl\s (?:{INNER_WORD}\s|{PROTEIN}\s)? amino\sacids
         | {CATION}\s [a-z]+ampho(?:di)?(?:acetate|propionate)
         | {CATION}\s (?:(?:{SUBSTITUENT}|{POLYETHER}|{ETHOXYLATE}(?:\s{NUMBER})?|mea|mipa)\s){{1,3}}
           (?:isethionate|taurate|glutamate|glycinate|sarcosinate|alaninate|sulfosuccinate
@@ -133,10 +131,11 @@ _RULES = (
         rf"""(?:{POLYETHER}\s)? {ETHOXYLATE}\s?{NUMBER}
             (?:\s(?:phosphate|carboxylic\sacid|{FATTY_ACID_ESTER}))?
         | polysorbate\s?{NUMBER}
-        | (?:{POLYETHER}|polyglyceryl\s?{NUMBER})\s (?:{_INNER_WORD}\s){{0,3}}?
-          (?:{FATTY_ACID_ESTER}(?:\s{FATTY_ACID_ESTER})?|oil|butter|glycerides|esters?|ether|lanolin
-            |sterols?)
-        | (?:{_INNER_WORD}\s){{1,4}} (?:{POLYETHER}|(?:polyglyceryl|glycereth)\s{NUMBER})\s esters
+        | (?:(?:{POLYETHER}|(?:polyglyceryl|sorbeth)\s?{NUMBER})\s){{1,2}}
+          (?:{INNER_WORD}\s){{0,3}}?
+          (?:{FATTY_ACID_ESTER}(?:\s{FATTY_ACID_ESTER})?|oil|butter|esters?|ether|lanolin
+            |[a-z]*(?:glycerides|sterols?|wax))
+        | (?:{INNER_WORD}\s){{1,4}} (?:{POLYETHER}|(?:polyglyceryl|glycereth)\s{NUMBER})\s esters
         | (?:sorbitan|sucrose|glyceryl)\s{FATTY_ACID_ESTER}""",
         "an emulsifier, which keeps oil and water mixed",
         Function.EMULSIFIER,
@@ -152,12 +151,13 @@ _RULES = (
         Function.EMOLLIENT,
     ),
     _define_rule(
-        rf"(?:{_INNER_WORD}\s){{1,9}}{POLYMER} | poly(?:urethane|acrylate|ester|[ai]mide)\s{NUMBER}",
+        rf"""(?:{INNER_WORD}\s){{1,9}}{POLYMER}
+        | poly(?:urethane|acrylate|ester|[ai]mide)\s{NUMBER}""",
         "a polymer, which thickens a formula or leaves a light film on hair",
         Function.FILM_FORMER,
     ),
     _define_rule(
-        rf"(?:{CATION}\s)?(?:{SUBSTITUENT}\s){{0,2}}{_INNER_WORD}\samino\sacids",
+        rf"(?:{SUBSTITUENT}\s){{0,2}} (?:{INNER_WORD}|{PROTEIN}) \samino\sacids",
         "amino acids, the small building blocks of protein",
         Function.AMINO_ACID,
     ),
@@ -170,14 +170,16 @@ _RULES = (
         rf"(?:{CATION}\s)?[a-z]+yl\s?paraben", "a paraben preservative", Function.PRESERVATIVE
     ),
     _define_rule(
-        rf"(?:{_INNER_WORD}\s){{1,9}}ferment(?:\s(?:filtrate|lysate|extract)){{0,3}}",
+        rf"(?:{INNER_WORD}\s){{1,9}}ferment(?:\s(?:filtrate|lysate|extract)){{0,3}}",
         "a fermented extract, usually added in a small amount",
         Function.BOTANICAL_EXTRACT,
     ),
     _define_rule(
         r"""c\s?[il1]\s?(?:no\s)?\d{5}(?:\s\d)?
-        | (?:ext\s)? (?:(?:f\s?)?d\s(?:and\s)?c\s|(?:hc|basic|acid|disperse|direct|pigment|solvent)\s)?
-          (?:red|blue|yellow|green|orange|violet|brown|black) \s?(?:no\s?)?\d{1,3} (?:\slake)?""",
+        | (?:ext\s)?
+          (?:(?:f\s?)?d\s(?:and\s)?c\s|(?:hc|basic|acid|disperse|direct|pigment|solvent)\s)?
+          (?:red|blue|yellow|green|orange|violet|brown|black) \s?(?:no\s?)?\d{1,3}
+          (?:\s(?:alumini?um\s)?lake)?""",
         "a colorant",
         Function.COLORANT,
     ),

@@ -20,7 +20,7 @@ WARNING_FUNCTIONS = frozenset(
 )
 
 
-@dataclass(frozen=True, slots=True)
+@dataclass(slots=True)
 class Match:
     """What a name was recognized as. `entry` is None when a family rule recognized it."""
 

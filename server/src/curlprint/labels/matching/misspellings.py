@@ -2,51 +2,97 @@
 
 import re
 
+from rapidfuzz.distance import OSA
+
 from curlprint.ingredients.dictionary import IngredientEntry
 from curlprint.labels.index import IngredientIndex
 
-_MIN_LENGTH = 6
-_CHARACTERS_PER_EDIT = 12
-_MAX_DISTANCE = 3
+_MIN_NAME_LENGTH = 6
+_CHARACTERS_PER_EDIT = 10
+_MAX_NAME_DISTANCE = 3
+_MAX_ABBREVIATION_LENGTH = 2
+_MIN_LENGTH_FOR_ONE_EDIT = 5
+_MIN_LENGTH_FOR_TWO_EDITS = 12
+_MIN_LENGTH_FOR_TWO_OMISSIONS = 18
 
-_NUMBER = re.compile(r"\b[a-z]?\d+[a-z]?\b|\d+\b|\b[a-z]$")
-_CHEMICAL_SUFFIX = re.compile(r"(?:[aiy]te|ide|[aeio]ne|[ao]se|[ao]l|o?yl|eth|ic)$")
-_CHEMICAL_PREFIX = re.compile(
-    r"^(?:mono|di|tri|tetra|iso|poly)?"
-    r"(?:meth|eth|prop|but|pent|hex|hept|oct|non|dec|undec|dodec|acet|cet|am|all|phen|benz|menth)?"
-)
+# Spellings that sound alike, and characters that text recognition confuses.
+_EQUIVALENT_SPELLINGS = {"ph": "f", "rn": "m", "y": "i", "l": "i", "1": "i", "0": "o", "z": "s"}
+_EQUIVALENT_SPELLING = re.compile("|".join(_EQUIVALENT_SPELLINGS))
+_NUMBER_OR_LETTER = re.compile(r"\b[a-z]?\d+[a-z]?\b|\d+\b|\b[a-z]$")
+_CHEMICAL_SUFFIX = re.compile(r"(?:[aiy]te|ide|[aeio]ne|[ao]se|(?:[aey]n)?[ao]l|o?yl|eth|o?ic)$")
+_CHEMICAL_INFIX = re.compile(r"m?eth|menth|a?cet(?=yl)|di|tri|iso|(?<=gluc)[aou]r?(?:on|n)?")
 
 
 def find_misspelled_entry(words: list[str], index: IngredientIndex) -> IngredientEntry | None:
     """Return the only entry closest to `words`, unless they may name another ingredient."""
     length = sum(map(len, words))
-    if length < _MIN_LENGTH or index.words.issuperset(words):
+    if length < _MIN_NAME_LENGTH:
         return None
-    max_distance = min(1 + length // _CHARACTERS_PER_EDIT, _MAX_DISTANCE)
+    max_distance = min(1 + length // _CHARACTERS_PER_EDIT, _MAX_NAME_DISTANCE)
     candidates = index.find_similar_names(words, max_distance)
     closest_names = [name for name, distance in candidates if distance == candidates[0][1]]
     if len({name.entry.inci_name for name in closest_names}) != 1:
         return None
-    if all(_differs_in_meaning(words, name.words, index) for name in closest_names):
-        return None
-    return closest_names[0].entry
+    if any(_is_misspelled_name(words, name.words, index) for name in closest_names):
+        return closest_names[0].entry
+    return None
 
 
-def _differs_in_meaning(words: list[str], known_words: list[str], index: IngredientIndex) -> bool:
-    if _NUMBER.findall(" ".join(words)) != _NUMBER.findall(" ".join(known_words)):
-        return True
+def _is_misspelled_name(words: list[str], known_words: list[str], index: IngredientIndex) -> bool:
+    if _find_identifiers(words) != _find_identifiers(known_words):
+        return False
     if len(words) != len(known_words):
-        return _is_other_chemical("".join(words), "".join(known_words))
-    return any(
-        word in index.words or _is_other_chemical(word, known_word)
+        # The added or omitted space is one edit already.
+        word, known_word = _join_differing_words(words, known_words)
+        return _count_edits(word, known_word) <= 1 and _is_misspelled_word(word, known_word, index)
+    return all(
+        word == known_word or _is_misspelled_word(word, known_word, index)
         for word, known_word in zip(words, known_words, strict=True)
-        if word != known_word
     )
 
 
+def _find_identifiers(words: list[str]) -> list[str]:
+    """Return what tells the members of a series apart: the 40 of PEG-40, the E of vitamin E."""
+    return _NUMBER_OR_LETTER.findall(" ".join(words))
+
+
+def _join_differing_words(words: list[str], known_words: list[str]) -> tuple[str, str]:
+    shared_words = set(words).intersection(known_words)
+    return (
+        "".join(word for word in words if word not in shared_words),
+        "".join(word for word in known_words if word not in shared_words),
+    )
+
+
+def _is_misspelled_word(word: str, known_word: str, index: IngredientIndex) -> bool:
+    is_dictionary_word = word in index.words and len(word) > _MAX_ABBREVIATION_LENGTH
+    if is_dictionary_word or _is_other_chemical(word, known_word):
+        return False
+    return _count_edits(word, known_word) <= _get_edit_limit(word, known_word)
+
+
+def _count_edits(word: str, known_word: str) -> int:
+    folded_distance = OSA.distance(_fold_spelling(word), _fold_spelling(known_word))
+    return min(folded_distance, OSA.distance(word, known_word))
+
+
+def _get_edit_limit(word: str, known_word: str) -> int:
+    length_difference = len(known_word) - len(word)
+    # Two added or omitted letters are often a syllable with a meaning.
+    if len(known_word) >= _MIN_LENGTH_FOR_TWO_OMISSIONS or (
+        len(known_word) >= _MIN_LENGTH_FOR_TWO_EDITS and abs(length_difference) < 2
+    ):
+        return 2
+    return 1 if len(known_word) >= _MIN_LENGTH_FOR_ONE_EDIT or length_difference else 0
+
+
+def _fold_spelling(word: str) -> str:
+    return _EQUIVALENT_SPELLING.sub(lambda match: _EQUIVALENT_SPELLINGS[match[0]], word)
+
+
 def _is_other_chemical(word: str, known_word: str) -> bool:
-    """Return whether the words differ by a meaningful affix: sulfite, sulfate; ethyl, methyl."""
+    """Return whether the words differ only in a morpheme: sulfite, sulfate; ethyl, methyl."""
     stem, suffix_count = _CHEMICAL_SUFFIX.subn("", word)
     if suffix_count and (stem, suffix_count) == _CHEMICAL_SUFFIX.subn("", known_word):
         return True
-    return _CHEMICAL_PREFIX.sub("", word) == _CHEMICAL_PREFIX.sub("", known_word)
+    return _CHEMICAL_INFIX.sub("", word) == _CHEMICAL_INFIX.sub("", known_word)

@@ -3,7 +3,7 @@
 from curlprint.labels.index import IngredientIndex
 from curlprint.labels.matching.botanical_families import infer_botanical_family
 from curlprint.labels.matching.chemical_families import infer_chemical_family
-from curlprint.labels.matching.items import Match
+from curlprint.labels.matching.items import WARNING_FUNCTIONS, Match
 from curlprint.labels.matching.misspellings import find_misspelled_entry
 from curlprint.labels.schemas import MatchKind
 
@@ -19,7 +19,7 @@ def match_name(words: list[str], index: IngredientIndex) -> Match | None:
     """
     if not 0 < len(words) <= _MAX_NAME_WORD_COUNT or max(map(len, words)) > _MAX_WORD_LENGTH:
         return None
-    if match := match_dictionary_name(words, index) or infer_chemical_family(words):
+    if match := match_dictionary_name(words, index) or match_chemical_family(words, index):
         return match
     if entry := find_misspelled_entry(words, index):
         return Match.from_entry(entry, MatchKind.MISSPELLING)
@@ -32,3 +32,24 @@ def match_dictionary_name(words: list[str], index: IngredientIndex) -> Match | N
     if entry is None and len(words) > 1 and words.count(words[-1]) == 1:
         entry = index.find_entry_by_mixed_names(words)
     return Match.from_entry(entry) if entry else None
+
+
+def match_chemical_family(words: list[str], index: IngredientIndex) -> Match | None:
+    """Apply the chemical family rules, unless `words` are two names that lack a comma."""
+    match = infer_chemical_family(words)
+    if match and any(_are_two_names(words[:i], words[i:], index) for i in range(1, len(words))):
+        return None
+    return match
+
+
+def _are_two_names(first_words: list[str], last_words: list[str], index: IngredientIndex) -> bool:
+    first_entry = index.find_entry_by_words(first_words)
+    # A numbered name, such as "PEG-8", is also the prefix of many others.
+    if first_entry is None or first_words[-1].isdigit():
+        return False
+    if index.find_entry_by_words(last_words):
+        return True
+    if WARNING_FUNCTIONS.isdisjoint(first_entry.functions):
+        return False
+    last_match = infer_chemical_family(last_words)
+    return last_match is not None and WARNING_FUNCTIONS.isdisjoint(last_match.functions)

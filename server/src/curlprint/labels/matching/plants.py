@@ -15,7 +15,7 @@ _PARTS = """
 _FORMS = """
     oil oils butter butters wax cera extract extracts juice water powder flour meal starch gel milk
     sap nectar infusion hydrosol distillate puree vinegar fiber sterols unsaponifiables oleosomes
-    oleoresin absolute tincture
+    oleoresin absolute tincture lysate
 """
 PLANT_PARTS = frozenset(_PARTS.split())
 PLANT_FORMS = frozenset(_FORMS.split())
@@ -38,7 +38,7 @@ class PlantVocabulary:
         self._plant_names: set[str] = set()
         final_words: set[str] = set()
         for words, entry in names:
-            if not is_plant_entry(entry):
+            if not _is_plant_entry(entry):
                 final_words.add(words[-1])
             elif words[-1] in PLANT_FORMS and (plant_name := " ".join(get_plant_words(words))):
                 self._plant_names.add(plant_name)
@@ -71,7 +71,7 @@ class PlantVocabulary:
         }
 
 
-def is_plant_entry(entry: IngredientEntry) -> bool:
+def _is_plant_entry(entry: IngredientEntry) -> bool:
     final_word = entry.inci_name.rpartition(" ")[2].lower()
     return final_word in _NON_PLANT_WORDS and not _PLANT_FUNCTIONS.isdisjoint(entry.functions)
 

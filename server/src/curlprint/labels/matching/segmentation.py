@@ -7,14 +7,14 @@ from dataclasses import dataclass
 from curlprint.labels.index import IngredientIndex
 from curlprint.labels.match_words import extract_words
 from curlprint.labels.matching.botanical_families import infer_botanical_family
-from curlprint.labels.matching.chemical_families import infer_chemical_family
 from curlprint.labels.matching.items import Match, ParsedItem
-from curlprint.labels.matching.names import match_dictionary_name, match_name
+from curlprint.labels.matching.names import match_chemical_family, match_dictionary_name, match_name
 from curlprint.labels.matching.plants import PLANT_FORMS
-from curlprint.labels.text.names import clean_name, extract_name_words
+from curlprint.labels.text.names import clean_name, extract_name_words, is_code
 from curlprint.labels.text.splitting import mask_parentheticals
 
 _TOKEN = re.compile(r"[^\W_]{1,60}")
+_BARE_ALCOHOL_NAMES = (["alcohol"], ["alcool"], ["alkohol"])
 _MAX_SPAN_WORD_COUNT = 8
 _MIN_FUSED_PART_LENGTH = 4
 # Two dictionary names cost less than one inferred name, and that less than two unknown words.
@@ -46,9 +46,10 @@ def segment_names(text: str, index: IngredientIndex) -> list[ParsedItem]:
     for span, end in zip(spans, offsets[1:], strict=False):
         name = clean_name(text[start:end])
         words = extract_name_words(name)
+        if span.match or not is_code(words):
+            items.append(ParsedItem(name, span.match or match_name(words, index)))
         # A run of qualifiers, such as "Organic", is left to begin the next name.
         if span.match or words:
-            items.append(ParsedItem(name, span.match or match_name(words, index)))
             start = end
     return items
 
@@ -78,7 +79,7 @@ def _find_cheapest_spans(words: list[str], index: IngredientIndex) -> list[_Span
         for start in range(max(0, end - _MAX_SPAN_WORD_COUNT), end):
             follows_unknown_word = start > 0 and cheapest[start].match is None
             # After an unknown word, "alcohol" is more likely the end of a fatty alcohol's name.
-            if follows_unknown_word and words[start:end] == ["alcohol"]:
+            if follows_unknown_word and words[start:end] in _BARE_ALCOHOL_NAMES:
                 continue
             cost_limit = best.total_cost - cheapest[start].total_cost
             if match := _match_span(words[start:end], index, cost_limit):
@@ -96,8 +97,8 @@ def _match_span(words: list[str], index: IngredientIndex, cost_limit: int) -> Ma
     if match or cost_limit <= _INFERRED_COST:
         return match
     if words[-1] in PLANT_FORMS:
-        return infer_botanical_family(words, index.plants) or infer_chemical_family(words)
-    return infer_chemical_family(words) if _FAMILY_ENDING.search(words[-1]) else None
+        return infer_botanical_family(words, index.plants) or match_chemical_family(words, index)
+    return match_chemical_family(words, index) if _FAMILY_ENDING.search(words[-1]) else None
 
 
 def _trace_spans(cheapest: list[_Span]) -> list[_Span]:

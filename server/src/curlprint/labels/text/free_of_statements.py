@@ -1,33 +1,44 @@
-"""Removes statements of what a product lacks, whose names would cause false warnings."""
+"""Removes statements of what a product lacks, whose names would cause false warnings.
+
+Inside a list, a statement extends only as far as is certain, so that it hides no ingredient.
+"""
 
 import re
 
-_SUBSTANCE = r"""
-    (?:(?:added|artificial|synthetic|harsh|drying|animal|any)\s){0,2}
+_MODIFIERS = r"(?:(?:added|artificial|synthetic|harsh|drying|animal|any)\s){0,2}"
+_SUBSTANCE_STEM = rf"""{_MODIFIERS}
     (?:(?:(?:sodium|ammonium)\slaur(?:yl|eth)\s)?sul(?:f|ph)at|silicon|silikon|dimethicon|parab[eè]n
       |phthalat|mineral\soil|petrol(?:at|e)um|paraffin|fragranc|p[ae]rfum|alcoh?ol|protein|gluten
       |sle?s|dye|colou?r(?:ant)?|propylene\sglycol|formaldehyd|lanolin|wax|peg|dea|paba|cruelty)
-    [eao]?s?
+    [eao]?
 """
-_CONJUNCTION = r"(?:-?\s?[,/&•]\s?(?:(?:and|n?or)\s)?|-?\s(?:and|n?or|et|ni)\s)"
-_SUBSTANCE_LIST = rf"{_SUBSTANCE}(?:{_CONJUNCTION}{_SUBSTANCE}){{0,15}}"
-_LIST_NEGATION = r"""
-    (?:free[\s-](?:of|from)|(?:(?:formulated|made)\s)?without|(?:contains|with)\sno
-      |does(?:\snot|n't)\scontain|sans|ohne)
+_SUBSTANCE = rf"{_SUBSTANCE_STEM}s?"
+_COMMA = r"(?:-?\s?[,•]\s?(?:(?:and|n?or)\s)?)"
+_CONJUNCTION = r"(?:-?\s?[/&]\s?|-?\s(?:and|n?or|et|ni)\s)"
+_SUBSTANCE_LIST = rf"{_SUBSTANCE} (?:(?:{_COMMA}|{_CONJUNCTION}){_SUBSTANCE}){{0,15}}"
+# After a comma, only a plural ("parabens") cannot be the next ingredient.
+_CERTAIN_SUBSTANCE_LIST = rf"""
+    {_SUBSTANCE} (?:{_COMMA}{_SUBSTANCE_STEM}s|{_CONJUNCTION}{_SUBSTANCE}){{0,15}}
+"""
+_NEGATING_PREPOSITION = r"(?:free[\s-](?:of|from)|without|with\sno|sans|ohne)"
+_NEGATING_VERB = r"""
+    (?:(?:formulated|made)\swithout|contains\sno|does(?:\snot|n't)\scontain
+      |(?:is|are|it's)\sfree\s(?:of|from))
 """
 _FREE_SUFFIX = r"[\s-]?(?:free|frei)\b(?![\s-](?:of|from)\b)"
 # After a comma, a line break wraps the list and starts no sentence.
-_SENTENCE_START = r"(?:^|(?<=[.!]\s)|(?<=[^,]\n))"
+_SENTENCE_START = r"(?:^|(?<=[.!]\s)|(?<=[.!]\s\*)|(?<=[^,]\n))"
+_REST_OF_SENTENCE = r"[:\s] (?:(?!\b(?:ingredients?\s?:|aqua\b|water\b))(?:,\n|[^.!\n)]))*"
 
 _FREE_OF_STATEMENT = re.compile(
     rf"""\b(?:
-        {_SENTENCE_START} (?:{_LIST_NEGATION}|no(?![\s.]*\d)) [:\s]
-            (?:(?!\b(?:ingredients?\s?:|aqua\b|water\b))[^.!\n])*
+        {_NEGATING_VERB} {_REST_OF_SENTENCE}
+      | {_SENTENCE_START} (?:{_NEGATING_PREPOSITION}|no(?![\s.]*\d)) {_REST_OF_SENTENCE}
       | {_SENTENCE_START} {_SUBSTANCE_LIST} {_FREE_SUFFIX}
-      | {_LIST_NEGATION} :?\s {_SUBSTANCE_LIST} \b
-      | (?:no|non|zero|sin|senza|(?<![.,])0\s?%) [\s-] {_SUBSTANCE} \b
-            (?:\sn?or\s{_SUBSTANCE}\b)?
-      | {_SUBSTANCE} {_FREE_SUFFIX}
+      | (?:(?<=,\s)|(?<=\()) {_NEGATING_PREPOSITION} :?\s {_SUBSTANCE_LIST} \b
+      | (?:{_NEGATING_PREPOSITION}:?|non?|zero|sin|senza|(?<!\d[.,])0\s?%) [\s-]
+            {_CERTAIN_SUBSTANCE_LIST} \b
+      | {_SUBSTANCE} (?:(?:-\s(?:and|&)\s|/){_SUBSTANCE})? {_FREE_SUFFIX}
     )""",
     re.IGNORECASE | re.VERBOSE,
 )

@@ -7,6 +7,10 @@ from curlprint.labels.text.splitting import PARENTHETICAL
 
 _EDGE_PUNCTUATION = " .,:;/+&#=~<>?'-"
 _EMPTY_PARENTHESES = re.compile(r"\([\s\d+]{0,3}\)")
+_PARENTHETICAL_OR_STRAY = re.compile(rf"({PARENTHETICAL.pattern})|[()]")
+# Pasting can delete the line breaks of a list, which leaves "Sodium chlorideFragrance".
+_FUSED_WORD_START = re.compile(r"[A-Z](?:(?<=[a-z]{3}.)|(?<=[A-Z\d]{2}.|-\d.)(?=[a-z]{3}))")
+_CODE = re.compile(r"\d+|[a-df-z]\d{2,}")
 _QUALIFIER = re.compile(
     r"""\b(?:
         certified|cert|usda|organic(?:ally\sgrown)?|org|bio|biologique|(?:fair|community)\s?traded?
@@ -15,14 +19,15 @@ _QUALIFIER = re.compile(
       | de\s?ioni[sz]ed|distilled|purified|filtered|deminerali[sz]ed
       | (?:plant|vegetable|coconut|corn|naturally)\s(?:derived|based|sourced)|(?:all\s)?natural
     )\b
-    | (?<=\w)\s(?:(?:derived|sourced|made)\s)?from\s(?:\w+\s){0,2}\w+$""",
+    | (?<=\w)\s(?:(?:derived|sourced|made)\s)?from\s(?:\w+\s){0,2}\w+$
+    | \bformerly\b""",
     re.VERBOSE,
 )
 
 
 def clean_name(text: str) -> str:
     """Return `text` without footnote markers, stray punctuation and line breaks."""
-    text = text.replace("*", " ")
+    text = _FUSED_WORD_START.sub(r" \g<0>", text.replace("*", " "))
     if "(" in text or ")" in text:
         text = _remove_stray_parentheses(_EMPTY_PARENTHESES.sub(" ", text))
     name = " ".join(text.split()).strip(_EDGE_PUNCTUATION)
@@ -39,5 +44,11 @@ def remove_qualifiers(words: list[str]) -> list[str]:
     return _QUALIFIER.sub("", " ".join(words)).split()
 
 
+def is_code(words: list[str]) -> bool:
+    """Return whether `words` are only numbers and codes such as "L03". E numbers are names."""
+    return all(map(_CODE.fullmatch, words))
+
+
 def _remove_stray_parentheses(text: str) -> str:
-    return re.sub(rf"({PARENTHETICAL.pattern})|[()]", lambda match: match[1] or " ", text)
+    text = _PARENTHETICAL_OR_STRAY.sub(lambda match: match[1] or " ", text)
+    return " ".join(text.split()).replace("( ", "(").replace(" )", ")")

@@ -5,8 +5,8 @@ from curlprint.labels.text.splitting import PARENTHETICAL
 
 # Words of marketing, directions, footnotes and addresses that occur in no ingredient name.
 _ENGLISH_WORDS = """
-    the this that these it its is are was be been has have will can may should do does not if when
-    you your our we us they their to for with without by on in into at as from than all any only
+    the this that these it its is are was been has have will can may should does not when
+    you your our we they their to for with without by in into from than all any only
     more most very no never after before while until how what unlike see use uses used using apply
     rinse massage lather repeat leave shake store avoid keep discontinue contact eyes children
     external directions direction warning warnings caution precautions purpose made manufactured

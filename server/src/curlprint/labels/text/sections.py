@@ -1,18 +1,19 @@
 """Divides a label at its headings."""
 
 import re
-from dataclasses import dataclass
 
 _INGREDIENTS_WORD = r"""
     (?:ingr[eé]di[eë]nt(?:s|es|en|i|\(s\))?(?:\slist)?|inci|composition|inhaltsstoffe|sk[lł]adniki)
 """
-_INGREDIENTS_HEADING = re.compile(
-    rf"""\b
-    (?:(?P<highlight>key|hero|featured|star)\s|(?:(?:in)?active|other|full|all)\s)?
+_INGREDIENTS_TITLE = rf"""
     {_INGREDIENTS_WORD} (?:\s?[/(]\s?{_INGREDIENTS_WORD}\)?){{0,5}} (?:\s?\([^(),]{{1,30}}\))?
-    (?:(?:\s\w*\d\w*)?\s?: | \s?[-;.]?(?=\n|\s(?:aqua|water)\b) | \s-\s)
-    | ^{_INGREDIENTS_WORD}\b""",
-    re.IGNORECASE | re.VERBOSE,
+"""
+_INGREDIENTS_HEADING = re.compile(
+    rf"""\b (?:(?P<highlight>key|hero|featured|star)\s|(?:(?:in)?active|other|full|all)\s)?
+        {_INGREDIENTS_TITLE}
+        (?:(?:\s\w{{0,9}}\d\w{{0,9}})?\s?: | \s-\s | [;.]?(?=\s(?:aqua|water)\b))
+    | ^ (?:(?:in)?active\s)? {_INGREDIENTS_TITLE} (?!\w)""",
+    re.IGNORECASE | re.VERBOSE | re.MULTILINE,
 )
 _MAY_CONTAIN_MARKER = r"""
     (?:\bmay\s(?:also\s)?contains?(?:\straces\sof)?|\bpeut\scontenir|\bpuede\scontener
@@ -26,43 +27,39 @@ _MAY_CONTAIN_SECTION = re.compile(
     | {_MAY_CONTAIN_HEADING} (?P<remainder>.*)""",
     re.IGNORECASE | re.VERBOSE | re.DOTALL,
 )
-# A cheap test that spares most labels the full pattern.
+# Cheap tests that spare most labels the full patterns.
+_HEADING_HINTS = ("ingr", "inci", "composition", "inhalt", "adniki")
 _MAY_CONTAIN_HINTS = ("conta", "conte", "enthalten", "+", "±")
-_SECTION_BREAK = "\n\n"
 
 
-@dataclass(frozen=True, slots=True)
-class LabelSections:
-    ingredients: str
-    may_contain: str
+def split_at_headings(text: str) -> list[str]:
+    """Return the text before the first "Ingredients" heading, then the text after each.
 
-
-def split_sections(text: str) -> LabelSections:
-    """Remove the headings of `text`, and separate its "may contain" lists from the rest."""
-    sections = _split_at_ingredient_headings(text)
-    lowercase_text = text.lower()
-    if not any(hint in lowercase_text for hint in _MAY_CONTAIN_HINTS):
-        return LabelSections(ingredients=_SECTION_BREAK.join(sections), may_contain="")
-    return LabelSections(
-        ingredients=_SECTION_BREAK.join(
-            _MAY_CONTAIN_SECTION.sub("", section) for section in sections
-        ),
-        may_contain=_SECTION_BREAK.join(
-            match["enclosed"] or match["remainder"]
-            for section in sections
-            for match in _MAY_CONTAIN_SECTION.finditer(section)
-        ),
-    )
-
-
-def _split_at_ingredient_headings(text: str) -> list[str]:
-    """Return the text around the headings, less "Key ingredients" if a full list has a heading."""
+    "Key ingredients" repeats part of the full list, and is left out if that has a heading.
+    """
+    if not _contains_any(text, _HEADING_HINTS):
+        return [text]
     headings = list(_INGREDIENTS_HEADING.finditer(text))
     has_full_list = any(not heading["highlight"] for heading in headings)
     ends = [*(heading.start() for heading in headings), len(text)]
-    sections = [text[: ends[0]]] + [
-        text[heading.end() : end]
+    return [text[: ends[0]].strip()] + [
+        text[heading.end() : end].strip()
         for heading, end in zip(headings, ends[1:], strict=True)
         if not (heading["highlight"] and has_full_list)
     ]
-    return [section.strip() for section in sections if section.strip()]
+
+
+def split_may_contain(text: str) -> tuple[str, list[str]]:
+    """Return `text` without its "may contain" lists, and those lists."""
+    if not _contains_any(text, _MAY_CONTAIN_HINTS):
+        return text, []
+    matches = _MAY_CONTAIN_SECTION.finditer(text)
+    return (
+        _MAY_CONTAIN_SECTION.sub("", text).strip(),
+        [match["enclosed"] or match["remainder"] for match in matches],
+    )
+
+
+def _contains_any(text: str, substrings: tuple[str, ...]) -> bool:
+    lowercase_text = text.lower()
+    return any(substring in lowercase_text for substring in substrings)

@@ -8,17 +8,17 @@ PARENTHETICAL = re.compile(r"\((?:[^()]++|\([^()]*+\))*+\)")
 _LIST_SEPARATORS = ",;•\t"
 _ABBREVIATIONS = ("no", "nr", "ext", "st", "var", "sp", "spp", "ssp", "subsp", "vit", "cert", "org")
 _NOT_AFTER_ABBREVIATION = "".join(rf"(?<!\b{word}\.)" for word in _ABBREVIATIONS)
-_BOUNDARY = re.compile(
-    rf"""(?=[(,;•\t\n.!*+-])(?:
-        (?P<separator>
-            \(\s?(?:and|et|&)\s?\) | [;•\t] | (?<=\s)[-+*](?=\s)
-            # The commas of "1,2-Hexanediol", "N,N-Bis" and "0,5%" separate nothing.
-          | , (?!(?<=\b[1-4],)[2-9]\b) (?!(?<=\s1,)\s[2-9]\b) (?!(?<=\bn,)n\b)
-              (?!(?<=\d,)\d{{1,3}}\s?%)
-        )
-      | (?P<sentence_end> \n\n | ! | \. {_NOT_AFTER_ABBREVIATION} (?<!\b[a-z]\.) (?!\d|\s?[,/(]))
-      | {PARENTHETICAL.pattern}
-    )""",
+_SENTENCE_ENDS = frozenset({".", "!", "\n\n"})
+_BLEND_CONJUNCTION = re.compile(r"\(\s?(?:and|et|&)\s?\)", re.IGNORECASE)
+# Parentheticals are matched so that the separators inside them are not.
+_SEPARATOR_OR_PARENTHETICAL = re.compile(
+    rf"""
+    # The commas of "1,2-Hexanediol" and "N,N-Bis" separate nothing.
+      , (?!(?<=\b[1-4],)[2-9]\b) (?!(?<=,\s1,)\s[2-9]\b) (?!(?<=\bn,)n\b)
+    | \. {_NOT_AFTER_ABBREVIATION} (?<!(?<!vitamin\s)\b[a-z]\.) (?!\d|\s?[,/(])
+    | ; | • | \t | ! | \n\n | -(?<=\s-)(?=\s) | \*(?<=\s\*)(?=\s)
+    | {PARENTHETICAL.pattern}
+    """,
     re.IGNORECASE | re.VERBOSE,
 )
 
@@ -27,14 +27,16 @@ def split_sentences(text: str) -> list[list[str]]:
     """Return the non-empty fragments of each sentence. Parentheses are not split."""
     if _is_one_name_per_line(text):
         text = "\n\n".join(paragraph.replace("\n", ";") for paragraph in text.split("\n\n"))
+    text = _BLEND_CONJUNCTION.sub(";", text)
     sentences: list[list[str]] = [[]]
     start = 0
-    for boundary in _BOUNDARY.finditer(text):
-        if boundary.lastgroup is None:
+    for match in _SEPARATOR_OR_PARENTHETICAL.finditer(text):
+        separator = match[0]
+        if separator[0] == "(":
             continue
-        sentences[-1].append(text[start : boundary.start()].strip())
-        start = boundary.end()
-        if boundary.lastgroup == "sentence_end":
+        sentences[-1].append(text[start : match.start()].strip())
+        start = match.end()
+        if separator in _SENTENCE_ENDS:
             sentences.append([])
     sentences[-1].append(text[start:].strip())
     return [list(filter(None, fragments)) for fragments in sentences if any(fragments)]
