@@ -1,0 +1,8 @@
+import type { IconComponent } from '@/components/ui/iconComponent';
+
+/** A labelled command that a component renders as a button. */
+export interface Action {
+  label: string;
+  onPress: () => void;
+  icon?: IconComponent;
+}
