@@ -24,6 +24,16 @@ def test_many_doubtful_names_make_a_list_partial(read_lines):
     assert read_lines(FIRST_LINE, MIDDLE_LINE, "Prfm, Lmnne, Linalool.").outcome == "partial"
 
 
+def test_a_misspelling_that_the_parser_would_not_mark_makes_a_list_partial(read_lines):
+    assert read_lines(FIRST_LINE, MIDDLE_LINE, "Hydrolyzed Whea Protein.").outcome == "partial"
+
+
+def test_several_lost_commas_make_a_list_partial(read_lines):
+    lines = [line.replace(",", "") for line in (FIRST_LINE, MIDDLE_LINE)]
+
+    assert read_lines(*lines, LAST_LINE).outcome == "partial"
+
+
 def test_a_missing_heading_makes_a_list_partial(read_lines):
     assert read_lines(MIDDLE_LINE, LAST_LINE).outcome == "partial"
 

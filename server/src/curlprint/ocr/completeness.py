@@ -1,14 +1,12 @@
-"""Looks for evidence that part of an ingredient list was not read."""
+"""Looks in the layout of an ingredient list for evidence that part of it was not read."""
 
 from itertools import pairwise
 
-from curlprint.labels.schemas import LabelItem, MatchKind
 from curlprint.ocr.blocks import ListBlock
 from curlprint.ocr.extraction import ExtractedList
 from curlprint.ocr.layout import TextLine, estimate_line_spacing
 
 MIN_BOX_CONFIDENCE = 0.9
-MAX_DOUBTFUL_NAME_SHARE = 0.15
 MAX_EXCLUDED_NAME_COUNT = 2
 # In box heights.
 MIN_FRAME_DISTANCE = 0.3
@@ -20,8 +18,7 @@ MAX_UNUSED_WIDTH = 0.05
 MIN_FULL_LINE_WIDTH = 0.75
 
 
-def is_possibly_incomplete(extracted_list: ExtractedList, items: list[LabelItem]) -> bool:
-    """`items` is the analysis of the list's text."""
+def is_possibly_incomplete(extracted_list: ExtractedList) -> bool:
     block_checks = (
         _lacks_heading,
         _has_doubtful_box,
@@ -31,17 +28,9 @@ def is_possibly_incomplete(extracted_list: ExtractedList, items: list[LabelItem]
         _has_truncated_line,
         _has_uncertain_end,
     )
-    return (
-        extracted_list.excluded_name_count > MAX_EXCLUDED_NAME_COUNT
-        or _has_many_doubtful_names(items)
-        or any(check(block) for block in extracted_list.blocks for check in block_checks)
+    return extracted_list.excluded_name_count > MAX_EXCLUDED_NAME_COUNT or any(
+        check(block) for block in extracted_list.blocks for check in block_checks
     )
-
-
-def _has_many_doubtful_names(items: list[LabelItem]) -> bool:
-    doubtful_kinds = (MatchKind.UNKNOWN, MatchKind.MISSPELLING)
-    doubtful_count = sum(item.match_kind in doubtful_kinds for item in items)
-    return doubtful_count > max(MAX_DOUBTFUL_NAME_SHARE * len(items), 1)
 
 
 def _lacks_heading(block: ListBlock) -> bool:

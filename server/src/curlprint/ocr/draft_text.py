@@ -2,7 +2,8 @@
 
 import re
 
-from curlprint.ocr.extraction import ExtractedList, ListBlock
+from curlprint.ocr.blocks import ListBlock
+from curlprint.ocr.extraction import ExtractedList
 
 _COMMA_BEFORE_WORD = re.compile(r"\s*,\s*(?=[^\W\d]{2})")
 _WORD_BREAK = re.compile(r"(?<=[a-z])-\n(?=[a-z])")

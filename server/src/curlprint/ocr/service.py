@@ -9,6 +9,7 @@ from curlprint.ocr.completeness import is_possibly_incomplete
 from curlprint.ocr.draft_text import format_draft_text
 from curlprint.ocr.engine_output import RecognizedPhoto, TextBox, calculate_mean_confidence
 from curlprint.ocr.extraction import extract_list
+from curlprint.ocr.misreading import is_possibly_misread
 from curlprint.ocr.schemas import LabelDraft, LabelPhotoOutcome
 
 MIN_SHARPNESS = 2.0
@@ -29,7 +30,11 @@ def build_label_draft(photo: RecognizedPhoto, index: IngredientIndex) -> LabelDr
     is_mostly_unknown = analysis.unscored_reason is UnscoredReason.INCOMPLETE_LABEL
     if _is_illegible(extracted_list.boxes) or (is_out_of_focus and is_mostly_unknown):
         return LabelDraft(outcome=LabelPhotoOutcome.BLURRED, text="")
-    if is_out_of_focus or is_possibly_incomplete(extracted_list, analysis.ingredients):
+    if (
+        is_out_of_focus
+        or is_possibly_incomplete(extracted_list)
+        or is_possibly_misread(text, analysis.ingredients, index)
+    ):
         return LabelDraft(outcome=LabelPhotoOutcome.PARTIAL, text=text)
     return LabelDraft(outcome=LabelPhotoOutcome.COMPLETE, text=text)
 

@@ -19,7 +19,10 @@ FloatArray = NDArray[np.floating]
 MIN_POINT_COUNT = 100
 MAX_POINT_COUNT = 8000
 MIN_RELATIVE_CORNER_RESPONSE = 0.03
+# In pixels.
 MARGIN = 48
+MIN_TEXT_RADIUS = 192
+
 BEND_DEGREE = 4
 MIN_COLUMN_SCALE = 0.5
 # Offsets in pixels that are tried for the coefficients of one polynomial degree, in order.
@@ -53,21 +56,25 @@ def dewarp_photo(photo: MatLike) -> DewarpedPhoto | None:
     if len(points) < MIN_POINT_COUNT:
         return None
     rotation = _estimate_rotation(points)
-    points = points @ rotation
-    low, high = np.percentile(points, [0.5, 99.5], axis=0)
-    center, radius = (low + high) / 2, np.maximum((high - low) / 2, 4 * MARGIN)
-    points -= center
-    coefficients = _estimate_bend(points, radius)
+    x, y = _build_straightening_grid(points @ rotation)
+    source_x, source_y = ((row[0] * x + row[1] * y).astype(np.float32) for row in rotation)
+    return _resample_photo(photo, source_x, source_y)
 
-    start, stop = points.min(axis=0) - MARGIN, points.max(axis=0) + MARGIN
+
+def _build_straightening_grid(points: FloatArray) -> tuple[FloatArray, FloatArray]:
+    """Return x and y coordinates that cover `points`, with each row following a line's bend."""
+    low, high = np.percentile(points, [0.5, 99.5], axis=0)
+    center, radius = (low + high) / 2, np.maximum((high - low) / 2, MIN_TEXT_RADIUS)
+    offsets = points - center
+    coefficients = _estimate_bend(offsets, radius)
+
+    start, stop = offsets.min(axis=0) - MARGIN, offsets.max(axis=0) + MARGIN
     x = np.arange(start[0], stop[0])
     straight_y = np.arange(start[1], stop[1])[:, np.newaxis]
     shift, shear = (_evaluate_polynomials(x / radius[0]) @ coefficients).T
+    # Solves straight_y = y - shift - shear * y / radius for y.
     y = (straight_y + shift) / np.maximum(1 - shear / radius[1], MIN_COLUMN_SCALE)
-    source_x, source_y = (
-        (row[0] * (x + center[0]) + row[1] * (y + center[1])).astype(np.float32) for row in rotation
-    )
-    return _resample_photo(photo, source_x, source_y)
+    return x + center[0], y + center[1]
 
 
 def _find_corner_points(photo: MatLike) -> FloatArray:
@@ -114,10 +121,12 @@ def _evaluate_polynomials(x: FloatArray) -> FloatArray:
 
 def _measure_line_contrast(y: FloatArray) -> float:
     """Return the energy of the histogram of `y` at the frequencies of lines of text."""
-    histogram = np.bincount((y - y.min() + MARGIN).astype(np.intp))
-    padded = np.concatenate([histogram, np.zeros(MARGIN)])[np.newaxis]
-    band = cv2.GaussianBlur(padded, (9, 1), 1.5) - cv2.GaussianBlur(padded, (73, 1), 12)
-    return float(np.square(band).sum())
+    bins = (y - y.min()).astype(np.intp) + MARGIN
+    histogram = np.bincount(bins, minlength=bins.max() + MARGIN).astype(np.float64)[np.newaxis]
+    # A difference of Gaussians removes both single-pixel noise and the outline of the text block.
+    fine = cv2.GaussianBlur(histogram, ksize=(9, 1), sigmaX=1.5)
+    coarse = cv2.GaussianBlur(histogram, ksize=(73, 1), sigmaX=12)
+    return cv2.norm(fine, coarse, cv2.NORM_L2SQR)
 
 
 def _resample_photo(photo: MatLike, source_x: FloatArray, source_y: FloatArray) -> DewarpedPhoto:
