@@ -20,7 +20,8 @@ from service_tests.support.external_services import (
 from service_tests.support.fake_sentry import FakeSentry
 from service_tests.support.members import sign_up_member
 from service_tests.support.processes import (
-    CELERY_COMMAND,
+    BEAT_COMMAND,
+    WORKER_COMMAND,
     run_api,
     run_cli,
     run_process,
@@ -114,8 +115,8 @@ def log_path(tmp_path_factory):
 @pytest.fixture(scope="session")
 def api_url(environment, log_path):
     with (
-        run_process([*CELERY_COMMAND, "worker", "--concurrency", "2"], environment, log_path),
-        run_process([*CELERY_COMMAND, "beat"], environment, log_path),
+        run_process(WORKER_COMMAND, environment, log_path),
+        run_process(BEAT_COMMAND, environment, log_path),
         run_api(environment, log_path) as url,
     ):
         yield url

@@ -40,7 +40,7 @@ def marked_member(api_url, proxies, log_path, sentry):
         with proxies["smtp"].simulate_outage(), expect_log_message(log_path, "Delivery of"):
             client.post("/auth/password-reset", json={"email": member.email})
         cause_unhandled_error(client)
-        wait_until(lambda: sentry.find_event(member.id))
+        wait_until(lambda: sentry.find_event(user={"id": member.id}))
         yield member
 
 
@@ -60,14 +60,14 @@ def test_sentry_receives_no_private_value(marked_member, sentry):
 
 
 def test_sentry_event_locates_the_error(marked_member, sentry):
-    exception = sentry.find_event(marked_member.id)["exception"]["values"][-1]
+    exception = sentry.find_event(user={"id": marked_member.id})["exception"]["values"][-1]
 
     assert exception["type"] == "IntegrityError"
     assert "save_entry" in [frame["function"] for frame in exception["stacktrace"]["frames"]]
 
 
 def test_sentry_event_shares_its_request_id_with_the_log(marked_member, sentry, log_path):
-    request_id = sentry.find_event(marked_member.id)["tags"]["request_id"]
+    request_id = sentry.find_event(user={"id": marked_member.id})["tags"]["request_id"]
 
     lines = [json.loads(line) for line in log_path.read_text().splitlines() if request_id in line]
 
@@ -75,3 +75,8 @@ def test_sentry_event_shares_its_request_id_with_the_log(marked_member, sentry, 
         ("INFO", 500),
         ("ERROR", None),
     ]
+
+
+@pytest.mark.usefixtures("marked_member")
+def test_worker_reports_a_failed_delivery_to_sentry(sentry):
+    assert wait_until(lambda: sentry.find_event(logger="curlprint.mail.delivery"))

@@ -3,12 +3,10 @@ import subprocess
 import pytest
 
 from service_tests.support.polling import TIMEOUT_SECONDS
-from service_tests.support.processes import API_COMMAND, CELERY_COMMAND
+from service_tests.support.processes import API_COMMAND, WORKER_COMMAND
 
 
-@pytest.mark.parametrize(
-    "command", [API_COMMAND, [*CELERY_COMMAND, "worker"]], ids=["api", "worker"]
-)
+@pytest.mark.parametrize("command", [API_COMMAND, WORKER_COMMAND], ids=["api", "worker"])
 def test_process_refuses_to_start_with_a_weak_secret(environment, command):
     result = subprocess.run(
         command,

@@ -14,6 +14,8 @@ from service_tests.support.polling import wait_until
 
 API_COMMAND = [sys.executable, "-m", "curlprint.main"]
 CELERY_COMMAND = [sys.executable, "-m", "celery", "--quiet", "-A", "curlprint.worker"]
+WORKER_COMMAND = [*CELERY_COMMAND, "worker", "--concurrency", "4", "--without-gossip"]
+BEAT_COMMAND = [*CELERY_COMMAND, "beat"]
 
 
 def run_cli(*arguments):
@@ -42,7 +44,7 @@ def run_api(environment, log_path):
     api_url = f"http://127.0.0.1:{port}"
     with run_process(API_COMMAND, environment | {"PORT": str(port)}, log_path) as process:
         wait_until(lambda: process.poll() is not None or _is_api_ready(api_url))
-        assert process.poll() is None, log_path.read_text()
+        assert process.poll() is None, f"The API exited at start-up; see {log_path}"
         yield api_url
 
 

@@ -10,7 +10,7 @@ from curlprint.observability.error_reporting import configure_error_reporting
 from curlprint.observability.logs import configure_logging
 from curlprint.production_config import ProductionSettings
 from curlprint.startup import load_settings
-from curlprint.tasks.celery_queue import CELERY_TASK_NAME
+from curlprint.tasks.celery_queue import BROKER_TIMEOUT_OPTIONS, CELERY_TASK_NAME
 from curlprint.tasks.queue import TaskName
 from curlprint.tasks.runner import TASK_DEFINITIONS, TaskRunner
 
@@ -18,7 +18,9 @@ settings = load_settings(ProductionSettings)
 runner = TaskRunner(settings, S3MediaStorage(settings), SmtpMailer(settings))
 
 app = Celery(broker=str(settings.redis_url))
+# By default a worker exits after 100 failed attempts to reconnect.
 app.conf.broker_connection_max_retries = None
+app.conf.broker_transport_options = BROKER_TIMEOUT_OPTIONS
 app.conf.beat_schedule = {
     task_name.value: {
         "task": CELERY_TASK_NAME,

@@ -15,6 +15,7 @@ from curlprint.accounts.mail_messages import build_reset_code_message
 from curlprint.accounts.schemas import RESET_CODE_LENGTH, ChangePasswordRequest
 from curlprint.auth.models import AuthSessionRow, PasswordResetRow, UserRow
 from curlprint.auth.passwords import hash_password, verify_password
+from curlprint.auth.service import find_user_by_email
 from curlprint.errors import ApiError, ErrorCode
 from curlprint.mail.delivery import queue_mail
 
@@ -47,8 +48,8 @@ async def replace_password(
 
 async def issue_reset_code(session: AsyncSession, email: str, secret: SecretStr) -> None:
     """Queue a mail with a new code if `email` has an account, and otherwise do nothing."""
-    user_id = await session.scalar(select(UserRow.id).filter_by(email=email))
-    if user_id is None:
+    user = await find_user_by_email(session, email)
+    if user is None:
         return
     code = "".join(secrets.choice(string.digits) for _ in range(RESET_CODE_LENGTH))
     lifetime = timedelta(minutes=RESET_CODE_LIFETIME_MINUTES)
@@ -59,7 +60,7 @@ async def issue_reset_code(session: AsyncSession, email: str, secret: SecretStr)
     }
     await session.execute(
         insert(PasswordResetRow)
-        .values(user_id=user_id, **values)
+        .values(user_id=user.id, **values)
         .on_conflict_do_update(index_elements=[PasswordResetRow.user_id], set_=values)
     )
     message = build_reset_code_message(email, code, RESET_CODE_LIFETIME_MINUTES)

@@ -37,7 +37,10 @@ async def sign_in(
 ) -> AuthResponse:
     await rate_limiter.count_client_request(SIGN_IN_CLIENT_LIMIT)
     await rate_limiter.count_request(SIGN_IN_EMAIL_LIMIT, body.email)
-    user = await service.authenticate_credentials(session, body)
+    claimed_user = await service.find_user_by_email(session, body.email)
+    # Return the connection to the pool during the slow hash, so that sign-ins do not block scans.
+    await session.commit()
+    user = await service.authenticate_password(claimed_user, body.password)
     return await service.start_auth_session(session, user, settings.token_secret)
 
 

@@ -7,7 +7,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from curlprint.auth.models import AuthSessionRow, UserRow
 from curlprint.auth.passwords import hash_password, verify_password
-from curlprint.auth.schemas import AuthResponse, SignInRequest, SignUpRequest, User
+from curlprint.auth.schemas import AuthResponse, SignUpRequest, User
 from curlprint.auth.tokens import (
     TokenClaims,
     TokenType,
@@ -36,9 +36,12 @@ async def register_user(session: AsyncSession, request: SignUpRequest) -> UserRo
     return user
 
 
-async def authenticate_credentials(session: AsyncSession, request: SignInRequest) -> UserRow:
-    user = await session.scalar(select(UserRow).where(UserRow.email == request.email))
-    is_valid = await verify_password(request.password, user.password_hash if user else None)
+async def find_user_by_email(session: AsyncSession, email: str) -> UserRow | None:
+    return (await session.scalars(select(UserRow).filter_by(email=email))).one_or_none()
+
+
+async def authenticate_password(user: UserRow | None, password: str) -> UserRow:
+    is_valid = await verify_password(password, user.password_hash if user else None)
     if user is None or not is_valid:
         raise ApiError(ErrorCode.INVALID_CREDENTIALS, "email and password match no account")
     return user

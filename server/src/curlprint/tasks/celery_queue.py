@@ -11,7 +11,7 @@ from curlprint.tasks.queue import TaskName
 logger = logging.getLogger(__name__)
 
 CELERY_TASK_NAME = "curlprint.run_task"
-BROKER_TIMEOUT_SECONDS = 2
+BROKER_TIMEOUT_OPTIONS = {"socket_connect_timeout": 2, "socket_timeout": 5}
 
 
 class CeleryTaskQueue:
@@ -19,11 +19,7 @@ class CeleryTaskQueue:
         self._celery_app = Celery(broker=redis_url)
         self._celery_app.conf.update(
             task_publish_retry=False,
-            broker_transport_options={
-                "socket_connect_timeout": BROKER_TIMEOUT_SECONDS,
-                "socket_timeout": BROKER_TIMEOUT_SECONDS,
-                "max_retries": 0,
-            },
+            broker_transport_options=BROKER_TIMEOUT_OPTIONS | {"max_retries": 0},
         )
 
     async def enqueue_task(self, task_name: TaskName) -> None:
