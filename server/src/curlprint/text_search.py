@@ -14,9 +14,10 @@ _MIN_SUBSTRING_LENGTH = 3
 
 def extract_search_words(text: str) -> list[str]:
     """Return the words of `text`. They hold only letters and digits, so no LIKE wildcard."""
-    return extract_words(
-        text.translate(_TRADEMARK_SIGNS).casefold().translate(_LETTER_REPLACEMENTS)
-    )
+    folded_text = text.translate(_TRADEMARK_SIGNS).casefold().translate(_LETTER_REPLACEMENTS)
+    words = extract_words(folded_text)
+    # People type "and" for a printed "&", which is not a word.
+    return [word for word in words if word != "and"] or words
 
 
 def build_search_text(*fields: str) -> str:

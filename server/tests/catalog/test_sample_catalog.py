@@ -79,7 +79,7 @@ def test_showcase_has_each_unscored_reason(key, expected_reason):
 def test_showcase_cream_has_one_unknown_name():
     items = analyze_product(load_showcase_products()["greatMatchCream"]).ingredients
 
-    assert [item.name for item in items if not item.functions] == ["CoilSoft Complex"]
+    assert [item.name for item in items if not item.functions] == ["Coilsoft Complex"]
 
 
 def test_showcase_gel_has_may_contain_items():

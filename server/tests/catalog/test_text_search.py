@@ -46,6 +46,13 @@ async def test_returns_nothing_for_text_that_no_product_has(guest_client, sessio
     assert page == {"items": [], "nextOffset": None, "isFuzzyMatch": False}
 
 
+@pytest.mark.parametrize("q", ["wren and willow", "Wren&Willow", "wrenwillow"])
+async def test_finds_a_brand_however_its_words_are_joined(guest_client, session, q):
+    await create_product(session, name="Gel", brand="Wren & Willow")
+
+    assert get_names((await search_products(guest_client, q))["items"]) == ["Gel"]
+
+
 async def test_omits_unpublished_products(member_client, session, user):
     await create_product(session, name="Curl Gel", status="pending", submitted_by=user.id)
 

@@ -54,7 +54,9 @@ def set_product_content(
     for field_name in ProductContent.model_fields:
         setattr(product, field_name, getattr(content, field_name))
 
-    product.search_text = build_search_text(content.brand, content.name, content.category)
+    # A hyphenated brand is also stored joined, so that "northbay" finds "North Bay".
+    hyphenated_brand = content.brand.replace(" ", "-")
+    product.search_text = build_search_text(hyphenated_brand, content.name, content.category)
     product.analysis_version = get_analysis_version()
     product.label = analysis.model_dump(mode="json")
     product.scoring_label = ScoringLabel.model_validate(product.label).model_dump(mode="json")
