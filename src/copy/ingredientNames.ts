@@ -1,0 +1,66 @@
+import type { IngredientFunction, LabelItem } from '@/api/schema';
+import { functionLabels } from '@/copy/ingredients';
+
+/** An unrecognized "name" can be a whole sentence of pack text. */
+const MAX_NAME_LENGTH = 72;
+const MAX_LISTED_NAME_COUNT = 3;
+const ORDINAL_SUFFIXES = ['th', 'st', 'nd', 'rd'];
+
+/** The items of a product list have only `name`. */
+export type NamedItem = Pick<LabelItem, 'name'> & Partial<LabelItem>;
+
+/** Returns the name as printed, or its dictionary spelling if it is printed in a single case. */
+export function getPrintedName({ name, inciName, matchKind }: NamedItem): string {
+  const isSingleCase = name === name.toUpperCase() || name === name.toLowerCase();
+  if (isSingleCase && inciName && matchKind === 'exact') return inciName;
+  return name.length > MAX_NAME_LENGTH ? `${name.slice(0, MAX_NAME_LENGTH).trimEnd()}…` : name;
+}
+
+/** Returns the common name, unless there is none or it is an abbreviation such as "SLES". */
+export function getDisplayName(item: NamedItem): string {
+  const { commonName, inciName } = item;
+  if (commonName && commonName !== commonName.toUpperCase()) return commonName;
+  return inciName ?? getPrintedName(item);
+}
+
+/** Returns "shea butter, glycerin and 2 more", for use inside a sentence. */
+export function formatIngredientNames(items: readonly NamedItem[]): string {
+  const names = [...new Set(items.map((item) => lowercaseWords(getDisplayName(item))))];
+  if (names.length <= MAX_LISTED_NAME_COUNT) return joinWords(names);
+  const listedNames = names.slice(0, MAX_LISTED_NAME_COUNT - 1);
+  return joinWords([...listedNames, `${names.length - listedNames.length} more`]);
+}
+
+/** Returns "Butter, emollient". */
+export function formatFunctions(functions: readonly IngredientFunction[], separator = ', ') {
+  return functions
+    .map((name, index) =>
+      index === 0 ? functionLabels[name] : lowercaseWords(functionLabels[name]),
+    )
+    .join(separator);
+}
+
+/** Returns "19th of 22". */
+export function formatPosition(position: number, ingredientCount: number): string {
+  return `${formatOrdinal(position)} of ${ingredientCount}`;
+}
+
+export function formatOrdinal(value: number): string {
+  const isTeen = Math.floor(value / 10) % 10 === 1;
+  return `${value}${(!isTeen && ORDINAL_SUFFIXES[value % 10]) || 'th'}`;
+}
+
+export function capitalizeText(text: string): string {
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}
+
+/** Returns "a, b and c". */
+export function joinWords(words: readonly string[]): string {
+  if (words.length < 2) return words.join('');
+  return `${words.slice(0, -1).join(', ')} and ${words.at(-1)}`;
+}
+
+/** Lowercases capitalized words, and keeps abbreviations such as "PEG-40" and "UV". */
+function lowercaseWords(text: string): string {
+  return text.replace(/\b[A-Z][a-z]/g, (letters) => letters.toLowerCase());
+}

@@ -1,0 +1,31 @@
+import type { Product } from '@/api/schema';
+import { catalogCopy, categoryLabels } from '@/copy/catalog';
+import { formatCount } from '@/copy/common';
+
+export const productCopy = {
+  formatOverline: ({ brand, category, priceTier }: Product) =>
+    [
+      brand,
+      category !== 'other' && categoryLabels[category],
+      priceTier && catalogCopy.formatPriceTier(priceTier),
+    ]
+      .filter(Boolean)
+      .join(' · '),
+  formatRebuyShare: ({ rebuyCount, reviewCount }: Product) =>
+    `${Math.round((100 * rebuyCount) / reviewCount)}% would buy again`,
+  scoreIngredients: 'Score its ingredients',
+  cachedProduct: 'You’re offline. This is the copy saved on your phone.',
+  betterMatches: 'Better matches for you',
+  betterMatchesFailed: 'Better matches didn’t load',
+  showBetterMatches: (count: number) =>
+    `See ${formatCount(count, 'better match', 'better matches')}`,
+  notFound: {
+    title: 'We can’t find this product',
+    message: 'It may have been removed from the catalog.',
+    search: 'Search the catalog',
+  },
+  offline: {
+    title: 'You’re offline',
+    message: 'This product isn’t saved on your phone yet. We’ll load it as soon as you’re back.',
+  },
+};

@@ -1,0 +1,47 @@
+import { formatCount } from '@/copy/common';
+
+export const searchCopy = {
+  title: 'Search',
+  overline: 'The catalog',
+  formatCatalogSize: (count: number) => `${formatCount(count, 'product')} analyzed`,
+  fieldLabel: 'Search products',
+  placeholder: 'Product or brand',
+  fuzzyMatch: 'No exact match. Showing similar names.',
+  offlineResults: 'You’re offline. These are your last results.',
+  nextPageFailed: 'More products didn’t load',
+  describeResultCount: (count: number, hasMore: boolean) =>
+    `${hasMore ? 'More than ' : ''}${formatCount(count, 'product')}`,
+  noMatch: {
+    title: 'No match. Scan or submit it.',
+    emphasis: 'Scan',
+    message: 'We don’t have that one yet, but you can still get your score.',
+    scan: { title: 'Scan its barcode', subtitle: 'It may be listed under another name' },
+    score: { title: 'Score its ingredients', subtitle: 'Photograph or paste the list' },
+    submit: { title: 'Submit this product', subtitle: 'An editor adds it for everyone' },
+  },
+  noFilteredMatch: {
+    title: 'Nothing fits those filters',
+    message: 'Loosen one, or clear them all to see more products.',
+    reset: 'Clear filters',
+  },
+  offline: {
+    title: 'You’re offline',
+    message: 'Search needs a connection. We’ll try again as soon as you’re back.',
+    openFavorites: 'Browse your favorites',
+  },
+};
+
+export const searchFiltersCopy = {
+  category: 'Category',
+  allCategories: 'All categories',
+  minScore: 'Minimum score',
+  anyScore: 'Any score',
+  formatMinScore: (score: number) => `Score ${score}+`,
+  minScoreHints: {
+    any: 'Includes products without a score',
+    ok: 'OK or better',
+    great: 'Great matches only',
+    top: 'The very best for your hair',
+  },
+  excludeAvoided: 'Nothing I avoid',
+};

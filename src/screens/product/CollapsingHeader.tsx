@@ -1,0 +1,60 @@
+import { StyleSheet, View } from 'react-native';
+import Animated, { interpolate, useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
+
+import type { Product } from '@/api/schema';
+import { ScoreBadge } from '@/components/product/ScoreBadge';
+import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { useProductScore } from '@/store/scores';
+import { colors } from '@/theme/colors';
+
+import { useHeroLayout } from './useHeroLayout';
+
+const FADE_DISTANCE = 60;
+
+interface CollapsingHeaderProps {
+  product: Product;
+  scrollOffset: SharedValue<number>;
+  /** The product's name has scrolled out of view, so the header repeats it with the score. */
+  isCollapsed: boolean;
+  onBack: () => void;
+}
+
+/** Floats over the hero, and turns opaque as the hero scrolls away. */
+export function CollapsingHeader({
+  product,
+  scrollOffset,
+  isCollapsed,
+  onBack,
+}: CollapsingHeaderProps) {
+  const score = useProductScore(product);
+  const { topInset, headerHeight, heroHeight } = useHeroLayout();
+  const opaqueOffset = heroHeight - headerHeight;
+  const backgroundStyle = useAnimatedStyle(() => ({
+    opacity: interpolate(
+      scrollOffset.get(),
+      [opaqueOffset - FADE_DISTANCE, opaqueOffset],
+      [0, 1],
+      'clamp',
+    ),
+  }));
+
+  return (
+    <View style={[styles.header, { paddingTop: topInset }]}>
+      <Animated.View style={[StyleSheet.absoluteFill, styles.background, backgroundStyle]} />
+      <ScreenHeader
+        onBack={onBack}
+        headerTitle={isCollapsed ? product.name : undefined}
+        actions={<>{isCollapsed && score && <ScoreBadge compact score={score} />}</>}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { position: 'absolute', zIndex: 1, width: '100%' },
+  background: {
+    borderBottomWidth: 1,
+    borderBottomColor: colors.divider,
+    backgroundColor: colors.page,
+  },
+});

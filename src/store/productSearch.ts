@@ -1,0 +1,42 @@
+import { keepPreviousData, useInfiniteQuery, type InfiniteData } from '@tanstack/react-query';
+
+import { unwrapData } from '@/api/client';
+import type { ProductCategory, ProductPage } from '@/api/schema';
+import { useAppContext } from '@/AppProvider';
+
+const PAGE_SIZE = 20;
+
+/** `minScore` and `excludeAvoided` require a profile. An undefined filter is off. */
+export interface SearchFilters {
+  category?: ProductCategory;
+  minScore?: number;
+  excludeAvoided?: true;
+}
+
+/** Searches the catalog a page at a time. The previous results stay until the new ones arrive. */
+export function useProductSearch(queryText: string, filters: SearchFilters = {}) {
+  const { api } = useAppContext();
+  return useInfiniteQuery({
+    queryKey: ['productSearch', queryText, filters],
+    queryFn({ pageParam: offset, signal }) {
+      const query = { ...filters, q: queryText, limit: PAGE_SIZE, offset };
+      return unwrapData(api.GET('/products', { params: { query }, signal }));
+    },
+    initialPageParam: 0,
+    getNextPageParam: (lastPage) => lastPage.nextOffset,
+    placeholderData: keepPreviousData,
+    select: mergePages,
+  });
+}
+
+export type ProductSearch = ReturnType<typeof useProductSearch>;
+
+/** A product that is published between two requests shifts the offsets, which repeats a row. */
+function mergePages({ pages }: InfiniteData<ProductPage>) {
+  const productsById = new Map(pages.flatMap(({ items }) => items).map((item) => [item.id, item]));
+  return {
+    products: [...productsById.values()],
+    isFuzzyMatch: pages.some((page) => page.isFuzzyMatch),
+    pageCount: pages.length,
+  };
+}
