@@ -16,7 +16,7 @@ async function generateFiles() {
     rootTypesNoSchemaPrefix: true,
     enumValues: true,
   });
-  const limits = JSON.stringify(extractInputLimits(JSON.parse(json).components.schemas), null, 2);
+  const limits = JSON.stringify(extractInputLimits(JSON.parse(json)), null, 2);
   return {
     'server/openapi.json': json,
     'src/api/schema.ts': COMMENT_HEADER + astToString(types),

@@ -13,15 +13,36 @@ interface JsonSchema {
   anyOf?: JsonSchema[];
 }
 
-/** Returns the bounds of each field, by schema name and field name. Types cannot express them. */
-export function extractInputLimits(schemas: Record<string, JsonSchema>): Record<string, object> {
+interface Operation {
+  operationId: string;
+  parameters?: { name: string; schema: JsonSchema }[];
+}
+
+interface OpenApiDocument {
+  paths: Record<string, Record<string, Operation>>;
+  components: { schemas: Record<string, JsonSchema> };
+}
+
+/** Returns the bounds that types cannot express: by schema and field, or operation and parameter. */
+export function extractInputLimits({ paths, components }: OpenApiDocument) {
+  const schemas = { ...components.schemas };
+  for (const { operationId, parameters = [] } of Object.values(paths).flatMap((operations) =>
+    Object.values(operations),
+  )) {
+    const properties = Object.fromEntries(parameters.map(({ name, schema }) => [name, schema]));
+    schemas[operationId] = { properties };
+  }
+  return extractSchemaLimits(schemas);
+}
+
+function extractSchemaLimits(schemas: Record<string, JsonSchema>): Record<string, object> {
   const limitsByName: Record<string, object> = {};
   for (const [name, schema] of Object.entries(schemas)) {
     // A nullable field is `anyOf: [schema, { type: 'null' }]`.
     const { properties = {}, items, ...keywords } = schema.anyOf?.[0] ?? schema;
     const limits = {
       ...Object.fromEntries(Object.entries(keywords).filter(([key]) => LIMIT_KEYWORDS.has(key))),
-      ...extractInputLimits(items ? { items } : properties),
+      ...extractSchemaLimits(items ? { items } : properties),
     };
     if (Object.keys(limits).length > 0) limitsByName[name] = limits;
   }
