@@ -10,6 +10,7 @@ import { createRecentScansStore } from '@/store/recentScans';
 import { createScoresStore } from '@/store/scores';
 import { createScoringRulesStore } from '@/store/scoringRules';
 import { createSettingsStore } from '@/store/settings';
+import { createSignInPromptStore } from '@/store/signInPrompt';
 import type { AccountScope } from '@/sync/accountScope';
 import { createConnectivity } from '@/sync/connectivity';
 
@@ -56,6 +57,7 @@ export function createAppContext(services: DeviceServices) {
     connectivity,
     queryClient,
     auth,
+    signInPrompt: createSignInPromptStore(),
     account: activeAccount.state,
     synchronizeData,
 

@@ -114,7 +114,7 @@ export function getPositionWeight(index: number, rules: ScoringRules): number {
   return index < rules.leadingPositionCount ? rules.leadingWeight : rules.trailingWeight;
 }
 
-function isRuleApplicable(rule: ScoringRule, profile: HairProfile): boolean {
+export function isRuleApplicable(rule: ScoringRule, profile: HairProfile): boolean {
   return [profile[rule.profileField]].flat().some((value) => rule.profileValues.includes(value));
 }
 

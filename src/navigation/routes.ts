@@ -1,0 +1,75 @@
+import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+import type { ProfileStep } from '@/domain/profile/steps';
+
+/** The screens that open inside the Home and Me tabs, under the tab bar. */
+export type TabStackParamList = {
+  Home: undefined;
+  Me: undefined;
+  Favorites: undefined;
+  Progress: undefined;
+};
+
+export type TabParamList = {
+  HomeTab: NavigatorScreenParams<TabStackParamList> | undefined;
+  SearchTab: undefined;
+  ScanTab: undefined;
+  RoutineTab: undefined;
+  MeTab: NavigatorScreenParams<TabStackParamList> | undefined;
+};
+
+export type RootStackParamList = {
+  Welcome: undefined;
+  SignIn: { email?: string } | undefined;
+  SignUp: { email?: string } | undefined;
+  ResetPassword: { email?: string } | undefined;
+  Tabs: NavigatorScreenParams<TabParamList> | undefined;
+
+  Product: { productId: string };
+  Compare: undefined;
+  Reviews: { productId: string };
+  PhotoViewer: { photoIds: string[]; initialIndex: number; isPublic?: boolean };
+  HowScoresWork: undefined;
+  About: undefined;
+
+  ProfileSetup: undefined;
+  HairProfile: undefined;
+  HairProfileEdit: { step: ProfileStep };
+  Recommendations: undefined;
+  Scan: { mode?: 'barcode' | 'ingredients'; barcode?: string } | undefined;
+  ProgressEntry: { entryId: string };
+  ProgressEntryForm: { entryId?: string; productIds?: string[] } | undefined;
+  Reminders: undefined;
+  ReviewForm: { productId: string };
+  MyReviews: undefined;
+  BlockedMembers: undefined;
+  SubmitProduct:
+    | { submissionId?: string; barcode?: string; labelText?: string; panelPhotoId?: string }
+    | undefined;
+  LabelCorrection: { productId: string; labelText?: string; panelPhotoId?: string };
+  MySubmissions: undefined;
+  SyncStatus: undefined;
+  ChangePassword: undefined;
+  DeleteAccount: undefined;
+
+  EditorQueue: undefined;
+  EditorDictionary: undefined;
+};
+
+export type RootScreenProps<TName extends keyof RootStackParamList> = NativeStackScreenProps<
+  RootStackParamList,
+  TName
+>;
+
+export type TabStackScreenProps<TName extends keyof TabStackParamList> = CompositeScreenProps<
+  NativeStackScreenProps<TabStackParamList, TName>,
+  RootScreenProps<'Tabs'>
+>;
+
+declare global {
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- declaration merging
+    interface RootParamList extends RootStackParamList {}
+  }
+}
