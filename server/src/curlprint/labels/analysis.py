@@ -5,8 +5,9 @@ from collections.abc import Sequence
 from curlprint.errors import ErrorCode
 from curlprint.labels.claims.checks import LabelContents, check_claim, check_goals
 from curlprint.labels.errors import LabelLimitError
-from curlprint.labels.index import IngredientIndex
+from curlprint.labels.index import IngredientIndex, NameDetails
 from curlprint.labels.keywords import infer_keywords
+from curlprint.labels.match_words import extract_match_words
 from curlprint.labels.matching.items import ParsedItem
 from curlprint.labels.parser import ParsedLabel, parse_label
 from curlprint.labels.schemas import (
@@ -61,17 +62,17 @@ def _parse_within_limits(text: str, index: IngredientIndex) -> ParsedLabel:
 def _build_label_item(item: ParsedItem, index: IngredientIndex) -> LabelItem:
     match = item.match
     entry = match.entry if match else None
-    printed_words = set(index.get_name_match_words(item.name))
-    other_words = index.get_entry_match_words(entry) if entry else infer_keywords(item.name)
-    common_name = entry.common_name if entry else None
-    if common_name and printed_words.issuperset(index.get_name_match_words(common_name)):
-        common_name = None
+    if entry:
+        details = index.get_name_details(item.name, entry)
+    else:
+        match_words = sorted({*extract_match_words(item.name), *infer_keywords(item.name)})
+        details = NameDetails(match_words, common_name=None)
     return LabelItem(
         name=item.name,
         functions=list(match.functions) if match else [],
-        match_words=sorted(printed_words.union(other_words)),
+        match_words=details.match_words,
         inci_name=entry.inci_name if entry else None,
-        common_name=common_name,
+        common_name=details.common_name,
         explanation=match.explanation if match else None,
         match_kind=match.kind if match else MatchKind.UNKNOWN,
     )

@@ -41,7 +41,7 @@ def parse_labels(
     unknown_names: Counter[str] = Counter()
     item_count = 0
     has_invalid_line = False
-    for line_number, line in enumerate(file, start=1):
+    for line_number, line in enumerate(file.read().splitlines(), start=1):
         if not line.strip():
             continue
         try:
@@ -76,8 +76,11 @@ def _parse_line(line: bytes, index: IngredientIndex) -> list[LabelItem]:
 
 
 def _format_items(items: list[LabelItem]) -> str:
-    fields = {"name", "inci_name", "functions"}
-    return json.dumps({"ingredients": [item.model_dump(include=fields) for item in items]})
+    ingredients = [
+        {"name": item.name, "inciName": item.inci_name, "functions": item.functions}
+        for item in items
+    ]
+    return json.dumps({"ingredients": ingredients})
 
 
 def _format_summary(item_count: int, unknown_names: Counter[str]) -> str:

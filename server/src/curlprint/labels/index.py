@@ -1,7 +1,7 @@
 """Looks up dictionary entries by name."""
 
 from collections import defaultdict
-from collections.abc import Iterable
+from collections.abc import Iterable, Sequence
 from dataclasses import dataclass
 
 from rapidfuzz import process
@@ -22,6 +22,15 @@ class IndexedName:
     entry: IngredientEntry
 
 
+@dataclass(frozen=True, slots=True)
+class NameDetails:
+    """The fields of a label item that depend on both its printed name and its entry."""
+
+    match_words: list[str]
+    common_name: str | None
+    """None when the printed name has all of its words."""
+
+
 class IngredientIndex:
     """An immutable index. Names compare by their letters and digits, whatever lies between."""
 
@@ -29,23 +38,26 @@ class IngredientIndex:
         entries = list(entries)
         names = _list_names(entries)
         self._names_by_key = {_build_key(name.words): name for name in names}
-        self._entries_by_text = {
-            name.text.lower(): self._names_by_key[_build_key(name.words)].entry for name in names
-        }
         self._keys_by_length: dict[int, list[str]] = defaultdict(list)
         for key in self._names_by_key:
             self._keys_by_length[len(key)].append(key)
         self._names_by_inci_name: dict[str, list[IndexedName]] = defaultdict(list)
+        self._keys_by_word: dict[str, list[str]] = defaultdict(list)
         self._inci_names_by_word: dict[str, set[str]] = defaultdict(set)
         for name in names:
             self._names_by_inci_name[name.entry.inci_name].append(name)
             for word in name.words:
+                self._keys_by_word[word].append(_build_key(name.words))
                 self._inci_names_by_word[word].add(name.entry.inci_name)
-        self._match_words_by_text = {
-            text: extract_match_words(text) for text in self._entries_by_text
-        }
         self._match_words_by_inci_name = {
             entry.inci_name: extract_entry_match_words(entry) for entry in entries
+        }
+        self._entries_by_spelling = {
+            name.text.lower(): self._names_by_key[_build_key(name.words)].entry for name in names
+        }
+        self._details_by_spelling = {
+            spelling: self._build_name_details(spelling, entry)
+            for spelling, entry in self._entries_by_spelling.items()
         }
         self.words = frozenset(self._inci_names_by_word)
         self.first_words = frozenset(name.words[0] for name in names)
@@ -58,7 +70,7 @@ class IngredientIndex:
 
     def find_entry_by_spelling(self, name: str) -> IngredientEntry | None:
         """A faster `find_entry` for a `name` that differs from the dictionary's only in case."""
-        return self._entries_by_text.get(name.lower())
+        return self._entries_by_spelling.get(name.lower())
 
     def find_entry_by_words(self, words: list[str]) -> IngredientEntry | None:
         name = self._names_by_key.get(_build_key(words))
@@ -80,13 +92,19 @@ class IngredientIndex:
         return None
 
     def find_similar_names(
-        self, words: list[str], max_distance: int
+        self, words: list[str], max_distance: int, *, correct_words: Sequence[str] = ()
     ) -> list[tuple[IndexedName, int]]:
-        """Return the names within `max_distance` edits and their distances, closest first."""
+        """Return the names within `max_distance` edits and their distances, closest first.
+
+        `correct_words`, a subset of `self.words`, limits the search to names with their rarest.
+        """
         key = _build_key(words)
-        candidate_keys: list[str] = []
-        for length in range(len(key) - max_distance, len(key) + max_distance + 1):
-            candidate_keys += self._keys_by_length.get(length, ())
+        if correct_words:
+            candidate_keys = min((self._keys_by_word[word] for word in correct_words), key=len)
+        else:
+            candidate_keys = []
+            for length in range(len(key) - max_distance, len(key) + max_distance + 1):
+                candidate_keys += self._keys_by_length.get(length, ())
         results = process.extract(
             key, candidate_keys, scorer=OSA.distance, score_cutoff=max_distance, limit=None
         )
@@ -95,9 +113,19 @@ class IngredientIndex:
     def get_entry_match_words(self, entry: IngredientEntry) -> list[str]:
         return self._match_words_by_inci_name[entry.inci_name]
 
-    def get_name_match_words(self, name: str) -> list[str]:
-        """Return `extract_match_words(name)`, which is precomputed for the dictionary's names."""
-        return self._match_words_by_text.get(name.lower()) or extract_match_words(name)
+    def get_name_details(self, name: str, entry: IngredientEntry) -> NameDetails:
+        """Return the details of the printed `name`, which was matched to `entry`."""
+        return self._details_by_spelling.get(name.lower()) or self._build_name_details(name, entry)
+
+    def _build_name_details(self, name: str, entry: IngredientEntry) -> NameDetails:
+        printed_words = set(extract_match_words(name))
+        is_common_name_printed = printed_words.issuperset(
+            extract_match_words(entry.common_name or "")
+        )
+        return NameDetails(
+            match_words=sorted(printed_words.union(self.get_entry_match_words(entry))),
+            common_name=None if is_common_name_printed else entry.common_name,
+        )
 
 
 def extract_entry_match_words(entry: IngredientEntry) -> list[str]:

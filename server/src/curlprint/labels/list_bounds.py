@@ -62,13 +62,14 @@ def _find_list_sentences(sentences: list[Sentence]) -> list[int]:
         for sentence in sentences
     ]
     name_counts = list(map(count_recognized, listed_items))
-    required_count = min(max(name_counts, default=0), _MIN_NAMES_IN_SENTENCE)
+    longest_index = name_counts.index(max(name_counts)) if name_counts else None
     return [
         sentence_index
         for sentence_index, name_count in enumerate(name_counts)
         if name_count > 0
         and (
-            name_count >= required_count
+            sentence_index == longest_index
+            or name_count >= _MIN_NAMES_IN_SENTENCE
             or not _is_prose_fragment(sentences[sentence_index][0])
             or _has_technical_names(listed_items[sentence_index])
         )

@@ -8,13 +8,14 @@ import unicodedata
 
 _COMBINING_MARKS = re.compile("[\u0300-\u036f]")
 _WORD = re.compile(r"[^\W_]+")
-_PLURAL_SUFFIX = re.compile(r"(ch|sh|ss|x|[gt]o)es$|([^s])s$")
+_ES_PLURAL_ENDINGS = ("ches", "shes", "sses", "xes", "goes", "toes")
 _MIN_PLURAL_LENGTH = 4
 
 
 def extract_match_words(text: str) -> list[str]:
     """Return the distinct singular words of `text`, in order of first occurrence."""
-    return list(dict.fromkeys(map(_singularize_word, extract_words(text))))
+    words = [_singularize_word(word) if word[-1] == "s" else word for word in extract_words(text)]
+    return list(dict.fromkeys(words))
 
 
 def extract_words(text: str) -> list[str]:
@@ -25,8 +26,8 @@ def extract_words(text: str) -> list[str]:
 
 
 def _singularize_word(word: str) -> str:
-    if len(word) < _MIN_PLURAL_LENGTH or not word.endswith("s"):
+    if len(word) < _MIN_PLURAL_LENGTH or word.endswith("ss"):
         return word
     if word.endswith("ies"):
         return word.removesuffix("ies") + "y"
-    return _PLURAL_SUFFIX.sub(r"\1\2", word)
+    return word.removesuffix("es" if word.endswith(_ES_PLURAL_ENDINGS) else "s")

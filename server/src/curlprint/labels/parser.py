@@ -8,7 +8,7 @@ from curlprint.labels.index import IngredientIndex
 from curlprint.labels.list_bounds import Fragment, Sentence, flatten_fragments, select_list_items
 from curlprint.labels.matching.items import ParsedItem, count_recognized
 from curlprint.labels.rejoining import rejoin_hyphenated_words, rejoin_split_names
-from curlprint.labels.shared_forms import distribute_shared_forms
+from curlprint.labels.shared_forms import distribute_shared_forms, expand_vitamin_lists
 from curlprint.labels.text.annotations import remove_annotations, separate_statements
 from curlprint.labels.text.free_of_statements import remove_free_of_statements
 from curlprint.labels.text.normalization import normalize_label_text
@@ -69,7 +69,7 @@ def _parse_list(text: str, index: IngredientIndex) -> list[ParsedItem]:
 
 def _read_sentences(text: str, index: IngredientIndex) -> list[Sentence]:
     sentences: list[Sentence] = []
-    for fragment_texts in split_sentences(text):
+    for fragment_texts in split_sentences(expand_vitamin_lists(text)):
         sentences.append([])
         for fragment_text in distribute_shared_forms(fragment_texts, index):
             if "\n" in fragment_text:

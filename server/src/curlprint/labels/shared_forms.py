@@ -10,7 +10,7 @@ from curlprint.labels.text.splitting import mask_parentheticals, split_outside_p
 
 _LEADING_FORM = re.compile(
     r"""\b(?:an?\s)?(?:(?P<aqueous>aqueous\s(?:_+\s)?)|herbal\s|botanical\s)?
-    (?P<form>extract|infusion|essential\soil|oil)s?(?:\sblend)?\sof\b:?""",
+    (?P<form>extract|infusion|essential\soil|oil) (?:s?(?:\sblend)?\sof\b:?|s:)""",
     re.IGNORECASE | re.VERBOSE,
 )
 _TRAILING_FORM = re.compile(
@@ -18,8 +18,24 @@ _TRAILING_FORM = re.compile(
     re.IGNORECASE,
 )
 _AND = re.compile(r"(?:^|\s)(?:and|&)\s", re.IGNORECASE)
+_VITAMIN_LETTER = re.compile(r"\b[abcdefhk]\d{0,2}\b(?![-.&]\w)", re.IGNORECASE)
+_VITAMIN_LIST = re.compile(
+    rf"""\bvitamins?\s (?P<letters>{_VITAMIN_LETTER.pattern}
+        (?:(?:,?\s(?:and|&)\s|,\s?){_VITAMIN_LETTER.pattern})+)""",
+    re.IGNORECASE | re.VERBOSE,
+)
 # A cheap test that spares most labels the full patterns.
-_SHARED_FORM_HINT = re.compile(r"of\b|and\s|&")
+_SHARED_FORM_HINT = re.compile(r"of\b|and\s|&|:")
+
+
+def expand_vitamin_lists(text: str) -> str:
+    """Rewrite "Vitamins A, C & E" as three names."""
+
+    def expand_list(match: re.Match[str]) -> str:
+        letters = _VITAMIN_LETTER.findall(match["letters"])
+        return ", ".join(f"Vitamin {letter}" for letter in letters)
+
+    return _VITAMIN_LIST.sub(expand_list, text) if "vitamin" in text.lower() else text
 
 
 def distribute_shared_forms(fragments: list[str], index: IngredientIndex) -> list[str]:
@@ -30,7 +46,7 @@ def distribute_shared_forms(fragments: list[str], index: IngredientIndex) -> lis
 
 
 def _distribute_leading_forms(fragments: list[str], index: IngredientIndex) -> list[str]:
-    completed_fragments = []
+    completed_fragments: list[str] = []
     form = None
     for fragment in fragments:
         text = fragment
@@ -56,7 +72,7 @@ def _distribute_trailing_forms(fragments: list[str], index: IngredientIndex) -> 
         if not match:
             completed_fragments.append(fragment)
             continue
-        completed_fragments += _split_at_and(fragment)
+        completed_fragments += _split_at_and(fragment[: match.end(1)])
         for part_index in reversed(range(len(completed_fragments) - 1)):
             part = completed_fragments[part_index]
             if not _accepts_form(part, match[1], index):

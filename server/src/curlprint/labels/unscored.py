@@ -4,7 +4,7 @@ import re
 
 from curlprint.ingredients.functions import IngredientFunction
 from curlprint.labels.match_words import extract_words
-from curlprint.labels.schemas import LabelItem, MatchKind, UnscoredReason
+from curlprint.labels.schemas import LabelItem, UnscoredReason
 
 _WATER_INCI_NAMES = ("Aqua", "Water")
 _RELAXER_NAME = re.compile(r"\b(?:relaxers?|lye|defrisant|defrisage|texturizer (?:kit|system))\b")
@@ -28,7 +28,7 @@ def determine_unscored_reason(
 
 
 def _is_incomplete(ingredients: list[LabelItem]) -> bool:
-    unknown_count = [item.match_kind for item in ingredients].count(MatchKind.UNKNOWN)
+    unknown_count = sum(not item.functions for item in ingredients)
     return 2 * unknown_count > len(ingredients) or all(
         item.inci_name in _WATER_INCI_NAMES for item in ingredients
     )

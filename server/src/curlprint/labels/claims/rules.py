@@ -5,7 +5,7 @@ from dataclasses import dataclass, field
 
 from curlprint.ingredients.functions import IngredientFunction as Function
 from curlprint.labels.match_words import extract_match_words
-from curlprint.labels.schemas import ClaimEvidence, ClaimKind, FreeOfGroup, LabelItem, MatchKind
+from curlprint.labels.schemas import ClaimEvidence, ClaimKind, FreeOfGroup, LabelItem
 from curlprint.labels.schemas import ClaimReason as Reason
 from curlprint.labels.schemas import ClaimStatus as Status
 
@@ -20,6 +20,8 @@ _SMOOTHERS = _SILICONES | {
     Function.BUTTER,
 }
 _HEAVY_FUNCTIONS = {Function.BUTTER, Function.OIL, Function.WAX, Function.SILICONE_INSOLUBLE}
+# A cleanser or emulsifier made from coconut does not support "with coconut".
+_DERIVATIVE_FUNCTIONS = {Function.SURFACTANT_HARSH, Function.SURFACTANT_MILD, Function.EMULSIFIER}
 _GROUP_FUNCTIONS = {
     FreeOfGroup.SULFATES: {Function.SURFACTANT_HARSH},
     FreeOfGroup.SILICONES: _SILICONES,
@@ -55,16 +57,17 @@ def check_benefit(kind: ClaimKind, items: list[LabelItem]) -> RuleResult:
 
 
 def check_named_ingredient(name: str, inci_name: str | None, items: list[LabelItem]) -> RuleResult:
-    """Look for an item that has every word of `name`, or is the entry `inci_name`."""
-    words = set(extract_match_words(name))
-    evidence = _find_items(
-        items,
-        lambda item: (
-            words.issubset(item.match_words)
-            or (inci_name is not None and item.inci_name == inci_name)
-        ),
-    )
-    return _check_presence(evidence, items)
+    """Look for the claimed `name`. `inci_name` is its dictionary entry, if it has one."""
+    words = extract_match_words(name)
+
+    def is_named_ingredient(item: LabelItem) -> bool:
+        # A class of ingredients, such as "amino acids", is named like its function.
+        if "-".join(words) in item.functions or (inci_name and item.inci_name == inci_name):
+            return True
+        is_derivative = not _DERIVATIVE_FUNCTIONS.isdisjoint(item.functions)
+        return not is_derivative and set(words).issubset(item.match_words)
+
+    return _check_presence(_find_items(items, is_named_ingredient), items)
 
 
 def check_free_of(
@@ -136,7 +139,7 @@ def _check_presence(evidence: list[ClaimEvidence], items: list[LabelItem]) -> Ru
 
 def _check_unknown_items(items: list[LabelItem]) -> RuleResult | None:
     """Return an unverifiable result if `items` has unknown names, which prove no absence."""
-    evidence = _find_items(items, lambda item: item.match_kind is MatchKind.UNKNOWN)
+    evidence = _find_items(items, lambda item: not item.functions)
     return (
         RuleResult(Status.UNVERIFIABLE, Reason.UNKNOWN_INGREDIENTS, evidence) if evidence else None
     )

@@ -25,6 +25,8 @@ _EXTRACT = Match.from_family(
 )
 
 _MAX_PLANT_WORD_COUNT = 6
+# Other forms also begin plant names: "Water Lily", "Milk Thistle".
+_FINAL_FORMS = frozenset({"oil", "butter", "extract", "powder", "juice"})
 _LATIN_BINOMIAL = re.compile(
     r"[a-z]{2,}(?:a|us|um|is|on|es|as|os|ix|ex|ax|go|er|e) [a-z]{2,}(?:a|us|um|is|i|ae|ns|des|le)\b"
 )
@@ -78,7 +80,7 @@ def _is_botanical_name(words: list[str], plants: PlantVocabulary) -> bool:
 
 def _continues_after_form(words: list[str]) -> bool:
     """Return whether a second name follows the first, as in "Olive Oil Nettle Extract"."""
-    form_index = next((i for i, word in enumerate(words) if word in ("oil", "extract")), len(words))
+    form_index = next((i for i, word in enumerate(words) if word in _FINAL_FORMS), len(words))
     return bool(get_plant_words(words[form_index:]))
 
 

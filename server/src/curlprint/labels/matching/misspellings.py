@@ -26,16 +26,21 @@ _CHEMICAL_INFIX = re.compile(r"m?eth|menth|a?cet(?=yl)|di|tri|iso|(?<=gluc)[aou]
 def find_misspelled_entry(words: list[str], index: IngredientIndex) -> IngredientEntry | None:
     """Return the only entry closest to `words`, unless they may name another ingredient."""
     length = sum(map(len, words))
-    if length < _MIN_NAME_LENGTH:
+    correct_words = [word for word in words if _is_dictionary_word(word, index)]
+    if length < _MIN_NAME_LENGTH or correct_words == words:
         return None
     max_distance = min(1 + length // _CHARACTERS_PER_EDIT, _MAX_NAME_DISTANCE)
-    candidates = index.find_similar_names(words, max_distance)
+    candidates = index.find_similar_names(words, max_distance, correct_words=correct_words)
     closest_names = [name for name, distance in candidates if distance == candidates[0][1]]
     if len({name.entry.inci_name for name in closest_names}) != 1:
         return None
     if any(_is_misspelled_name(words, name.words, index) for name in closest_names):
         return closest_names[0].entry
     return None
+
+
+def _is_dictionary_word(word: str, index: IngredientIndex) -> bool:
+    return len(word) > _MAX_ABBREVIATION_LENGTH and word in index.words
 
 
 def _is_misspelled_name(words: list[str], known_words: list[str], index: IngredientIndex) -> bool:
@@ -65,8 +70,7 @@ def _join_differing_words(words: list[str], known_words: list[str]) -> tuple[str
 
 
 def _is_misspelled_word(word: str, known_word: str, index: IngredientIndex) -> bool:
-    is_dictionary_word = word in index.words and len(word) > _MAX_ABBREVIATION_LENGTH
-    if is_dictionary_word or _is_other_chemical(word, known_word):
+    if _is_dictionary_word(word, index) or _is_other_chemical(word, known_word):
         return False
     return _count_edits(word, known_word) <= _get_edit_limit(word, known_word)
 

@@ -5,6 +5,7 @@ from curlprint.labels.matching.botanical_families import infer_botanical_family
 from curlprint.labels.matching.chemical_families import infer_chemical_family
 from curlprint.labels.matching.items import WARNING_FUNCTIONS, Match
 from curlprint.labels.matching.misspellings import find_misspelled_entry
+from curlprint.labels.matching.plants import PLANT_FORMS
 from curlprint.labels.schemas import MatchKind
 
 _MAX_NAME_WORD_COUNT = 14
@@ -23,7 +24,7 @@ def match_name(words: list[str], index: IngredientIndex) -> Match | None:
         return match
     if entry := find_misspelled_entry(words, index):
         return Match.from_entry(entry, MatchKind.MISSPELLING)
-    return infer_botanical_family(words, index.plants)
+    return match_botanical_family(words, index)
 
 
 def match_dictionary_name(words: list[str], index: IngredientIndex) -> Match | None:
@@ -35,11 +36,19 @@ def match_dictionary_name(words: list[str], index: IngredientIndex) -> Match | N
 
 
 def match_chemical_family(words: list[str], index: IngredientIndex) -> Match | None:
-    """Apply the chemical family rules, unless `words` are two names that lack a comma."""
     match = infer_chemical_family(words)
-    if match and any(_are_two_names(words[:i], words[i:], index) for i in range(1, len(words))):
-        return None
-    return match
+    return None if match and _lacks_comma(words, index) else match
+
+
+def match_botanical_family(words: list[str], index: IngredientIndex) -> Match | None:
+    match = infer_botanical_family(words, index.plants)
+    return None if match and _lacks_comma(words, index) else match
+
+
+def _lacks_comma(words: list[str], index: IngredientIndex) -> bool:
+    # A final form, such as "water", belongs to the name before it.
+    split_limit = len(words) - 1 if words[-1] in PLANT_FORMS else len(words)
+    return any(_are_two_names(words[:i], words[i:], index) for i in range(1, split_limit))
 
 
 def _are_two_names(first_words: list[str], last_words: list[str], index: IngredientIndex) -> bool:

@@ -8,7 +8,10 @@ from curlprint.labels.matching.items import ParsedItem, count_recognized
 from curlprint.labels.matching.synonyms import is_synonym, merge_synonyms
 from curlprint.labels.text.names import clean_name, extract_name_words
 
-_SOURCE_NOTE = re.compile(r"\b(?:from|derived|based|source|not|alternative|issu)\b", re.IGNORECASE)
+_NOTE_WORD = re.compile(
+    r"\b(?:from|derived|based|source|issu|not|unlike|instead|alternative|replacement|substitute)\b",
+    re.IGNORECASE,
+)
 _BLEND_TITLE = re.compile(
     r"\b(?:blend|complex|base|system|preservatives?|extracts|oils)$", re.IGNORECASE
 )
@@ -16,8 +19,8 @@ _LIST_SEPARATOR = re.compile("[,;•]")
 
 
 def is_note(parenthetical: str, owner: ParsedItem, index: IngredientIndex) -> bool:
-    """Return whether `parenthetical` gives the source of `owner` or repeats one of its names."""
-    if _SOURCE_NOTE.search(parenthetical.partition(",")[0]):
+    """Return whether `parenthetical` describes `owner` or repeats one of its names."""
+    if _NOTE_WORD.search(parenthetical.partition(",")[0]):
         return True
     if owner.match is None or owner.match.entry is None:
         return False

@@ -6,9 +6,13 @@ from dataclasses import dataclass
 
 from curlprint.labels.index import IngredientIndex
 from curlprint.labels.match_words import extract_words
-from curlprint.labels.matching.botanical_families import infer_botanical_family
 from curlprint.labels.matching.items import Match, ParsedItem
-from curlprint.labels.matching.names import match_chemical_family, match_dictionary_name, match_name
+from curlprint.labels.matching.names import (
+    match_botanical_family,
+    match_chemical_family,
+    match_dictionary_name,
+    match_name,
+)
 from curlprint.labels.matching.plants import PLANT_FORMS
 from curlprint.labels.text.names import clean_name, extract_name_words, is_code
 from curlprint.labels.text.splitting import mask_parentheticals
@@ -97,7 +101,7 @@ def _match_span(words: list[str], index: IngredientIndex, cost_limit: int) -> Ma
     if match or cost_limit <= _INFERRED_COST:
         return match
     if words[-1] in PLANT_FORMS:
-        return infer_botanical_family(words, index.plants) or match_chemical_family(words, index)
+        return match_botanical_family(words, index) or match_chemical_family(words, index)
     return match_chemical_family(words, index) if _FAMILY_ENDING.search(words[-1]) else None
 
 

@@ -19,7 +19,8 @@ _QUANTITY = re.compile(
     r"(?<![\w-]) \d{1,4}(?:\.\d{1,2})? \s? (?:mle?|mg|(?:fl\.?\s?)?oz) \b", _FLAGS
 )
 _FORMULA_CODE = re.compile(
-    r"\b (?:code\s)? f[.,]?\s?i[.,]?\s?l[.,]? [\s:\#]{0,3} [a-z]?\d{4,9} (?:/\d{1,2})?", _FLAGS
+    r"\b (?:(?:code\s)?f[.,]?\s?i[.,]?\s?l[.,]?|iln) [\s:\#]{0,3} [a-z]?\d{4,9} (?:/\d{1,2})?",
+    _FLAGS,
 )
 _BATCH_CODE = re.compile(r"\d(?<![\w-]\d) \d{5,13} \w{0,6} (?:\s[a-z]\d{0,2}\b(?!-\d))?", _FLAGS)
 
@@ -29,7 +30,7 @@ _HINTS_BY_PATTERN = {
     _CONTAINS_PHRASE: ("contains", "less"),
     _PERCENTAGE: ("%",),
     _QUANTITY: ("ml", "mg", "oz"),
-    _FORMULA_CODE: ("f.", "f,", "fil"),
+    _FORMULA_CODE: ("f.", "f,", "fil", "iln"),
 }
 
 _STATEMENT_START = re.compile(

@@ -22,28 +22,35 @@ _CERTAIN_SUBSTANCE_LIST = rf"""
 """
 _NEGATING_PREPOSITION = r"(?:free[\s-](?:of|from)|without|with\sno|sans|ohne)"
 _NEGATING_VERB = r"""
-    (?:(?:formulated|made)\swithout|contains\sno|does(?:\snot|n't)\scontain
-      |(?:is|are|it's)\sfree\s(?:of|from))
+    (?:(?:formulated|made)\swithout|contains\sno
+      |(?:never|do(?:es)?(?:\snot|n't))\s(?:contains?|includes?|add|use(?=:))|we\snever\suse
+      |(?:is|are|it's|and|also|always|completely)\sfree\s(?:of|from))
 """
 _FREE_SUFFIX = r"[\s-]?(?:free|frei)\b(?![\s-](?:of|from)\b)"
 # After a comma, a line break wraps the list and starts no sentence.
 _SENTENCE_START = r"(?:^|(?<=[.!]\s)|(?<=[.!]\s\*)|(?<=[^,]\n))"
-_REST_OF_SENTENCE = r"[:\s] (?:(?!\b(?:ingredients?\s?:|aqua\b|water\b))(?:,\n|[^.!\n)]))*"
+_REST_OF_SENTENCE = r"""
+    [:\s] (?:(?!\b(?:ingredients?\s?:|aqua\b|water\b))
+        (?:,\n|\([^()]{0,80}\)|[^.!\n)]))*
+"""
 
 _FREE_OF_STATEMENT = re.compile(
     rf"""\b(?:
         {_NEGATING_VERB} {_REST_OF_SENTENCE}
-      | {_SENTENCE_START} (?:{_NEGATING_PREPOSITION}|no(?![\s.]*\d)) {_REST_OF_SENTENCE}
+      | {_SENTENCE_START} (?:{_NEGATING_PREPOSITION}|no(?![\s.]*\d)|0\s?%) {_REST_OF_SENTENCE}
       | {_SENTENCE_START} {_SUBSTANCE_LIST} {_FREE_SUFFIX}
       | (?:(?<=,\s)|(?<=\()) {_NEGATING_PREPOSITION} :?\s {_SUBSTANCE_LIST} \b
       | (?:{_NEGATING_PREPOSITION}:?|non?|zero|sin|senza|(?<!\d[.,])0\s?%) [\s-]
             {_CERTAIN_SUBSTANCE_LIST} \b
-      | {_SUBSTANCE} (?:(?:-\s(?:and|&)\s|/){_SUBSTANCE})? {_FREE_SUFFIX}
+      | {_SUBSTANCE} {_CONJUNCTION} {_SUBSTANCE} {_FREE_SUFFIX} (?![ ]\w)
+      | {_SUBSTANCE} {_FREE_SUFFIX}
     )""",
     re.IGNORECASE | re.VERBOSE,
 )
 # A cheap test that spares most labels the full pattern.
-_NEGATION_HINT = re.compile(r"fre[ei]|without|contain|sans|ohne|zero|senza|sin\b|non?\b|%")
+_NEGATION_HINT = re.compile(
+    r"fre[ei]|without|contain|never|n't|sans|ohne|zero|senza|sin\b|no[nt]?\b|%"
+)
 
 
 def remove_free_of_statements(text: str) -> str:

@@ -7,6 +7,7 @@ from curlprint.labels.text.splitting import PARENTHETICAL
 
 _EDGE_PUNCTUATION = " .,:;/+&#=~<>?'-"
 _EMPTY_PARENTHESES = re.compile(r"\([\s\d+]{0,3}\)")
+_ONE_CLEAN_PARENTHETICAL = re.compile(r"[^()]*+\([^\W\d][^()]*+(?<!\s)\)[^()]*+")
 _PARENTHETICAL_OR_STRAY = re.compile(rf"({PARENTHETICAL.pattern})|[()]")
 # Pasting can delete the line breaks of a list, which leaves "Sodium chlorideFragrance".
 _FUSED_WORD_START = re.compile(r"[A-Z](?:(?<=[a-z]{3}.)|(?<=[A-Z\d]{2}.|-\d.)(?=[a-z]{3}))")
@@ -16,10 +17,11 @@ _QUALIFIER = re.compile(
         certified|cert|usda|organic(?:ally\sgrown)?|org|bio|biologique|(?:fair|community)\s?traded?
       | (?:100\s)?pure|raw|(?:extra\s)?virgin|(?:un)?refined|(?:cold|expeller)\spressed|fresh
       | wild\s?(?:crafted|harvested)|non\sgmo|vegan|(?:food|cosmetic)\sgrade|usp|nf
+      | proprietary|botanical
       | de\s?ioni[sz]ed|distilled|purified|filtered|deminerali[sz]ed
       | (?:plant|vegetable|coconut|corn|naturally)\s(?:derived|based|sourced)|(?:all\s)?natural
     )\b
-    | (?<=\w)\s(?:(?:derived|sourced|made)\s)?from\s(?:\w+\s){0,2}\w+$
+    | (?:(?:derived|sourced|(?<=\s)made)\s|(?<=\w)\s)from\s(?:\w+\s){0,2}\w+$
     | \bformerly\b""",
     re.VERBOSE,
 )
@@ -27,8 +29,10 @@ _QUALIFIER = re.compile(
 
 def clean_name(text: str) -> str:
     """Return `text` without footnote markers, stray punctuation and line breaks."""
-    text = _FUSED_WORD_START.sub(r" \g<0>", text.replace("*", " "))
-    if "(" in text or ")" in text:
+    text = text.replace("*", " ")
+    if not (text.isupper() or text.istitle()):
+        text = _FUSED_WORD_START.sub(lambda match: f" {match[0]}", text)
+    if ("(" in text or ")" in text) and not _ONE_CLEAN_PARENTHETICAL.fullmatch(text):
         text = _remove_stray_parentheses(_EMPTY_PARENTHESES.sub(" ", text))
     name = " ".join(text.split()).strip(_EDGE_PUNCTUATION)
     return f"{name}." if name.endswith(("Denat", "denat", "DENAT")) else name

@@ -9,13 +9,13 @@ _REPLACEMENTS = str.maketrans(
         **dict.fromkeys("‐‑‒–—―−", "-"),
         **dict.fromkeys("‘’`´", "'"),
         **dict.fromkeys("·∙⋅●○◦▪■□◆♦‣・|¦", "•"),
-        **dict.fromkeys("†‡°º¹²³⁴^✝", "*"),
+        **dict.fromkeys("†‡°º¹²³⁴^✝♥❤✓✔★☆◊∞§¤", "*"),
         **dict.fromkeys("[{【", "("),
         **dict.fromkeys("]}】", ")"),
         **dict.fromkeys("،、‚", ","),
         **dict.fromkeys("\r\v\f\x85\u2028\u2029", "\n"),
         **dict.fromkeys('_"“”«»®™©', " "),
-        **dict.fromkeys("\u00ad\u200b\u200c\u200d\u200e\u200f\u2060\ufeff", ""),
+        **dict.fromkeys("\u00ad\u200b\u200c\u200d\u200e\u200f\u2060\ufe0f\ufeff", ""),
         "\\": "/",
     }
 )

@@ -14,12 +14,12 @@ _BLEND_CONJUNCTION = re.compile(r"\(\s?(?:and|et|&)\s?\)", re.IGNORECASE)
 _SEPARATOR_OR_PARENTHETICAL = re.compile(
     rf"""
     # The commas of "1,2-Hexanediol" and "N,N-Bis" separate nothing.
-      , (?!(?<=\b[1-4],)[2-9]\b) (?!(?<=,\s1,)\s[2-9]\b) (?!(?<=\bn,)n\b)
-    | \. {_NOT_AFTER_ABBREVIATION} (?<!(?<!vitamin\s)\b[a-z]\.) (?!\d|\s?[,/(])
+      , (?!(?<=\b[1-4],)[2-9]\b) (?!(?<=,\s1,)\s[2-9]\b) (?!(?<=\b[Nn],)[Nn]\b)
+    | \. (?i:{_NOT_AFTER_ABBREVIATION} (?<!(?<!vitamin\s)\b[a-z]\.)) (?!\d|\s?[,/(])
     | ; | • | \t | ! | \n\n | -(?<=\s-)(?=\s) | \*(?<=\s\*)(?=\s)
     | {PARENTHETICAL.pattern}
     """,
-    re.IGNORECASE | re.VERBOSE,
+    re.VERBOSE,
 )
 
 
