@@ -4,6 +4,7 @@ import { render } from '@testing-library/react-native';
 import type { ComponentType, ReactElement } from 'react';
 
 import { AppProvider } from '@/AppProvider';
+import { SignInFlow } from '@/components/account/SignInFlow';
 import { UiProviders } from '@/components/ui/UiProviders';
 
 import type { TestContext } from './createTestContext';
@@ -35,6 +36,7 @@ export async function renderScreen<TProps>(
           <Stack.Navigator screenOptions={{ headerShown: false }}>
             <Stack.Screen name="Test" component={Screen as ComponentType} initialParams={params} />
           </Stack.Navigator>
+          <SignInFlow />
         </UiProviders>
       </NavigationContainer>
     </AppProvider>,

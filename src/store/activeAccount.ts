@@ -1,6 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 
-import { clearQueries } from '@/api/queryClient';
+import { clearQueries, restartQueries } from '@/api/queryClient';
 import type { ApiSession, TokenManager } from '@/api/tokenManager';
 import {
   createAccountScope,
@@ -34,6 +34,7 @@ export function createActiveAccount<TStores>(
     member: (ApiSession & { userId: string }) | null,
     onOpened: () => void,
   ) {
+    const wasGuest = state.getState().scope.userId === null;
     await closeAccount({ shouldClear: false });
     tokenManager.setSession(member);
     const account = createAccount(member?.userId ?? null);
@@ -42,7 +43,9 @@ export function createActiveAccount<TStores>(
     services.crashReporter.setUserId(account.scope.userId);
     state.setState(account);
     onOpened();
-    clearQueries(queryClient);
+    // A guest's results are public. Keeping them keeps the guest's screen mounted through sign-in.
+    if (wasGuest) void restartQueries(queryClient, []);
+    else clearQueries(queryClient);
     void account.scope.synchronizeData();
   }
 

@@ -159,3 +159,26 @@ describe('a chosen sign-out', () => {
     expect([...services.keyValueStorage.entries].join()).not.toContain(user.id);
   });
 });
+
+test('sign-in keeps a guest’s query results as stale data', async () => {
+  const user = createUser();
+  const { auth, queryClient } = await createTestContext({ status: 'guest', user });
+  queryClient.setQueryData(['search'], ['public']);
+
+  await auth.signIn({ email: user.email, password: TEST_PASSWORD });
+
+  await waitUntil(() =>
+    expect(queryClient.getQueryState(['search'])).toMatchObject({
+      data: ['public'],
+      isInvalidated: true,
+    }),
+  );
+});
+
+test('still explains an expired session after a restart', async () => {
+  const { context } = await expireSessionWithUnsentEdit();
+
+  const { auth } = await restartContext(context);
+
+  expect(auth.state.getState().signOutReason).toBe('sessionExpired');
+});

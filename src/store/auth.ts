@@ -12,6 +12,7 @@ import { openTable } from '@/storage/table';
 import type { AccountDependencies } from '@/sync/accountScope';
 import { reportSyncError } from '@/sync/environment';
 
+import { createAccountDeletion } from './accountDeletion';
 import type { AccountSwitcher } from './activeAccount';
 
 const RECORD_KEY = 'state';
@@ -20,12 +21,19 @@ const authStateSchema = z.object({
   status: z.enum(['restoring', 'signedOut', 'guest', 'member']),
   user: userSchema.nullable(),
   signOutReason: z.enum(['sessionExpired', 'accountDeleted']).nullable(),
+  /** A request to delete the account was sent, and its outcome is unknown. */
+  isDeletionPending: z.boolean().default(false),
 });
 
 type AuthState = z.infer<typeof authStateSchema>;
 type SignOutReason = AuthState['signOutReason'];
 
-const SIGNED_OUT_STATE: AuthState = { status: 'signedOut', user: null, signOutReason: null };
+const SIGNED_OUT_STATE: AuthState = {
+  status: 'signedOut',
+  user: null,
+  signOutReason: null,
+  isDeletionPending: false,
+};
 
 export function createAuthStore(
   { services, api, publicApi, tokenManager, sharedNamespace }: AccountDependencies & ApiClients,
@@ -35,6 +43,10 @@ export function createAuthStore(
   const table = openTable(sharedNamespace, { name: 'auth', version: 1, schema: authStateSchema });
   const state = createStore<AuthState>(() => ({ ...SIGNED_OUT_STATE, status: 'restoring' }));
   const runExclusive = createMutex();
+  const { requestDeletion, clearPendingDeletion } = createAccountDeletion(
+    api,
+    setIsDeletionPending,
+  );
 
   const reportError = (error: unknown) => reportSyncError(services.crashReporter, error);
 
@@ -43,14 +55,17 @@ export function createAuthStore(
     await openAccount(null, () => state.setState(nextState));
   }
 
-  function openMemberAccount(user: User, tokens: AuthTokens) {
+  function openMemberAccount(user: User, tokens: AuthTokens, isDeletionPending = false) {
     const member = {
       userId: user.id,
       tokens,
       onTokensRefreshed: tokenStore.saveTokens,
-      onRefreshRejected: () => signOut('sessionExpired'),
+      onRefreshRejected: () =>
+        signOut(state.getState().isDeletionPending ? 'accountDeleted' : 'sessionExpired'),
     };
-    return openAccount(member, () => state.setState(createMemberState(user)));
+    return openAccount(member, () =>
+      state.setState({ ...createMemberState(user), isDeletionPending }),
+    );
   }
 
   /** Opens the stored session without a request, so that the app starts offline. */
@@ -58,10 +73,11 @@ export function createAuthStore(
     const storedState = await table.readRecord(RECORD_KEY).catch(reportError);
     const user = storedState?.user;
     const tokens = user && (await tokenStore.loadTokens().catch(reportError));
-    if (user && tokens) return openMemberAccount(user, tokens);
+    if (user && tokens) return openMemberAccount(user, tokens, storedState.isDeletionPending);
 
     const status = storedState?.status === 'guest' ? 'guest' : 'signedOut';
-    const signOutReason = user ? 'sessionExpired' : null;
+    const isExpired = user || storedState?.signOutReason === 'sessionExpired';
+    const signOutReason = isExpired ? 'sessionExpired' : null;
     await openAccount(null, () => state.setState({ status, user: null, signOutReason }));
   }
 
@@ -104,6 +120,14 @@ export function createAuthStore(
     });
   }
 
+  function setIsDeletionPending(isDeletionPending: boolean) {
+    return runExclusive(async () => {
+      if (state.getState().isDeletionPending === isDeletionPending) return;
+      state.setState({ isDeletionPending });
+      await table.writeRecord(RECORD_KEY, state.getState()).catch(reportError);
+    });
+  }
+
   return {
     state,
     startSession,
@@ -118,15 +142,20 @@ export function createAuthStore(
     signUp: (body: SignUpRequest) =>
       unwrapData(publicApi.POST('/auth/signup', { body })).then(startSession),
 
+    /** Deletes the account, then signs out and clears the device. Needs a connection. */
+    deleteAccount: ({ deleteReviews }: { deleteReviews: boolean }) =>
+      requestDeletion(deleteReviews).then(() => signOut('accountDeleted')),
+
     /** Fetches the display name and the editor flag again. Never rejects. */
     async refreshUser() {
-      if (state.getState().user) await unwrapData(api.GET('/me')).then(updateUser, reportError);
+      if (!state.getState().user) return;
+      await unwrapData(api.GET('/me')).then(updateUser).then(clearPendingDeletion, reportError);
     },
   };
 }
 
 function createMemberState(user: User): AuthState {
-  return { status: 'member', user, signOutReason: null };
+  return { ...SIGNED_OUT_STATE, status: 'member', user };
 }
 
 export function useAuth(): AuthState {

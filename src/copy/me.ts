@@ -1,0 +1,54 @@
+import { formatCount } from '@/copy/common';
+import type { LengthUnit } from '@/store/settings';
+
+const unitOptions: { value: LengthUnit; label: string; 'aria-label': string }[] = [
+  { value: 'cm', label: 'cm', 'aria-label': 'Centimeters' },
+  { value: 'in', label: 'in', 'aria-label': 'Inches' },
+];
+
+export const meCopy = {
+  overline: 'Me',
+  openProfile: 'See and edit your answers',
+  favorites: { title: 'Favorites', subtitle: 'Saved products' },
+  progress: { title: 'Progress', subtitle: 'Photos and trends' },
+  editorTitle: 'Editor tools',
+  editorQueue: { title: 'Editor queue', subtitle: 'Submissions and reported reviews' },
+  editorDictionary: {
+    title: 'Ingredient dictionary',
+    subtitle: 'Names, functions and explanations',
+  },
+  communityTitle: 'Community',
+  myReviews: 'My reviews',
+  mySubmissions: 'My submissions',
+  blockedMembers: 'Blocked members',
+  settingsTitle: 'Settings',
+  units: { title: 'Units', subtitle: 'For hair length' },
+  unitOptions,
+  reminders: { title: 'Reminders', subtitle: 'Routines and progress' },
+  accountTitle: 'Account',
+  aboutTitle: 'About',
+  howScoresWork: 'How scores work',
+  displayNameSheet: {
+    title: 'Change your name',
+    offline: 'You’re offline. Changing your name needs a connection.',
+    submit: 'Save name',
+  },
+  signOut: 'Sign out',
+  signOutSheet: {
+    title: 'Sign out?',
+    message: 'Your data leaves this phone and stays safe in your account.',
+    confirmLabel: 'Sign out',
+  },
+  formatUnsentSheet: (count: number) => ({
+    title: 'Some changes haven’t synced',
+    message: `If you sign out now, you’ll lose ${formatCount(count, 'change')} saved only on this phone.`,
+    confirmLabel: 'Sign out anyway',
+  }),
+  guest: {
+    title: 'Guest',
+    cardTitle: 'Make it yours',
+    cardEmphasis: 'yours',
+    cardMessage: 'A free account turns the catalog into advice for your own hair.',
+    benefitsTitle: 'With an account',
+  },
+};

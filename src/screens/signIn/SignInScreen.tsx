@@ -1,0 +1,74 @@
+import { StyleSheet } from 'react-native';
+import { z } from 'zod';
+
+import { useAppContext } from '@/AppProvider';
+import {
+  CURRENT_PASSWORD_FIELD_PROPS,
+  EMAIL_FIELD_PROPS,
+} from '@/components/account/credentialFields';
+import { currentPasswordSchema, emailSchema } from '@/components/account/credentialSchemas';
+import { RequestNotice } from '@/components/account/RequestNotice';
+import { useRequestForm } from '@/components/account/useRequestForm';
+import { PatternCard } from '@/components/profile/PatternCard';
+import { Button } from '@/components/ui/Button';
+import { FormTextField } from '@/components/ui/FormTextField';
+import { Screen } from '@/components/ui/Screen';
+import { signInCopy as copy } from '@/copy/auth';
+import { guestCopy } from '@/copy/guest';
+import type { RootScreenProps } from '@/navigation/routes';
+
+const signInSchema = z.object({ email: emailSchema, password: currentPasswordSchema });
+
+export function SignInScreen({ navigation, route }: RootScreenProps<'SignIn'>) {
+  const form = useRequestForm({
+    schema: signInSchema,
+    defaultValues: { email: route.params?.email ?? '', password: '' },
+    sendRequest: useAppContext().auth.signIn,
+  });
+
+  return (
+    <Screen
+      onBack={navigation.goBack}
+      footer={
+        <Button label={guestCopy.signIn} loading={form.isSubmitting} onPress={form.submitForm} />
+      }
+    >
+      <PatternCard
+        pattern="4A"
+        title={copy.title}
+        emphasis={copy.emphasis}
+        message={copy.message}
+      />
+      <RequestNotice errorMessage={form.requestError} offlineMessage={copy.offline} />
+      <FormTextField
+        control={form.control}
+        name="email"
+        {...EMAIL_FIELD_PROPS}
+        {...form.getNextKeyProps('password')}
+      />
+      <FormTextField
+        control={form.control}
+        name="password"
+        {...CURRENT_PASSWORD_FIELD_PROPS}
+        {...form.submitKeyProps}
+      />
+      <Button
+        label={copy.forgotPassword}
+        variant="link"
+        style={styles.forgotPassword}
+        onPress={() => navigation.navigate('ResetPassword', { email: form.getValues('email') })}
+      />
+      <Button
+        label={copy.switchForm}
+        variant="link"
+        style={styles.switchForm}
+        onPress={() => navigation.replace('SignUp', { email: form.getValues('email') })}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  forgotPassword: { alignSelf: 'flex-start' },
+  switchForm: { marginTop: 'auto' },
+});

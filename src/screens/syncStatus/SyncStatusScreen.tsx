@@ -1,0 +1,78 @@
+import { useMutation } from '@tanstack/react-query';
+import { ArrowsClockwiseIcon } from 'phosphor-react-native/src/icons/ArrowsClockwise';
+import { CloudCheckIcon } from 'phosphor-react-native/src/icons/CloudCheck';
+
+import { useAppContext } from '@/AppProvider';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { ListCard } from '@/components/ui/ListCard';
+import { ListRow } from '@/components/ui/ListRow';
+import { Notice } from '@/components/ui/Notice';
+import { Screen } from '@/components/ui/Screen';
+import { SectionHeader } from '@/components/ui/SectionHeader';
+import { syncStatusCopy as copy } from '@/copy/syncStatus';
+import type { RootScreenProps } from '@/navigation/routes';
+import { useIsOnline, useUnsentChanges } from '@/store/syncStatus';
+import type { UnsentChange } from '@/sync/unsentChanges';
+
+import { ChangeRow } from './ChangeRow';
+import { FailedChangeCard } from './FailedChangeCard';
+
+const MAX_WAITING_ROW_COUNT = 30;
+
+export function SyncStatusScreen({ navigation }: RootScreenProps<'SyncStatus'>) {
+  const changes = useUnsentChanges();
+  const isOnline = useIsOnline();
+  const { mutate, isPending } = useMutation({ mutationFn: useAppContext().synchronizeData });
+  const isSynced = changes.length === 0;
+
+  return (
+    <Screen
+      onBack={navigation.goBack}
+      title={copy.title}
+      subtitle={isSynced ? undefined : copy.subtitle}
+      footer={
+        <Button
+          label={copy.syncNow}
+          variant="secondary"
+          icon={ArrowsClockwiseIcon}
+          loading={isPending}
+          onPress={mutate}
+        />
+      }
+    >
+      {!isOnline && <Notice variant="offline" message={copy.offline} />}
+      {isSynced && <EmptyState {...copy.empty} icon={CloudCheckIcon} tone="green" />}
+      <FailedChanges changes={changes.filter(({ error }) => error)} />
+      <WaitingChanges changes={changes.filter(({ error }) => !error)} />
+    </Screen>
+  );
+}
+
+function FailedChanges({ changes }: { changes: UnsentChange[] }) {
+  if (changes.length === 0) return null;
+  return (
+    <>
+      <SectionHeader title={copy.failedTitle} detail={copy.formatChangeCount(changes.length)} />
+      {changes.map((change) => (
+        <FailedChangeCard key={change.key} change={change} />
+      ))}
+    </>
+  );
+}
+
+function WaitingChanges({ changes }: { changes: UnsentChange[] }) {
+  if (changes.length === 0) return null;
+  const hiddenCount = changes.length - MAX_WAITING_ROW_COUNT;
+  return (
+    <>
+      <SectionHeader title={copy.waitingTitle} detail={copy.formatChangeCount(changes.length)} />
+      <ListCard>
+        {changes.slice(0, MAX_WAITING_ROW_COUNT).map((change) => (
+          <ChangeRow key={change.key} change={change} />
+        ))}
+        {hiddenCount > 0 && <ListRow title={copy.formatHiddenCount(hiddenCount)} />}
+      </ListCard>
+    </>
+  );
+}
