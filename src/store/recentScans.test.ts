@@ -3,7 +3,7 @@ import { createBarcode, createProduct } from '@test/factories/products';
 import { createErrorResponse } from '@test/fakeApi';
 import { waitUntil } from '@test/waitUntil';
 
-import { MAX_RECENT_SCAN_COUNT } from './recentScans';
+import { MAX_RECENT_SCAN_COUNT } from './scanHistory';
 
 const LOOKUP_ROUTE = 'GET /products/barcode/{code}';
 

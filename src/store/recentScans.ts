@@ -8,19 +8,20 @@ import { useStores } from '@/AppProvider';
 import { ignoreStorageError } from '@/storage/namespace';
 import type { AccountScope } from '@/sync/accountScope';
 
+import type { LabelScan } from './labelScanSchema';
 import type { ProductsStore } from './products';
+import { compareByRecency, createScanHistory } from './scanHistory';
 
-export const MAX_RECENT_SCAN_COUNT = 20;
+const baseSchema = z.object({ barcode: z.string(), scannedAt: z.string() });
 
-const scanSchema = z.object({ barcode: z.string(), scannedAt: z.string() });
-
-const recentScanSchema = z.discriminatedUnion('status', [
-  scanSchema.extend({ status: z.literal('found'), product: productSummarySchema }),
-  scanSchema.extend({ status: z.literal('notFound') }),
-  scanSchema.extend({ status: z.literal('queued') }),
+const barcodeScanSchema = z.discriminatedUnion('status', [
+  baseSchema.extend({ status: z.literal('found'), product: productSummarySchema }),
+  baseSchema.extend({ status: z.literal('notFound') }),
+  baseSchema.extend({ status: z.literal('queued') }),
 ]);
 
-export type RecentScan = z.infer<typeof recentScanSchema>;
+export type BarcodeScan = z.infer<typeof barcodeScanSchema>;
+export type RecentScan = BarcodeScan | LabelScan;
 
 export type BarcodeLookupResult =
   | { status: 'found'; product: Product }
@@ -28,11 +29,12 @@ export type BarcodeLookupResult =
   | { status: 'queued'; error: unknown };
 
 export function createRecentScansStore(scope: AccountScope, products: ProductsStore) {
-  const { state, updateValue } = scope.addLocalStore({
-    name: 'recentScans',
+  const { state, addScan, replaceScan, clearScans } = createScanHistory<BarcodeScan>(scope, {
+    name: 'barcodeScans',
     version: 1,
-    schema: z.array(recentScanSchema),
-    initialValue: [],
+    schema: barcodeScanSchema,
+    getKey: ({ barcode }) => barcode,
+    isQueued: ({ status }) => status === 'queued',
   });
 
   async function findProduct(barcode: string): Promise<BarcodeLookupResult> {
@@ -40,58 +42,54 @@ export function createRecentScansStore(scope: AccountScope, products: ProductsSt
     return product ? { status: 'found', product } : { status: 'notFound' };
   }
 
-  /** A queued scan is never dropped to make room, because the member awaits its result. */
-  function addScan(barcode: string, result: BarcodeLookupResult) {
-    const newScan = { barcode, scannedAt: new Date().toISOString(), ...result };
-    return updateValue((scans) =>
-      [newScan, ...scans.filter((scan) => scan.barcode !== barcode)].filter(
-        (scan, index) => index < MAX_RECENT_SCAN_COUNT || scan.status === 'queued',
-      ),
-    );
-  }
-
-  function setScanResult(barcode: string, result: BarcodeLookupResult) {
-    return updateValue((scans) =>
-      scans.map((scan) => (scan.barcode === barcode ? { ...scan, ...result } : scan)),
-    );
+  function recordResult(barcode: string, result: BarcodeLookupResult) {
+    return addScan({ barcode, scannedAt: new Date().toISOString(), ...result });
   }
 
   const queuedScansTask = scope.addSyncTask(async () => {
-    for (const { barcode, status } of state.getState()) {
-      if (status === 'queued') await setScanResult(barcode, await findProduct(barcode));
+    for (const scan of state.getState().filter(({ status }) => status === 'queued')) {
+      await replaceScan(scan, { ...scan, ...(await findProduct(scan.barcode)) });
     }
   });
 
   products.subscribeToFetches((product) => {
     const scan = state.getState().find(({ barcode }) => barcode === product.barcode);
     if (!scan || product.status === 'rejected') return;
-    setScanResult(scan.barcode, { status: 'found', product }).catch(ignoreStorageError);
+    replaceScan(scan, { ...scan, status: 'found', product }).catch(ignoreStorageError);
   });
 
   return {
     state,
+    clearScans,
 
     /** Records a scan of a `barcode` from `parseBarcode`. Queues it if the server cannot answer. */
     async lookUpBarcode(barcode: string): Promise<BarcodeLookupResult> {
       try {
         const result = await findProduct(barcode);
-        await addScan(barcode, result).catch(ignoreStorageError);
+        await recordResult(barcode, result).catch(ignoreStorageError);
         return result;
       } catch (error) {
         if (!isRetryableError(error)) throw error;
         const result = { status: 'queued', error } as const;
-        await addScan(barcode, result);
+        await recordResult(barcode, result);
         queuedScansTask.scheduleRetry();
         return result;
       }
     },
-
-    removeScan: (barcode: string) =>
-      updateValue((scans) => scans.filter((scan) => scan.barcode !== barcode)),
   };
 }
 
-/** Most recent first, one per barcode. */
+export function isLabelScan(scan: RecentScan): scan is LabelScan {
+  return 'id' in scan;
+}
+
+/** Barcode and label scans, most recent first. A label scan supersedes its unknown barcode. */
 export function useRecentScans(): RecentScan[] {
-  return useStore(useStores().recentScans.state);
+  const stores = useStores();
+  const labelScans = useStore(stores.labelScans.state);
+  const barcodeScans = useStore(stores.recentScans.state).filter(
+    ({ status, barcode }) =>
+      status !== 'notFound' || !labelScans.some((scan) => scan.barcode === barcode),
+  );
+  return [...labelScans, ...barcodeScans].sort(compareByRecency);
 }

@@ -1,0 +1,82 @@
+import { expect, test } from './support/fixtures';
+import {
+  chooseLabelPhoto,
+  enterLabelText,
+  OCR_TIMEOUT_MS,
+  openScanner,
+  renderLabelPanel,
+} from './support/scanning';
+
+/** Scores 82 for the default profile: 60, +6 for the butter, and +4 for each of 4 moisturizers. */
+const LABEL_TEXT = 'Water, Shea Butter, Glycerin, Honey, Panthenol, Citric Acid, Phenoxyethanol';
+const SCORE_NAME = 'Score 82, Great match';
+
+test('label photo: an unknown barcode ends in a score and a submission', async ({
+  app,
+  page,
+  camera,
+}) => {
+  test.slow();
+  const panel = await renderLabelPanel(LABEL_TEXT);
+  await app.openAsMember();
+  await openScanner(page);
+  await camera.showBarcode('2990000008008');
+  await page.getByRole('button', { name: 'Score its ingredients', exact: true }).tap();
+
+  await chooseLabelPhoto(page, panel);
+  await page.getByRole('button', { name: 'See my score' }).tap({ timeout: OCR_TIMEOUT_MS });
+
+  await expect(page.getByRole('img', { name: SCORE_NAME })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Submit this product' })).toBeVisible();
+});
+
+test('label photo: one chosen offline is read after a restart and a reconnect', async ({
+  app,
+  page,
+  network,
+}) => {
+  test.slow();
+  const panel = await renderLabelPanel(LABEL_TEXT);
+  await app.openAsMember();
+  await openScanner(page, 'Ingredients');
+  await network.goOffline();
+  await chooseLabelPhoto(page, panel);
+  await expect(page.getByText('Offline, will read when connected')).toBeVisible();
+  await app.restart();
+  await openScanner(page);
+
+  await network.goOnline();
+
+  await page.getByText('Ready for you to check').tap({ timeout: OCR_TIMEOUT_MS });
+  await expect(page.getByRole('textbox', { name: 'Ingredient list' })).toHaveValue(/Panthenol/);
+});
+
+test('scores a pasted list after a suggestion corrects it', async ({ app, page }) => {
+  await app.openAsMember();
+  await openScanner(page, 'Ingredients');
+  await enterLabelText(page, LABEL_TEXT.replace('Glycerin', 'Glicerim'));
+
+  await page.getByRole('button', { name: 'Replace Glicerim with Glycerin', exact: true }).tap();
+  await expect(page.getByText('We recognize every name')).toBeVisible();
+  await page.getByRole('button', { name: 'See my score' }).tap();
+
+  await expect(page.getByRole('img', { name: SCORE_NAME })).toBeVisible();
+});
+
+test('shows the score of an edited list in recent scans', async ({ app, page }) => {
+  await app.openAsMember();
+  await openScanner(page, 'Ingredients');
+  await enterLabelText(page, 'Water, Citric Acid');
+  await page.getByRole('button', { name: 'See my score' }).tap();
+
+  await page.getByRole('button', { name: 'Edit list' }).tap();
+  await page.getByRole('textbox', { name: 'Ingredient list' }).fill(LABEL_TEXT);
+  await page.getByRole('button', { name: 'See my score' }).tap();
+  await expect(page.getByRole('img', { name: SCORE_NAME })).toBeVisible();
+  await page.getByRole('button', { name: 'Back', exact: true }).tap();
+  await page.getByRole('radio', { name: 'Barcode' }).tap();
+
+  await expect(page.getByRole('button', { name: /^Ingredient list/ })).toHaveAccessibleName(
+    `Ingredient list, 7 ingredients, ${SCORE_NAME}`,
+  );
+});

@@ -1,0 +1,83 @@
+import { expect, test } from '../support/fixtures';
+import { getSampleProduct } from '../support/sampleData';
+import { enterBarcode, openScanner, UNKNOWN_BARCODE } from '../support/scanning';
+import { saveScreenshot } from '../support/screenshots';
+
+test('scan: viewfinder, lookups and recent scans', async ({ app, page, camera, network }) => {
+  test.slow();
+  await app.openAsMember({ profile: { avoid: ['sulfates'] } });
+  await openScanner(page);
+  await expect(page.getByRole('switch', { name: 'Flashlight' })).toBeEnabled();
+  await saveScreenshot(page, 'scan-first-use');
+
+  const releaseLookup = await network.delayRoute('GET /products/barcode/*');
+  await enterBarcode(page, UNKNOWN_BARCODE);
+  await saveScreenshot(page, 'scan-looking-up');
+  releaseLookup();
+  await expect(page.getByText('This one is new to us')).toBeVisible();
+  await saveScreenshot(page, 'scan-not-found');
+  await page.getByRole('button', { name: 'Scan again' }).tap();
+
+  for (const key of ['longName', 'ingredientsUnknown', 'sulfateShampoo', 'greatMatchCream']) {
+    await camera.showBarcode(getSampleProduct(key).barcode);
+    await page.getByRole('button', { name: 'Back', exact: true }).tap();
+  }
+  await expect(page.getByText('Just scanned')).toBeVisible();
+  await page.getByRole('switch', { name: 'Flashlight' }).tap();
+  await saveScreenshot(page, 'scan-repeat');
+  camera.hideBarcode();
+
+  await page.getByRole('button', { name: 'See all' }).tap();
+  await saveScreenshot(page, 'scan-recent');
+  await page.getByRole('button', { name: 'Clear recent scans' }).tap();
+  await saveScreenshot(page, 'scan-recent-clear');
+});
+
+test('scan: offline, server failure and manual entry', async ({ app, page, network }) => {
+  await app.openAsMember();
+  await openScanner(page);
+  const json = { code: 'internal-error', message: '', fields: [], productId: null };
+  const stopFailing = await network.failRoute('GET /products/barcode/*', { status: 500, json });
+  await enterBarcode(page, UNKNOWN_BARCODE);
+  await expect(page.getByText('We couldn’t look that up')).toBeVisible();
+  await saveScreenshot(page, 'scan-server-failure');
+
+  await network.goOffline();
+  stopFailing();
+  await page.getByRole('button', { name: 'Try again' }).tap();
+  await expect(page.getByText('Offline, will look up when connected')).toBeVisible();
+  await saveScreenshot(page, 'scan-offline');
+  await page.getByRole('button', { name: 'Keep scanning' }).tap();
+
+  await enterBarcode(page, '2 990000 000018');
+  await expect(page.getByText('check digit')).toBeVisible();
+  await saveScreenshot(page, 'scan-manual-entry');
+});
+
+test('scan: permission not yet asked', async ({ app, page }) => {
+  await app.resetPermissions();
+  await app.openAsMember();
+  await openScanner(page);
+  await expect(page.getByText('Scan with your camera')).toBeVisible();
+  await saveScreenshot(page, 'scan-permission');
+});
+
+test('scan: permission denied', async ({ app, page }) => {
+  await app.denyPermissions();
+  await app.openAsMember();
+  await openScanner(page);
+  await expect(page.getByText('Camera access is off')).toBeVisible();
+  await saveScreenshot(page, 'scan-denied');
+  await page.getByRole('radio', { name: 'Ingredients' }).tap();
+  await saveScreenshot(page, 'scan-denied-ingredients');
+});
+
+test('scan: camera failure', async ({ app, page }) => {
+  await page.addInitScript(() => {
+    navigator.mediaDevices.getUserMedia = () => Promise.reject(new Error('Device in use'));
+  });
+  await app.openAsMember();
+  await openScanner(page);
+  await expect(page.getByText('The camera didn’t start')).toBeVisible();
+  await saveScreenshot(page, 'scan-camera-failure');
+});

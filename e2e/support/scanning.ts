@@ -1,0 +1,41 @@
+import { randomUUID } from 'node:crypto';
+import { readFile } from 'node:fs/promises';
+
+import { type Page, test } from '@playwright/test';
+
+import { runServerCommand } from './apiServer';
+import { choosePhotos } from './photos';
+
+/** Valid, and never in the catalog: a test that submits a product needs a barcode of its own. */
+export const UNKNOWN_BARCODE = '2990000009999';
+
+/** Longer than the server's own limit for reading a photo. */
+export const OCR_TIMEOUT_MS = 60_000;
+
+export async function openScanner(page: Page, mode?: 'Ingredients') {
+  await page.getByRole('tab', { name: 'Scan' }).tap();
+  if (mode) await page.getByRole('radio', { name: mode }).tap();
+}
+
+export async function enterBarcode(page: Page, text: string) {
+  await page.getByRole('button', { name: 'Enter barcode' }).tap();
+  await page.getByRole('textbox', { name: 'Barcode' }).fill(text);
+  await page.getByRole('button', { name: 'Look it up' }).tap();
+}
+
+export async function enterLabelText(page: Page, text: string) {
+  await page.getByRole('button', { name: 'Paste or type' }).tap();
+  await page.getByRole('textbox', { name: 'Ingredient list' }).fill(text);
+}
+
+export function chooseLabelPhoto(page: Page, photo: Buffer) {
+  return choosePhotos(page.getByRole('button', { name: 'Choose photo' }), [photo]);
+}
+
+/** Returns a JPEG of `text` on a bottle. `styleArgs` are options of `dev.label_panel`. */
+export async function renderLabelPanel(text: string, ...styleArgs: string[]): Promise<Buffer> {
+  const outputPath = test.info().outputPath(`panel-${randomUUID()}.jpg`);
+  const args = ['--text', text, '--output', outputPath, ...styleArgs];
+  await runServerCommand('python', '-m', 'dev.label_panel', ...args);
+  return readFile(outputPath);
+}

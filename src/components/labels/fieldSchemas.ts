@@ -1,0 +1,22 @@
+import { z } from 'zod';
+
+import { INPUT_LIMITS } from '@/api/limits';
+import { describeBarcodeError } from '@/copy/barcode';
+import { labelFieldCopy } from '@/copy/labels';
+import { parseBarcode } from '@/domain/barcode';
+
+export const MAX_LABEL_LENGTH = INPUT_LIMITS.LabelAnalysisRequest.text.maxLength;
+
+export const labelTextSchema = z
+  .string()
+  .trim()
+  .min(1, labelFieldCopy.required)
+  .max(MAX_LABEL_LENGTH, labelFieldCopy.describeMaxLength(MAX_LABEL_LENGTH));
+
+/** Accepts a barcode as people type it, and outputs its canonical form. */
+export const barcodeSchema = z.string().transform((text, context) => {
+  const result = parseBarcode(text);
+  if (result.isValid) return result.barcode;
+  context.addIssue(describeBarcodeError(result.error, result.digitCount));
+  return z.NEVER;
+});

@@ -1,0 +1,94 @@
+import { KeyboardIcon } from 'phosphor-react-native/src/icons/Keyboard';
+
+import { Button } from '@/components/ui/Button';
+import { DividedList } from '@/components/ui/Divider';
+import { ListRow } from '@/components/ui/ListRow';
+import { SectionHeader } from '@/components/ui/SectionHeader';
+import { Skeleton, SkeletonGroup } from '@/components/ui/Skeleton';
+import { useAnnouncement } from '@/components/ui/useAnnouncement';
+import { formatBarcode } from '@/copy/barcode';
+import { commonCopy } from '@/copy/common';
+import { recentScansCopy, scanCopy as copy } from '@/copy/scan';
+import { useRecentScans, type RecentScan } from '@/store/recentScans';
+
+import { PanelHeading } from './PanelHeading';
+import { getScanKey, RecentScanRow, THUMBNAIL_SIZE } from './RecentScanRow';
+
+const VISIBLE_ROW_COUNT = 2;
+
+interface BarcodeControlsProps {
+  /** Without a camera, its explanation takes the room of the recent scans. */
+  hasCamera: boolean;
+  pendingBarcode: string | null;
+  onCancelLookup: () => void;
+  onEnterBarcode: () => void;
+  onShowAllScans: () => void;
+  onOpenScan: (scan: RecentScan) => void;
+}
+
+export function BarcodeControls({
+  hasCamera,
+  pendingBarcode,
+  onCancelLookup,
+  onEnterBarcode,
+  onShowAllScans,
+  onOpenScan,
+}: BarcodeControlsProps) {
+  const scans = useRecentScans();
+  const pendingRow = pendingBarcode !== null && (
+    <PendingLookupRow barcode={pendingBarcode} onCancel={onCancelLookup} />
+  );
+  const manualEntryButton = (
+    <Button
+      variant="secondary"
+      icon={KeyboardIcon}
+      label={copy.enterBarcode}
+      onPress={onEnterBarcode}
+    />
+  );
+
+  if (!hasCamera || scans.length === 0) {
+    return (
+      <>
+        {pendingRow || (hasCamera && <PanelHeading {...copy.firstScan} />)}
+        {manualEntryButton}
+        {scans.length > 0 && (
+          <Button variant="link" label={recentScansCopy.title} onPress={onShowAllScans} />
+        )}
+      </>
+    );
+  }
+
+  return (
+    <>
+      <SectionHeader
+        variant="overline"
+        title={recentScansCopy.title}
+        action={{ label: recentScansCopy.seeAll, onPress: onShowAllScans }}
+      />
+      <DividedList>
+        {pendingRow}
+        {scans.slice(0, VISIBLE_ROW_COUNT - (pendingRow ? 1 : 0)).map((scan) => (
+          <RecentScanRow key={getScanKey(scan)} scan={scan} onPress={() => onOpenScan(scan)} />
+        ))}
+      </DividedList>
+      {manualEntryButton}
+    </>
+  );
+}
+
+function PendingLookupRow({ barcode, onCancel }: { barcode: string; onCancel: () => void }) {
+  useAnnouncement(copy.lookingUp);
+  return (
+    <ListRow
+      title={copy.lookingUp}
+      subtitle={formatBarcode(barcode)}
+      leading={
+        <SkeletonGroup>
+          <Skeleton width={THUMBNAIL_SIZE} height={THUMBNAIL_SIZE} radius={THUMBNAIL_SIZE / 4} />
+        </SkeletonGroup>
+      }
+      trailing={<Button variant="link" label={commonCopy.cancel} onPress={onCancel} />}
+    />
+  );
+}
