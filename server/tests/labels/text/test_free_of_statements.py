@@ -45,5 +45,12 @@ def test_keeps_the_ingredient_joined_to_a_qualified_name():
     assert "Dimethicone" in remove_free_of_statements(text)
 
 
-def test_keeps_a_color_number_at_the_start_of_a_line():
-    assert remove_free_of_statements("Red\nNo. 40, Fragrance") == "Red\nNo. 40, Fragrance"
+@pytest.mark.parametrize("text", ["Red\nNo. 40, Fragrance", "No Frizz Serum: Dimethicone"])
+def test_keeps_a_no_that_negates_no_substance(text):
+    assert remove_free_of_statements(text) == text
+
+
+def test_keeps_a_list_that_follows_a_statement_without_a_period():
+    text = "Free of parabens Sodium Coco-Sulfate, " + "Sodium Chloride, " * 15
+
+    assert "Sodium Coco-Sulfate" in remove_free_of_statements(text)

@@ -29,15 +29,17 @@ _NEGATING_VERB = r"""
 _FREE_SUFFIX = r"[\s-]?(?:free|frei)\b(?![\s-](?:of|from)\b)"
 # After a comma, a line break wraps the list and starts no sentence.
 _SENTENCE_START = r"(?:^|(?<=[.!]\s)|(?<=[.!]\s\*)|(?<=[^,]\n))"
-_REST_OF_SENTENCE = r"""
-    [:\s] (?:(?!\b(?:ingredients?\s?:|aqua\b|water\b))
-        (?:,\n|\([^()]{0,80}\)|[^.!\n)]))*
+_STATEMENT_END = r"(?:$|[.!\n)]|\b(?:ingredients?\s?:|aqua\b|water\b))"
+# A longer sentence has probably lost its period and run into the ingredient list.
+_REST_OF_SENTENCE = rf"""
+    [:\s] (?:,\n|\([^()]{{0,80}}\)|(?!{_STATEMENT_END}).){{0,200}}+ (?={_STATEMENT_END})
 """
 
 _FREE_OF_STATEMENT = re.compile(
     rf"""\b(?:
         {_NEGATING_VERB} {_REST_OF_SENTENCE}
-      | {_SENTENCE_START} (?:{_NEGATING_PREPOSITION}|no(?![\s.]*\d)|0\s?%) {_REST_OF_SENTENCE}
+      | {_SENTENCE_START} (?:{_NEGATING_PREPOSITION}|(?:no|0\s?%)(?=:|\s{_SUBSTANCE}))
+            {_REST_OF_SENTENCE}
       | {_SENTENCE_START} {_SUBSTANCE_LIST} {_FREE_SUFFIX}
       | (?:(?<=,\s)|(?<=\()) {_NEGATING_PREPOSITION} :?\s {_SUBSTANCE_LIST} \b
       | (?:{_NEGATING_PREPOSITION}:?|non?|zero|sin|senza|(?<!\d[.,])0\s?%) [\s-]
