@@ -84,6 +84,8 @@ def test_does_not_take_a_name_for_a_heading(read_lines, line):
     [
         "Shea Butter & Honey",
         "ingredients like shea butter, honey",
+        "Keyingredients: Shea Butter, Honey",
+        "Key lngredents: Shea Butter, Honey",
         "Key ingredients: Shea Butter, Honey, Biotin, Coconut Oil",
     ],
 )

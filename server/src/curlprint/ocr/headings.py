@@ -20,18 +20,26 @@ _HEADING = re.compile(
     """,
     re.IGNORECASE | re.VERBOSE,
 )
-HIGHLIGHT_HEADING = re.compile(r"\b(?:key|hero|featured|star)\s?ingr", re.IGNORECASE)
+_HIGHLIGHTED_WORD = re.compile(r"\b(?:k\w?y|hero|featured|star)\s?(\w{8,})", re.IGNORECASE)
 
 
 def find_text_after_heading(text: str) -> str | None:
-    """Return what follows the heading in `text`, or None. "Key ingredients" heads no list."""
-    text = _LONG_WORD.sub(_normalize_heading_word, text)
-    heading = _HEADING.search(text)
-    if heading is None or HIGHLIGHT_HEADING.search(text):
+    """Return what follows the heading in `text`, or None when it has no list heading."""
+    normalized_text = _LONG_WORD.sub(_normalize_heading_word, text)
+    heading = _HEADING.search(normalized_text)
+    if heading is None or has_highlight_heading(text):
         return None
-    return text[heading.end() :].strip()
+    return normalized_text[heading.end() :].strip()
+
+
+def has_highlight_heading(text: str) -> bool:
+    """Return whether `text` has a heading such as "Key ingredients", which names only a few."""
+    return any(_resembles_ingredients_word(word) for word in _HIGHLIGHTED_WORD.findall(text))
 
 
 def _normalize_heading_word(match: re.Match[str]) -> str:
-    similarity = fuzz.ratio("".join(extract_words(match[0])), "ingredients")
-    return "ingredients" if similarity >= MIN_HEADING_SIMILARITY else match[0]
+    return "ingredients" if _resembles_ingredients_word(match[0]) else match[0]
+
+
+def _resembles_ingredients_word(word: str) -> bool:
+    return fuzz.ratio("".join(extract_words(word)), "ingredients") >= MIN_HEADING_SIMILARITY

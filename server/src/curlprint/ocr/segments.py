@@ -10,7 +10,7 @@ from curlprint.labels.matching.items import count_recognized
 from curlprint.labels.parser import parse_label
 from curlprint.labels.text.prose import PROSE_WORDS
 from curlprint.labels.text.splitting import mask_parentheticals
-from curlprint.ocr.headings import HIGHLIGHT_HEADING, find_text_after_heading
+from curlprint.ocr.headings import find_text_after_heading, has_highlight_heading
 from curlprint.ocr.layout import TextLine
 
 # A period before a digit or a lower-case letter is more often an abbreviation: "Red No. 4".
@@ -58,4 +58,4 @@ def _build_segment(sentence: str, line: TextLine, index: IngredientIndex) -> Seg
 def _is_prose(text: str, name_count: int) -> bool:
     prose_word_count = sum(word in PROSE_WORDS for word in extract_words(mask_parentheticals(text)))
     # A list may hold a single such word, as in "Water with Aloe Extract".
-    return prose_word_count > (1 if name_count else 0) or bool(HIGHLIGHT_HEADING.search(text))
+    return prose_word_count > (1 if name_count else 0) or has_highlight_heading(text)
