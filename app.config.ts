@@ -4,6 +4,7 @@ import { version } from './package.json';
 
 const APPLICATION_ID = 'app.curlprint';
 const BACKGROUND_COLOR = '#FCFDFF';
+const ICON_BACKGROUND_COLOR = '#0E1A30';
 const ACCENT_COLOR = '#147CFF';
 
 const CAMERA_PERMISSION =
@@ -29,7 +30,7 @@ const config: ExpoConfig = {
     package: APPLICATION_ID,
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
-      backgroundColor: BACKGROUND_COLOR,
+      backgroundColor: ICON_BACKGROUND_COLOR,
     },
     // A restored backup would resend old queued edits and copy private photos off the device.
     allowBackup: false,

@@ -10,8 +10,8 @@ const LAYERS = ['screens', 'components', 'store', 'sync', 'storage', 'api', 'ser
 const layerZones = LAYERS.slice(1).map((layer, index) => ({
   target: `src/${layer}`,
   from: LAYERS.slice(0, index + 1).map((higherLayer) => `src/${higherLayer}`),
-  // Every layer may use the generated API types in api/schema.ts.
-  except: ['schema.ts'],
+  // Every layer may use the generated files in api/.
+  except: ['schema.ts', 'limits.ts'],
   message: `${layer}/ cannot import a higher layer. Pass the dependency to its factory.`,
 }));
 

@@ -25,7 +25,8 @@ export default defineConfig({
     screenshot: 'only-on-failure',
   },
   projects: [
-    { name: 'e2e', testIgnore: 'screenshots/**' },
+    { name: 'e2e', testIgnore: ['e2e/screenshots/**', 'e2e/benchmarks/**'] },
+    { name: 'benchmarks', testDir: 'e2e/benchmarks', workers: 1 },
     { name: 'screenshots-390', testDir: 'e2e/screenshots', use: { deviceScaleFactor: 2 } },
     {
       name: 'screenshots-320',

@@ -12,7 +12,8 @@ export default async function setUpRun() {
   const cleanups: (() => Promise<unknown>)[] = [];
 
   async function tearDownRun() {
-    for (const cleanUp of cleanups.toReversed()) await cleanUp();
+    // A failed cleanup must not skip the others or replace the error of a failed setup.
+    for (const cleanUp of cleanups.toReversed()) await cleanUp().catch(console.error);
   }
 
   try {

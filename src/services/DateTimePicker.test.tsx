@@ -5,6 +5,12 @@ import { Platform } from 'react-native';
 import { DateTimePicker } from './DateTimePicker';
 import type { DateTimePickerProps } from './types';
 
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: 'NativeDateTimePicker',
+  DateTimePickerAndroid: { open: jest.fn(), dismiss: jest.fn() },
+}));
+
 const SELECTED_DATE = new Date(2027, 0, 5);
 const CHANGE_EVENT = { nativeEvent: { timestamp: SELECTED_DATE.getTime(), utcOffset: 0 } };
 
@@ -24,15 +30,14 @@ if (Platform.OS === 'ios') {
     const props = createProps();
     await render(<DateTimePicker {...props} />);
 
-    await fireEvent(screen.getByLabelText('Date'), 'change', CHANGE_EVENT);
+    await fireEvent(screen.getByLabelText('Date'), 'valueChange', CHANGE_EVENT, SELECTED_DATE);
 
     expect(props.onChange).toHaveBeenCalledWith(SELECTED_DATE);
   });
 }
 
 if (Platform.OS === 'android') {
-  const openDialog = jest.spyOn(DateTimePickerAndroid, 'open').mockReturnValue();
-  jest.spyOn(DateTimePickerAndroid, 'dismiss').mockResolvedValue(true);
+  const openDialog = jest.mocked(DateTimePickerAndroid.open);
 
   test('reports the date selected in the dialog, and closes', async () => {
     const props = createProps();

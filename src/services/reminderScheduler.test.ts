@@ -5,9 +5,19 @@ import { Platform } from 'react-native';
 import { createReminderScheduler } from './reminderScheduler';
 import type { Reminder } from './types';
 
-jest.mock('expo-notifications');
-// Under jest-expo this is true, which makes expo-notifications log a warning on import.
-jest.mock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: () => false }));
+jest.mock('expo-notifications', () => ({
+  AndroidImportance: { DEFAULT: 5 },
+  SchedulableTriggerInputTypes: { DATE: 'date' },
+  addNotificationResponseReceivedListener: jest.fn(),
+  cancelAllScheduledNotificationsAsync: jest.fn(),
+  clearLastNotificationResponse: jest.fn(),
+  getLastNotificationResponse: jest.fn(),
+  getPermissionsAsync: jest.fn(),
+  requestPermissionsAsync: jest.fn(),
+  scheduleNotificationAsync: jest.fn(),
+  setNotificationChannelAsync: jest.fn(),
+  setNotificationHandler: jest.fn(),
+}));
 
 const notifications = jest.mocked(Notifications);
 
