@@ -39,7 +39,7 @@ function describeViolations(violations: readonly AvoidViolation[]) {
   const details = [
     sulfonate &&
       `${capitalizeText(formatIngredientNames(sulfonate.items.slice(0, 1)))} isn’t a sulfate, but it cleans just as strongly.`,
-    isMayContain && `The label lists ${formatIngredientNames(items)} under “may contain”.`,
+    isMayContain && `The label says that some bottles have ${formatIngredientNames(items)}.`,
   ];
   return {
     headline: `${isMayContain ? 'May contain' : 'Contains'} ${joinWords(entryNames)}, which you avoid`,

@@ -84,7 +84,7 @@ export function describeClaimCheck(check: ClaimCheck, { ingredients }: LabelAnal
     case 'may-contain':
       return `The label says that it may contain ${names}.`;
     case 'unknown-ingredients':
-      return `${target ? `No ${target} found` : 'Not found'}, but we didn’t recognize ${formatCount(items.length, 'ingredient')}.`;
+      return `${target ? `No ${target} found` : 'Not found'}, but ${formatCount(items.length, 'ingredient is', 'ingredients are')} unknown.`;
     case 'incomplete-label':
       return 'We need the full ingredient list to check this.';
     case 'not-checkable':

@@ -11,7 +11,8 @@ export const howScoresWorkCopy = {
   scale: {
     overline: 'The scale',
     formatTitle: (baseScore: number) => `Every product starts at ${baseScore}`,
-    message: 'Ingredients that suit your hair raise it, and ones that don’t lower it.',
+    message:
+      'Ingredients that suit your hair add points. Those that work against it take points away.',
   },
   points: {
     title: 'What moves the score',
@@ -34,11 +35,12 @@ export const howScoresWorkCopy = {
   avoidList: {
     title: 'Your avoid-list',
     describePenalty: (penalty: number) =>
-      `Each entry that a product contains costs ${penalty} points, once. The product then shows Avoid, whatever its number.`,
-    describeCap: (scoreCap: number) => `Also caps the score at ${scoreCap}`,
-    customTerms: 'Your own ingredients',
-    customTermsHint: 'Any name that you add, such as coconut',
-    selected: 'You avoid',
+      `Each entry that a product contains costs ${penalty} points, and marks it Avoid whatever its number.`,
+    describeCap: (groupName: string, scoreCap: number) =>
+      `If you avoid ${groupName.toLowerCase()}, a product with them scores ${scoreCap} at most.`,
+    selectedEntries: 'You avoid',
+    availableEntries: 'You can add',
+    customTerm: 'Any ingredient by name',
   },
   flags: {
     title: 'Ingredient flags',

@@ -9,10 +9,8 @@ const ORDINAL_SUFFIXES = ['th', 'st', 'nd', 'rd'];
 /** The items of a product list have only `name`. */
 export type NamedItem = Pick<LabelItem, 'name'> & Partial<LabelItem>;
 
-/** Returns the name as printed, or its dictionary spelling if it is printed in a single case. */
-export function getPrintedName({ name, inciName, matchKind }: NamedItem): string {
-  const isSingleCase = name === name.toUpperCase() || name === name.toLowerCase();
-  if (isSingleCase && inciName && matchKind === 'exact') return inciName;
+/** Returns the name as printed, truncated to MAX_NAME_LENGTH. */
+export function getPrintedName({ name }: NamedItem): string {
   return name.length > MAX_NAME_LENGTH ? `${name.slice(0, MAX_NAME_LENGTH).trimEnd()}…` : name;
 }
 

@@ -48,7 +48,7 @@ export const ingredientsCopy = {
   scoredGroups: { leading: 'First five · count in full', trailing: 'The rest · count half' },
   unscoredGroups: { leading: 'First five · most of the bottle', trailing: 'The rest' },
   mayContain: 'May contain',
-  mayContainHint: 'In some shades or batches only, so these earn no points.',
+  mayContainHint: 'Not in every bottle, so these earn no points.',
   onAvoidList: 'On your avoid-list',
   notRecognized: 'Not recognized',
   formatReadAs: (inciName: string) => `Read as ${inciName}`,

@@ -14,7 +14,7 @@ export const productCopy = {
   formatRebuyShare: ({ rebuyCount, reviewCount }: Product) =>
     `${Math.round((100 * rebuyCount) / reviewCount)}% would buy again`,
   scoreIngredients: 'Score its ingredients',
-  cachedProduct: 'You’re offline. This is the copy saved on your phone.',
+  cachedProduct: 'You’re offline. This is your saved copy.',
   betterMatches: 'Better matches for you',
   betterMatchesFailed: 'Better matches didn’t load',
   showBetterMatches: (count: number) =>

@@ -9,10 +9,9 @@ import type { Criterion } from '@/domain/score/scoringModel';
 
 export const scoreCopy = {
   nothingAvoided: 'Nothing you avoid',
-  noneFound: 'None found',
-  partlyRead: 'label partly read',
   yourAvoidList: 'Your avoid-list',
-  formatUnknownCount: (count: number) => `${count} not recognized`,
+  describeUnconfirmed: (unknownCount: number) =>
+    `None found · ${unknownCount > 0 ? `${unknownCount} not recognized` : 'label partly read'}`,
   describeNoReasons: (baseScore: number) =>
     `None of these ingredients earns or loses points for your profile, so it stays at ${baseScore}.`,
   showBreakdown: 'See how it adds up',

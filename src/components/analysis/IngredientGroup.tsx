@@ -11,6 +11,7 @@ import { flagLabels } from '@/copy/catalog';
 import { formatFunctions, getPrintedName } from '@/copy/ingredientNames';
 import { ingredientsCopy as copy } from '@/copy/ingredients';
 import type { FlaggedItem } from '@/domain/score/flagIngredients';
+import { extractMatchWords } from '@/domain/score/matchWords';
 import { spacing } from '@/theme/layout';
 
 interface IngredientGroupProps {
@@ -73,11 +74,15 @@ function IngredientRow({ flaggedItem, onPress }: IngredientRowProps) {
 
 /** Returns "Shea butter · Butter, emollient", without repeating the title or itself. */
 function describeItem({ item, reason }: FlaggedItem<LabelItem>): string {
-  const { inciName, commonName, functions, matchKind } = item;
+  const { name, inciName, commonName, functions, matchKind } = item;
+  const printedWords = extractMatchWords(name);
+  const isCommonNamePrinted = extractMatchWords(commonName ?? '').every((word) =>
+    printedWords.includes(word),
+  );
   const parts = [
     reason.kind === 'avoided' && copy.onAvoidList,
     matchKind === 'misspelling' && inciName && copy.formatReadAs(inciName),
-    commonName?.toLowerCase() !== getPrintedName(item).toLowerCase() && commonName,
+    !isCommonNamePrinted && commonName,
     functions.length > 0 ? formatFunctions(functions) : copy.notRecognized,
   ];
   return [...new Set(parts.filter(Boolean))].join(' · ');

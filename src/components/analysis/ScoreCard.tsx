@@ -1,11 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { CheckIcon } from 'phosphor-react-native/src/icons/Check';
-import { QuestionIcon } from 'phosphor-react-native/src/icons/Question';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { HairProfile, LabelItem, ScoringRules } from '@/api/schema';
-import { ScoreDial } from '@/components/product/ScoreDial';
 import type { Action } from '@/components/ui/action';
 import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
@@ -14,13 +12,16 @@ import { DividedList } from '@/components/ui/Divider';
 import { ListRow } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
 import { capitalizeText, formatIngredientNames } from '@/copy/ingredientNames';
-import { getReasonTitle, scoreCopy as copy, summarizeScore } from '@/copy/score';
+import { getReasonTitle, scoreCopy as copy } from '@/copy/score';
 import type { ScoreArithmetic } from '@/domain/score/calculateScore';
 import type { ScoreExplanation } from '@/domain/score/explainScore';
-import { spacing } from '@/theme/layout';
+import { getAvoidListStatus } from '@/domain/score/getAvoidListStatus';
+import { colors } from '@/theme/colors';
+import { radii, spacing } from '@/theme/layout';
 
 import { PointsBadge } from './PointsBadge';
 import { ScoreBreakdownSheet } from './ScoreBreakdownSheet';
+import { ScoreSummary } from './ScoreSummary';
 
 const VISIBLE_REASON_COUNT = 3;
 
@@ -43,9 +44,8 @@ export function ScoreCard({
 }: ScoreCardProps) {
   const navigation = useNavigation();
   const [isBreakdownOpen, setIsBreakdownOpen] = useState(false);
-  const { overline, summary } = summarizeScore(explanation, profile);
-  const { reasons, isAvoided, unknownCount } = explanation;
-  const hasAvoidList = profile.avoid.length + profile.customAvoid.length > 0;
+  const { reasons, unknownCount } = explanation;
+  const avoidListStatus = getAvoidListStatus(explanation, profile, { isPartial });
 
   function openHowScoresWork() {
     setIsBreakdownOpen(false);
@@ -54,21 +54,13 @@ export function ScoreCard({
 
   return (
     <Card style={styles.card}>
-      <View style={styles.dialRow}>
-        <ScoreDial score={explanation} rules={rules} />
-        <View style={styles.summary}>
-          <Text variant="overline" color="secondary">
-            {overline}
-          </Text>
-          <Text variant="section" style={styles.summaryText}>
-            {summary}
-          </Text>
-          {hasAvoidList && !isAvoided && (
-            <AvoidListBadge unknownCount={unknownCount} isPartial={isPartial} />
-          )}
-          {action && <Button {...action} variant="link" style={styles.action} />}
-        </View>
-      </View>
+      <ScoreSummary explanation={explanation} profile={profile} rules={rules}>
+        {avoidListStatus === 'clear' && (
+          <Badge tone="green" icon={CheckIcon} label={copy.nothingAvoided} />
+        )}
+        {action && <Button {...action} variant="link" style={styles.action} />}
+      </ScoreSummary>
+      {avoidListStatus === 'unconfirmed' && <AvoidListCaveat unknownCount={unknownCount} />}
       <DividedList>
         {reasons.slice(0, VISIBLE_REASON_COUNT).map(({ criterion, points, ingredients }, index) => (
           <ListRow
@@ -100,28 +92,30 @@ export function ScoreCard({
   );
 }
 
-/** Reassures only when every ingredient was read and recognized. */
-function AvoidListBadge({ unknownCount, isPartial }: { unknownCount: number; isPartial: boolean }) {
-  if (unknownCount === 0 && !isPartial) {
-    return <Badge tone="green" icon={CheckIcon} label={copy.nothingAvoided} />;
-  }
-  const caveat = unknownCount > 0 ? copy.formatUnknownCount(unknownCount) : copy.partlyRead;
+function AvoidListCaveat({ unknownCount }: { unknownCount: number }) {
   return (
-    <View style={styles.avoidListCaveat}>
+    <View accessible style={styles.caveat}>
       <Text variant="caption" color="secondary">
         {copy.yourAvoidList}
       </Text>
-      <Badge tone="grey" icon={QuestionIcon} label={`${copy.noneFound} · ${caveat}`} />
+      <Text variant="captionStrong">{copy.describeUnconfirmed(unknownCount)}</Text>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   card: { gap: spacing.sm, paddingBottom: spacing.xs },
-  dialRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  summary: { flex: 1, gap: 6 },
-  summaryText: { fontSize: 22, lineHeight: 26 },
-  action: { alignSelf: 'flex-start', marginVertical: -10 },
+  action: { marginVertical: -10 },
   noReasons: { paddingTop: spacing.xs, paddingBottom: spacing.md },
-  avoidListCaveat: { gap: spacing.xxs },
+  caveat: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+    marginTop: spacing.sm,
+    paddingHorizontal: spacing.md,
+    paddingVertical: 10,
+    borderRadius: radii.field,
+    backgroundColor: colors.recessed,
+  },
 });

@@ -40,7 +40,12 @@ export function ProductDetail({ product, onBack }: { product: Product; onBack: (
   const contentOffset = heroHeight - headerHeight;
 
   const scoreIngredients = useMemberAction('scan', () =>
-    navigate('Scan', { mode: 'ingredients', barcode: product.barcode ?? undefined }),
+    navigate('Scan', {
+      mode: 'ingredients',
+      barcode: product.barcode ?? undefined,
+      productId: product.id,
+      productName: product.name,
+    }),
   );
   const betterMatchesAction = {
     label: copy.showBetterMatches(betterMatches.products.length),

@@ -1,0 +1,61 @@
+import {
+  createIngredient,
+  createIngredients,
+  createUnknownIngredient,
+} from '@test/factories/labels';
+
+import {
+  formatFunctions,
+  formatIngredientNames,
+  formatOrdinal,
+  getDisplayName,
+} from './ingredientNames';
+
+describe('getDisplayName', () => {
+  test('prefers the common name', () => {
+    expect(getDisplayName(createIngredient({ name: 'Aqua', commonName: 'Water' }))).toBe('Water');
+  });
+
+  test('prefers the full name to an abbreviation', () => {
+    const item = createIngredient({ name: 'Sodium Laureth Sulfate', commonName: 'SLES' });
+
+    expect(getDisplayName(item)).toBe('Sodium Laureth Sulfate');
+  });
+
+  test('truncates pack text that was read as one name', () => {
+    expect(getDisplayName(createUnknownIngredient('x'.repeat(300)))).toBe(`${'x'.repeat(72)}…`);
+  });
+});
+
+describe('formatIngredientNames', () => {
+  test('lists up to three names', () => {
+    const items = createIngredients('Shea Butter', 'Glycerin', 'Honey');
+
+    expect(formatIngredientNames(items)).toBe('shea butter, glycerin and honey');
+  });
+
+  test('counts the rest of a longer list', () => {
+    const items = createIngredients('Shea Butter', 'Glycerin', 'Honey', 'Panthenol');
+
+    expect(formatIngredientNames(items)).toBe('shea butter, glycerin and 2 more');
+  });
+
+  test('lists a repeated ingredient once', () => {
+    expect(formatIngredientNames(createIngredients('Honey', 'Honey'))).toBe('honey');
+  });
+
+  test('keeps the capitals of an abbreviation', () => {
+    expect(formatIngredientNames([{ name: 'PEG-12 Dimethicone' }])).toBe('PEG-12 dimethicone');
+  });
+});
+
+test('formatFunctions capitalizes the first label only', () => {
+  expect(formatFunctions(['oil', 'emollient', 'uv-filter'])).toBe('Oil, emollient, UV filter');
+});
+
+test.each(['1st', '2nd', '3rd', '4th', '11th', '12th', '13th', '20th', '21st', '102nd', '112th'])(
+  'formatOrdinal gives %s',
+  (expected) => {
+    expect(formatOrdinal(parseInt(expected, 10))).toBe(expected);
+  },
+);
