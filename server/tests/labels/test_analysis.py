@@ -11,12 +11,10 @@ def test_reports_how_each_name_was_matched(index):
     assert [item.match_kind for item in items] == ["exact", "misspelling", "inferred", "unknown"]
 
 
-@pytest.mark.parametrize(
-    ("name", "expected"),
-    [("Butyrospermum Parkii Butter", "Shea butter"), ("Butyrospermum Parkii (Shea) Butter", None)],
-)
-def test_gives_a_common_name_only_when_it_is_not_printed(name, expected, index):
-    assert analyze_label(name, index).ingredients[0].common_name == expected
+def test_gives_the_common_name_of_the_matched_entry(index):
+    [item] = analyze_label("Butyrospermum Parkii (Shea) Butter", index).ingredients
+
+    assert item.common_name == "Shea butter"
 
 
 def test_lists_may_contain_items_separately(index):

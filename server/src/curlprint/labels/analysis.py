@@ -5,7 +5,7 @@ from collections.abc import Sequence
 from curlprint.errors import ErrorCode
 from curlprint.labels.claims.checks import LabelContents, check_claim, check_goals
 from curlprint.labels.errors import LabelLimitError
-from curlprint.labels.index import IngredientIndex, NameDetails
+from curlprint.labels.index import IngredientIndex
 from curlprint.labels.keywords import infer_keywords
 from curlprint.labels.match_words import extract_match_words
 from curlprint.labels.matching.items import ParsedItem
@@ -63,16 +63,15 @@ def _build_label_item(item: ParsedItem, index: IngredientIndex) -> LabelItem:
     match = item.match
     entry = match.entry if match else None
     if entry:
-        details = index.get_name_details(item.name, entry)
+        match_words = index.get_item_match_words(item.name, entry)
     else:
         match_words = sorted({*extract_match_words(item.name), *infer_keywords(item.name)})
-        details = NameDetails(match_words, common_name=None)
     return LabelItem(
         name=item.name,
         functions=list(match.functions) if match else [],
-        match_words=details.match_words,
+        match_words=match_words,
         inci_name=entry.inci_name if entry else None,
-        common_name=details.common_name,
+        common_name=entry.common_name if entry else None,
         explanation=match.explanation if match else None,
         match_kind=match.kind if match else MatchKind.UNKNOWN,
     )

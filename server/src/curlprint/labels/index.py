@@ -22,15 +22,6 @@ class IndexedName:
     entry: IngredientEntry
 
 
-@dataclass(frozen=True, slots=True)
-class NameDetails:
-    """The fields of a label item that depend on both its printed name and its entry."""
-
-    match_words: list[str]
-    common_name: str | None
-    """None when the printed name has all of its words."""
-
-
 class IngredientIndex:
     """An immutable index. Names compare by their letters and digits, whatever lies between."""
 
@@ -55,8 +46,8 @@ class IngredientIndex:
         self._entries_by_spelling = {
             name.text.lower(): self._names_by_key[_build_key(name.words)].entry for name in names
         }
-        self._details_by_spelling = {
-            spelling: self._build_name_details(spelling, entry)
+        self._match_words_by_spelling = {
+            spelling: self._build_item_match_words(spelling, entry)
             for spelling, entry in self._entries_by_spelling.items()
         }
         self.words = frozenset(self._inci_names_by_word)
@@ -113,19 +104,13 @@ class IngredientIndex:
     def get_entry_match_words(self, entry: IngredientEntry) -> list[str]:
         return self._match_words_by_inci_name[entry.inci_name]
 
-    def get_name_details(self, name: str, entry: IngredientEntry) -> NameDetails:
-        """Return the details of the printed `name`, which was matched to `entry`."""
-        return self._details_by_spelling.get(name.lower()) or self._build_name_details(name, entry)
+    def get_item_match_words(self, name: str, entry: IngredientEntry) -> list[str]:
+        """Return the match words of the printed `name` and of `entry`, to which it was matched."""
+        match_words = self._match_words_by_spelling.get(name.lower())
+        return match_words or self._build_item_match_words(name, entry)
 
-    def _build_name_details(self, name: str, entry: IngredientEntry) -> NameDetails:
-        printed_words = set(extract_match_words(name))
-        is_common_name_printed = printed_words.issuperset(
-            extract_match_words(entry.common_name or "")
-        )
-        return NameDetails(
-            match_words=sorted(printed_words.union(self.get_entry_match_words(entry))),
-            common_name=None if is_common_name_printed else entry.common_name,
-        )
+    def _build_item_match_words(self, name: str, entry: IngredientEntry) -> list[str]:
+        return sorted({*extract_match_words(name), *self.get_entry_match_words(entry)})
 
 
 def extract_entry_match_words(entry: IngredientEntry) -> list[str]:
