@@ -11,6 +11,9 @@ from curlprint.config import Settings
 from curlprint.database import create_database_engine, create_session_factory
 from curlprint.error_handlers import register_error_handlers
 from curlprint.errors import ErrorResponse
+from curlprint.events.broker import EventBroker
+from curlprint.events.listener import run_event_listener
+from curlprint.events.router import webhook_router
 from curlprint.observability.request_logging import RequestLoggingMiddleware
 from curlprint.routers import ROUTERS
 from curlprint.services import AppServices
@@ -18,16 +21,19 @@ from curlprint.services import AppServices
 
 def create_app(settings: Settings, services: AppServices) -> FastAPI:
     engine = create_database_engine(settings)
+    event_broker = EventBroker()
 
     @asynccontextmanager
     async def manage_lifespan(_app: FastAPI) -> AsyncIterator[None]:
-        yield
+        async with run_event_listener(engine, event_broker):
+            yield
         await engine.dispose()
 
     app = FastAPI(
         title="Curlprint API",
         version=version("curlprint"),
         lifespan=manage_lifespan,
+        webhooks=webhook_router,
         generate_unique_id_function=lambda route: route.name,
         separate_input_output_schemas=False,
         responses={"default": {"model": ErrorResponse, "description": "Error"}},
@@ -35,6 +41,7 @@ def create_app(settings: Settings, services: AppServices) -> FastAPI:
     app.state.settings = settings
     app.state.services = services
     app.state.session_factory = create_session_factory(engine)
+    app.state.event_broker = event_broker
     app.add_middleware(BodyLimitMiddleware)
     app.add_middleware(RequestLoggingMiddleware)
     register_error_handlers(app)
