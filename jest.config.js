@@ -1,4 +1,6 @@
 const UNTRANSPILED_PACKAGE_PREFIXES = [
+  'd3-',
+  'internmap',
   'react-native',
   '@react-native',
   'expo',

@@ -4,9 +4,13 @@ import type { DeviceServices, Unsubscribe } from '@/services/types';
 import { openNamespace } from '@/storage/namespace';
 import { createActiveAccount } from '@/store/activeAccount';
 import { createAuthStore } from '@/store/auth';
+import { createCompareSetStore } from '@/store/compareSet';
+import { createFavoritesStore } from '@/store/favorites';
+import { createLabelScansStore } from '@/store/labelScans';
 import { createProductsStore } from '@/store/products';
 import { createProfileStore } from '@/store/profile';
 import { createRecentScansStore } from '@/store/recentScans';
+import { createRecommendationsStore } from '@/store/recommendations';
 import { createScoresStore } from '@/store/scores';
 import { createScoringRulesStore } from '@/store/scoringRules';
 import { createSettingsStore } from '@/store/settings';
@@ -18,6 +22,7 @@ import { createConnectivity } from '@/sync/connectivity';
 function createStores(scope: AccountScope) {
   const profile = createProfileStore(scope);
   const products = createProductsStore(scope);
+  const favorites = createFavoritesStore(scope);
   return {
     photos: scope.photoSync,
     unsentChanges: scope.unsentChanges,
@@ -26,6 +31,10 @@ function createStores(scope: AccountScope) {
     scores: createScoresStore(profile, createScoringRulesStore(scope)),
     recentScans: createRecentScansStore(scope, products),
     settings: createSettingsStore(scope),
+    labelScans: createLabelScansStore(scope),
+    favorites,
+    compareSet: createCompareSetStore(scope),
+    recommendations: createRecommendationsStore(scope, favorites),
   };
 }
 

@@ -119,3 +119,11 @@ export const scoringRulesSchema = z.object({
   redFlagMaxPoints: z.number(),
   cautionFunctions: functionsSchema,
 }) satisfies z.ZodType<api.ScoringRules>;
+
+export const productReferenceSchema = productSummarySchema.pick({
+  id: true,
+  name: true,
+  brand: true,
+  category: true,
+  imageUrl: true,
+}) satisfies z.ZodType<api.ProductReference>;

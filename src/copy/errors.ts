@@ -49,3 +49,7 @@ export function getErrorMessage(error: unknown): string {
   if (error instanceof StorageError) return STORAGE_MESSAGE;
   return UNEXPECTED_MESSAGE;
 }
+
+export function getErrorCodeMessage(code: ErrorCode): string {
+  return MESSAGES_BY_CODE[code];
+}

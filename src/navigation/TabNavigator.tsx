@@ -2,6 +2,8 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
 import { useMemberAction } from '@/components/account/useMemberAction';
+import { FavoritesScreen } from '@/screens/favorites/FavoritesScreen';
+import { HomeScreen } from '@/screens/home/HomeScreen';
 import { MeScreen } from '@/screens/me/MeScreen';
 import { SearchScreen } from '@/screens/search/SearchScreen';
 
@@ -16,6 +18,7 @@ export function TabNavigator({ navigation }: RootScreenProps<'Tabs'>) {
 
   return (
     <Tab.Navigator tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
+      <Tab.Screen name="HomeTab">{() => <TabStack initialRouteName="Home" />}</Tab.Screen>
       <Tab.Screen name="SearchTab" component={SearchScreen} />
       <Tab.Screen
         name="ScanTab"
@@ -37,7 +40,9 @@ export function TabNavigator({ navigation }: RootScreenProps<'Tabs'>) {
 function TabStack({ initialRouteName }: { initialRouteName: 'Home' | 'Me' }) {
   return (
     <Stack.Navigator initialRouteName={initialRouteName} screenOptions={{ headerShown: false }}>
+      <Stack.Screen name="Home" component={HomeScreen} />
       <Stack.Screen name="Me" component={MeScreen} />
+      <Stack.Screen name="Favorites" component={FavoritesScreen} />
     </Stack.Navigator>
   );
 }

@@ -1,7 +1,9 @@
 import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import type { ProductReference } from '@/api/schema';
 import type { ProfileStep } from '@/domain/profile/steps';
+import type { ScanMode, ScanTarget } from '@/domain/scanTarget';
 
 /** The screens that open inside the Home and Me tabs, under the tab bar. */
 export type TabStackParamList = {
@@ -29,7 +31,7 @@ export type RootStackParamList = {
   Product: { productId: string };
   Compare: undefined;
   Reviews: { productId: string };
-  PhotoViewer: { photoIds: string[]; initialIndex: number; isPublic?: boolean };
+  PhotoViewer: { photoIds: string[]; initialIndex: number; isPublic?: boolean; title?: string };
   HowScoresWork: undefined;
   About: undefined;
 
@@ -37,15 +39,27 @@ export type RootStackParamList = {
   HairProfile: undefined;
   HairProfileEdit: { step: ProfileStep };
   Recommendations: undefined;
-  Scan: { mode?: 'barcode' | 'ingredients'; barcode?: string } | undefined;
+  Scan: (ScanTarget & { mode?: ScanMode }) | undefined;
+  LabelEntry: ScanTarget;
+  LabelScan: { scanId: string };
   ProgressEntry: { entryId: string };
-  ProgressEntryForm: { entryId?: string; productIds?: string[] } | undefined;
+  ProgressEntryForm: { entryId?: string; products?: ProductReference[] } | undefined;
+  ProgressComparison: { beforePhotoId: string; afterPhotoId: string };
+  NewRoutine: { product?: ProductReference } | undefined;
+  RoutineStep: { routineId: string; stepId?: string };
+  WashSchedule: undefined;
   Reminders: undefined;
   ReviewForm: { productId: string };
   MyReviews: undefined;
   BlockedMembers: undefined;
   SubmitProduct:
-    | { submissionId?: string; barcode?: string; labelText?: string; panelPhotoId?: string }
+    | {
+        submissionId?: string;
+        name?: string;
+        barcode?: string;
+        labelText?: string;
+        panelPhotoId?: string;
+      }
     | undefined;
   LabelCorrection: { productId: string; labelText?: string; panelPhotoId?: string };
   MySubmissions: undefined;

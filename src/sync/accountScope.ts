@@ -1,4 +1,5 @@
 import { createLocalStore, type LocalStoreDefinition } from '@/storage/localStore';
+import { createLocalTable, type LocalTableDefinition } from '@/storage/localTable';
 import { openNamespace, type Namespace } from '@/storage/namespace';
 
 import { createCollection, type CollectionDefinition } from './collection';
@@ -49,6 +50,13 @@ export function createAccountScope(dependencies: AccountDependencies, userId: st
       const store = createLocalStore(definition.isShared ? sharedNamespace : namespace, definition);
       loadTasks.push(store.loadValue);
       return store;
+    },
+
+    /** Declares a list that stays on the device, with a storage key per record. */
+    addLocalTable<TRecord>(definition: LocalTableDefinition<TRecord>) {
+      const table = createLocalTable(namespace, definition);
+      loadTasks.push(table.loadRecords);
+      return table;
     },
 
     /** Runs `task` at launch, on foreground and on reconnect, and retries it with backoff. */

@@ -12,6 +12,8 @@ from curlprint.media.router import router as media_router
 from curlprint.ocr.router import router as ocr_router
 from curlprint.profiles.router import router as profiles_router
 from curlprint.progress.router import router as progress_router
+from curlprint.routines.calendar_router import router as routine_calendar_router
+from curlprint.routines.router import router as routines_router
 from curlprint.scoring.router import router as scoring_router
 
 ROUTERS = (
@@ -28,4 +30,6 @@ ROUTERS = (
     password_router,
     media_router,
     progress_router,
+    routines_router,
+    routine_calendar_router,
 )

@@ -2,12 +2,14 @@ from tests.factories.media import upload_photo
 from tests.factories.products import create_product
 from tests.factories.profiles import create_profile
 from tests.factories.progress import create_entry
+from tests.factories.routines import create_routine_history
 
 
 async def create_member_records(session, user, client):
     """Give `user`, for whom `client` is signed in, a row in every table that can hold one."""
     await create_profile(session, user)
     await create_entry(client, photoIds=[await upload_photo(client)])
+    await create_routine_history(client)
     await client.post("/auth/password-reset", json={"email": user.email})
 
     product = await create_product(session)

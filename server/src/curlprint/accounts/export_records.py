@@ -14,6 +14,14 @@ from curlprint.favorites.models import FavoriteRow
 from curlprint.media.models import MediaRow, MediaStatus
 from curlprint.profiles.models import HairProfileRow
 from curlprint.progress.models import ProgressEntryRow
+from curlprint.routines.models import (
+    ArchivedStepRow,
+    RoutineRow,
+    RoutineStepRow,
+    StepCompletionRow,
+    WashDayOverrideRow,
+    WashScheduleRow,
+)
 
 RecordsByTable = dict[str, list[dict[str, Any]]]
 
@@ -31,7 +39,17 @@ async def load_member_photos(session: AsyncSession, user_id: UUID) -> list[Media
 
 
 def _build_queries_by_table(user_id: UUID) -> dict[str, Executable]:
-    fully_exported_classes: tuple[type[Base], ...] = (HairProfileRow, ProgressEntryRow, MediaRow)
+    fully_exported_classes: tuple[type[Base], ...] = (
+        HairProfileRow,
+        ProgressEntryRow,
+        MediaRow,
+        RoutineRow,
+        RoutineStepRow,
+        ArchivedStepRow,
+        StepCompletionRow,
+        WashScheduleRow,
+        WashDayOverrideRow,
+    )
     return {
         "users": select(
             UserRow.id, UserRow.email, UserRow.display_name, UserRow.is_editor, UserRow.created_at
