@@ -23,7 +23,8 @@ const MESSAGES_BY_CODE: Record<ErrorCode, string> = {
   'duplicate-review': 'You’ve already reviewed this product. Edit that review instead.',
   'duplicate-ingredient': 'Another ingredient already has that name or alias.',
   'too-many-pending-submissions':
-    'You have 10 products awaiting review. You can submit more once one is decided.',
+    'You have 10 submissions awaiting review, which is the limit. You can send this once one is decided.',
+  'submission-changed': 'This submission changed while you had it open. Check it again first.',
   'too-many-routines': 'You have 50 routines, which is the limit. Delete one to add another.',
   'already-decided': 'An editor has already decided on this.',
   'body-too-large': 'That’s too large to send. Try a smaller photo or less text.',

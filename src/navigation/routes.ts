@@ -68,7 +68,10 @@ export type RootStackParamList = {
   DeleteAccount: undefined;
 
   EditorQueue: undefined;
+  EditorSubmission: { submissionId: string };
+  EditorSubmissionEdit: { submissionId: string };
   EditorDictionary: undefined;
+  IngredientForm: { ingredientId?: string; name?: string } | undefined;
 };
 
 export type RootScreenProps<TName extends keyof RootStackParamList> = NativeStackScreenProps<

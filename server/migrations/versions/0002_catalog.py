@@ -83,7 +83,6 @@ def _create_products_table() -> None:
         sa.Column("supported_goals", postgresql.ARRAY(sa.Text()), nullable=False),
         sa.Column("match_vector", postgresql.TSVECTOR(), nullable=False),
         sa.Column("rating_avg", sa.Double(), nullable=True),
-        sa.Column("reject_reason", sa.Text(), nullable=True),
         sa.Column("submitted_by", sa.Uuid(), nullable=True),
         sa.Column("is_editor_modified", sa.Boolean(), nullable=False),
         sa.Column("rebuy_count", sa.Integer(), nullable=False),

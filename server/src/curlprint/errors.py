@@ -28,6 +28,7 @@ class ErrorCode(StrEnum):
     TOO_MANY_PENDING_SUBMISSIONS = "too-many-pending-submissions"
     TOO_MANY_ROUTINES = "too-many-routines"
     ALREADY_DECIDED = "already-decided"
+    SUBMISSION_CHANGED = "submission-changed"
     BODY_TOO_LARGE = "body-too-large"
     VALIDATION_FAILED = "validation-failed"
     INVALID_BARCODE = "invalid-barcode"
@@ -63,6 +64,7 @@ STATUS_BY_ERROR_CODE = {
     ErrorCode.TOO_MANY_PENDING_SUBMISSIONS: 409,
     ErrorCode.TOO_MANY_ROUTINES: 409,
     ErrorCode.ALREADY_DECIDED: 409,
+    ErrorCode.SUBMISSION_CHANGED: 409,
     ErrorCode.BODY_TOO_LARGE: 413,
     ErrorCode.VALIDATION_FAILED: 422,
     ErrorCode.INVALID_BARCODE: 422,

@@ -2,7 +2,9 @@ from tests.factories.media import upload_photo
 from tests.factories.products import create_product
 from tests.factories.profiles import create_profile
 from tests.factories.progress import create_entry
+from tests.factories.reviews import create_review_records
 from tests.factories.routines import create_routine_history
+from tests.factories.submissions import submit_product
 
 
 async def create_member_records(session, user, client):
@@ -14,4 +16,5 @@ async def create_member_records(session, user, client):
 
     product = await create_product(session)
     await client.put(f"/favorites/{product.id}")
-    await create_product(session, status="pending", submitted_by=user.id)
+    await submit_product(client)
+    await create_review_records(session, client)

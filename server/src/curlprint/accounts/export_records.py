@@ -14,6 +14,7 @@ from curlprint.favorites.models import FavoriteRow
 from curlprint.media.models import MediaRow, MediaStatus
 from curlprint.profiles.models import HairProfileRow
 from curlprint.progress.models import ProgressEntryRow
+from curlprint.reviews.models import HelpfulVoteRow, MemberBlockRow, ReviewReportRow, ReviewRow
 from curlprint.routines.models import (
     ArchivedStepRow,
     RoutineRow,
@@ -22,6 +23,7 @@ from curlprint.routines.models import (
     WashDayOverrideRow,
     WashScheduleRow,
 )
+from curlprint.submissions.models import SubmissionRow
 
 RecordsByTable = dict[str, list[dict[str, Any]]]
 
@@ -43,6 +45,10 @@ def _build_queries_by_table(user_id: UUID) -> dict[str, Executable]:
         HairProfileRow,
         ProgressEntryRow,
         MediaRow,
+        SubmissionRow,
+        HelpfulVoteRow,
+        ReviewReportRow,
+        MemberBlockRow,
         RoutineRow,
         RoutineStepRow,
         ArchivedStepRow,
@@ -58,11 +64,13 @@ def _build_queries_by_table(user_id: UUID) -> dict[str, Executable]:
         "favorites": select(FavoriteRow.__table__, ProductRow.brand, ProductRow.name)
         .join_from(FavoriteRow, ProductRow)
         .where(FavoriteRow.user_id == user_id),
+        "reviews": select(ReviewRow.__table__, ProductRow.brand, ProductRow.name)
+        .join_from(ReviewRow, ProductRow)
+        .where(ReviewRow.user_id == user_id),
         "products": select(
             *(getattr(ProductRow, name) for name in ProductContent.model_fields),
             ProductRow.id,
             ProductRow.status,
-            ProductRow.reject_reason,
             ProductRow.created_at,
         ).filter_by(submitted_by=user_id),
         **{

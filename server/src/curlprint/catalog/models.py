@@ -21,7 +21,6 @@ class ProductRow(ScoringColumnsMixin, Base):
 
     id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
     status: Mapped[ProductStatus]
-    reject_reason: Mapped[str | None]
     submitted_by: Mapped[UUID | None] = mapped_column(
         ForeignKey(UserRow.id, ondelete="SET NULL"), index=True
     )
