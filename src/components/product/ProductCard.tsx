@@ -27,6 +27,8 @@ interface ProductCardProps extends Omit<PressableProps, 'aria-label' | 'children
   caption?: string;
   /** A 44-point control at the top right. It is the card's sibling, so that buttons do not nest. */
   trailingAction?: ReactNode;
+  /** A second such control, at the bottom right. */
+  secondaryAction?: ReactNode;
 }
 
 export function ProductCard({
@@ -35,10 +37,12 @@ export function ProductCard({
   badges = [],
   caption,
   trailingAction,
+  secondaryAction,
   ...props
 }: ProductCardProps) {
   const { unscoredReason } = product.label;
   const badgeLabels = badges.map((badge) => badge.label);
+  const footerStyle = Boolean(secondaryAction) && styles.besideAction;
   return (
     <View>
       <PressableCard
@@ -48,7 +52,7 @@ export function ProductCard({
       >
         <ProductImage product={product} style={styles.image} />
         <View style={styles.details}>
-          <View style={[styles.heading, Boolean(trailingAction) && styles.headingBesideAction]}>
+          <View style={[styles.heading, Boolean(trailingAction) && styles.besideAction]}>
             <Text variant="overline" color="secondary" numberOfLines={1}>
               {product.brand}
             </Text>
@@ -56,7 +60,7 @@ export function ProductCard({
               {product.name}
             </Text>
           </View>
-          <View style={styles.badges}>
+          <View style={[styles.badges, footerStyle]}>
             {score && <ScoreBadge score={score} />}
             {unscoredReason && <Badge tone="grey" label={unscoredReasonLabels[unscoredReason]} />}
             {!score?.matchLevel && !unscoredReason && (
@@ -70,13 +74,14 @@ export function ProductCard({
             ))}
           </View>
           {Boolean(caption) && (
-            <Text variant="caption" color="secondary" numberOfLines={2}>
+            <Text variant="caption" color="secondary" numberOfLines={2} style={footerStyle}>
               {caption}
             </Text>
           )}
         </View>
       </PressableCard>
       <View style={styles.trailingAction}>{trailingAction}</View>
+      <View style={styles.secondaryAction}>{secondaryAction}</View>
     </View>
   );
 }
@@ -103,7 +108,7 @@ const styles = StyleSheet.create({
   image: { width: IMAGE_WIDTH, minHeight: IMAGE_MIN_HEIGHT },
   details: { flex: 1, justifyContent: 'center', gap: spacing.sm, paddingVertical: spacing.xs },
   heading: { gap: spacing.xxs },
-  headingBesideAction: { paddingRight: spacing.xxl },
+  besideAction: { paddingRight: spacing.xxl },
   badges: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -112,4 +117,5 @@ const styles = StyleSheet.create({
     rowGap: 6,
   },
   trailingAction: { position: 'absolute', top: spacing.sm, right: spacing.xs },
+  secondaryAction: { position: 'absolute', bottom: spacing.sm, right: spacing.xs },
 });

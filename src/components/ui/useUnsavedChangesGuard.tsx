@@ -1,9 +1,7 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
-import { PencilSimpleIcon } from 'phosphor-react-native/src/icons/PencilSimple';
 import { useRef, useState } from 'react';
 
-import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
-import { commonCopy } from '@/copy/common';
+import { UnsavedChangesSheet } from '@/components/ui/UnsavedChangesSheet';
 
 /**
  * Asks before the screen is removed while `hasUnsavedChanges` is true.
@@ -29,18 +27,11 @@ export function useUnsavedChangesGuard(hasUnsavedChanges: boolean) {
     if (blockedAction) navigation.dispatch(blockedAction);
   }
 
-  const copy = commonCopy.unsavedChanges;
   const unsavedChangesSheet = (
-    <ConfirmSheet
+    <UnsavedChangesSheet
       visible={blockedAction !== null}
-      destructive
-      icon={PencilSimpleIcon}
-      title={copy.title}
-      message={copy.message}
-      confirmLabel={copy.discard}
-      cancelLabel={copy.keepEditing}
-      onConfirm={discardChanges}
-      onClose={() => setBlockedAction(null)}
+      onDiscard={discardChanges}
+      onKeepEditing={() => setBlockedAction(null)}
     />
   );
 

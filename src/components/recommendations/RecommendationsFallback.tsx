@@ -1,0 +1,38 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+
+import { PromptCard } from '@/components/account/PromptCard';
+import { Button } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
+import { RetryNotice } from '@/components/ui/RetryNotice';
+import { recommendationsCopy as copy } from '@/copy/recommendations';
+import type { RecommendationsResult } from '@/store/recommendations';
+import { useIsOnline } from '@/store/syncStatus';
+
+interface RecommendationsFallbackProps {
+  result: RecommendationsResult;
+  skeleton: ReactNode;
+}
+
+/** Says why `result` has no recommendations. */
+export function RecommendationsFallback({ result, skeleton }: RecommendationsFallbackProps) {
+  const { navigate } = useNavigation();
+  const isOnline = useIsOnline();
+
+  if (!isOnline) return <Notice variant="offline" message={copy.unavailableOffline} />;
+  if (!result.isProfileSynced) return <Notice message={copy.awaitingProfile} />;
+  if (result.isLoading) return skeleton;
+  if (result.error) {
+    return <RetryNotice title={copy.failed} error={result.error} onRetry={result.refetch} />;
+  }
+  return (
+    <PromptCard title={copy.empty.title} message={copy.empty.message}>
+      <Button
+        compact
+        variant="secondary"
+        label={copy.empty.action}
+        onPress={() => navigate('Scan')}
+      />
+    </PromptCard>
+  );
+}

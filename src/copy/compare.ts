@@ -1,0 +1,94 @@
+import type { CurlPattern, ProductSummary } from '@/api/schema';
+import { getAvoidEntryName } from '@/copy/avoidWarnings';
+import { formatCount } from '@/copy/common';
+import { capitalizeText, joinWords } from '@/copy/ingredientNames';
+import { MAX_COMPARE_COUNT, type ComparisonOutcome } from '@/domain/comparison';
+import type { ProductScore } from '@/domain/score/calculateScore';
+import type { AvoidViolation } from '@/domain/score/explainScore';
+import type { IngredientFlag } from '@/domain/score/flagIngredients';
+
+const ADD_LABELS = ['Add a product', 'Add a second', 'Add a third', 'Add a fourth'];
+const PRICE_TIER_LABELS = ['Budget', 'Mid-range', 'Premium'];
+
+export const compareCopy = {
+  compare: 'Compare',
+  addToCompare: 'Add to Compare',
+  added: 'Added',
+  addedToCompare: 'Added to Compare',
+  removeHint: 'Removes it from Compare',
+  formatAdded: (count: number) => `Added to Compare · ${count} of ${MAX_COMPARE_COUNT}`,
+  limitReached: `You can compare up to ${MAX_COMPARE_COUNT} products. Remove one to add another.`,
+  removed: 'Removed from Compare',
+  view: 'View',
+  formatOpen: (count: number) => `Compare ${formatCount(count, 'product')}`,
+
+  title: 'Side by side',
+  getAddLabel: (productCount: number) => ADD_LABELS[productCount] ?? 'Add another',
+  fullCount: `${MAX_COMPARE_COUNT} of ${MAX_COMPARE_COUNT}`,
+  describeRemove: (name: string) => `Remove ${name} from Compare`,
+  clear: 'Clear all',
+  cleared: 'Compare is cleared',
+  offline: 'You’re offline. These are the copies saved on your phone.',
+  emptySlot: 'Pick one to compare it with',
+  empty: {
+    title: 'Torn between two?',
+    emphasis: 'two',
+    message: `Put up to ${MAX_COMPARE_COUNT} products side by side, and see which suits your hair best.`,
+  },
+  unavailable: {
+    notFound: 'One product is no longer in the catalog.',
+    offline: 'One product isn’t saved on your phone. It will load once you’re back online.',
+    failed: 'One product didn’t load',
+    remove: 'Remove it',
+  },
+  rows: {
+    score: 'Your score',
+    flags: 'Ingredient flags',
+    avoided: 'You avoid',
+    price: 'Price',
+    reviews: 'Reviews',
+  },
+  none: 'None',
+  unknown: 'Unknown',
+  getPriceTierLabel: (priceTier: number | null) =>
+    PRICE_TIER_LABELS[(priceTier ?? 0) - 1] ?? 'Not listed',
+  describeFlagCounts: ({ green, amber, red, grey }: Record<IngredientFlag, number>) =>
+    `${green} green, ${amber} amber, ${red} red, ${grey} not recognized`,
+  ingredientsTitle: 'First five ingredients',
+  formatAvoidedNames: (names: string) => `You avoid: ${names}`,
+  formatOutcomeOverline: (curlPattern: CurlPattern) => `For your ${curlPattern} hair`,
+};
+
+/** Returns "Sulfates" or "May contain silicones". */
+export function formatViolationLabel({ criterion, isMayContain }: AvoidViolation): string {
+  const entryName = getAvoidEntryName(criterion);
+  return isMayContain ? `May contain ${entryName}` : capitalizeText(entryName);
+}
+
+type NamedOutcome = ComparisonOutcome<{ product: ProductSummary; productScore: ProductScore }>;
+
+export function describeOutcome(outcome: NamedOutcome) {
+  if (outcome.kind === 'noneEligible') {
+    return {
+      title: 'We’d keep looking.',
+      emphasis: 'looking',
+      message: 'Each of these has something you avoid, or no score.',
+    };
+  }
+  if (outcome.kind === 'tie') {
+    const names = joinWords(outcome.items.map(({ product }) => product.name));
+    return {
+      title: 'It’s a tie.',
+      emphasis: 'tie',
+      message: `${names} each score ${outcome.score}.`,
+    };
+  }
+
+  const { product, productScore } = outcome.item;
+  const emphasis = productScore.matchLevel === 'poor' ? 'comes closest' : 'suits you best';
+  const message =
+    outcome.margin === null
+      ? 'It’s the only one here with a score and no avoid warning.'
+      : `It leads by ${formatCount(outcome.margin, 'point')}.`;
+  return { title: `${product.name} ${emphasis}.`, emphasis, message };
+}

@@ -1,0 +1,26 @@
+import type { CurlPattern } from '@/api/schema';
+import { ruleCopy } from '@/copy/scoringRules';
+import type { Recommendation } from '@/domain/recommendations';
+
+export const recommendationsCopy = {
+  formatTitle: (curlPattern: CurlPattern) => `Picked for your ${curlPattern} hair`,
+  seeAll: 'See all',
+  subtitle: 'Ranked by your score, without your favorites or anything you avoid.',
+  allCategories: 'All',
+  missingCategories: 'For your routine',
+  closestMatches: 'Closest matches',
+  closestMatchesHint: 'Not quite great matches, but the best we found for you.',
+  offline: 'You’re offline. These are your last picks.',
+  unavailableOffline: 'Your picks will appear once you’re back online.',
+  awaitingProfile: 'Your picks will appear once your hair profile has synced.',
+  failed: 'Your picks didn’t load',
+  empty: {
+    title: 'No picks yet',
+    message: 'Nothing here suits your profile so far. Scan a product you own to see how it scores.',
+    action: 'Scan a product',
+  },
+};
+
+export function getRecommendationReason({ ruleId }: Recommendation): string {
+  return ruleId ? ruleCopy[ruleId].title : 'Neutral for your hair';
+}

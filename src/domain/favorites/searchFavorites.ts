@@ -1,0 +1,31 @@
+import type { Favorite } from '@/api/schema';
+
+/** Letters that Unicode does not decompose into a base letter and an accent. */
+const LETTER_REPLACEMENTS: Record<string, string> = { æ: 'ae', œ: 'oe', ø: 'o', ł: 'l', ß: 'ss' };
+
+/** Returns the favorites in whose name, brand, category or note each word of `text` starts a word. */
+export function searchFavorites<TFavorite extends Favorite>(
+  favorites: readonly TFavorite[],
+  text: string,
+): readonly TFavorite[] {
+  // People type "and" for a printed "&", which is not a word.
+  const queryWords = extractWords(text).filter((word) => word !== 'and');
+  if (queryWords.length === 0) return favorites;
+
+  return favorites.filter(({ product, note }) => {
+    const fields = [product.name, product.brand, product.category, note].join(' ');
+    // Without punctuation too, so that "loreal" finds "L’Oréal".
+    const words = extractWords(`${fields} ${fields.replace(/\p{P}/gu, '')}`);
+    return queryWords.every((queryWord) => words.some((word) => word.startsWith(queryWord)));
+  });
+}
+
+/** Returns the words of `text` in lower case and without accents. */
+function extractWords(text: string): string[] {
+  const normalizedText = text
+    .normalize('NFD')
+    .toLowerCase()
+    .replace(/\p{M}/gu, '')
+    .replace(/[^ -~]/g, (letter) => LETTER_REPLACEMENTS[letter] ?? letter);
+  return normalizedText.match(/[\p{L}\p{N}]+/gu) ?? [];
+}

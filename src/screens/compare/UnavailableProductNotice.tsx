@@ -1,0 +1,26 @@
+import { hasErrorCode, NetworkError } from '@/api/errors';
+import { Notice } from '@/components/ui/Notice';
+import { RetryNotice } from '@/components/ui/RetryNotice';
+import { compareCopy } from '@/copy/compare';
+
+import type { UnavailableProduct } from './useComparedProducts';
+
+const copy = compareCopy.unavailable;
+
+interface UnavailableProductNoticeProps {
+  product: UnavailableProduct;
+  onRemove: (productId: string) => void;
+}
+
+export function UnavailableProductNotice({ product, onRemove }: UnavailableProductNoticeProps) {
+  const { productId, error, refetch } = product;
+  const removeAction = { label: copy.remove, onPress: () => onRemove(productId) };
+
+  if (hasErrorCode(error, 'not-found')) {
+    return <Notice variant="warning" message={copy.notFound} action={removeAction} />;
+  }
+  if (error instanceof NetworkError) {
+    return <Notice variant="warning" message={copy.offline} action={removeAction} />;
+  }
+  return <RetryNotice title={copy.failed} error={error} onRetry={refetch} />;
+}

@@ -1,0 +1,92 @@
+import { CloudArrowUpIcon } from 'phosphor-react-native/src/icons/CloudArrowUp';
+import { NotePencilIcon } from 'phosphor-react-native/src/icons/NotePencil';
+import { WarningIcon } from 'phosphor-react-native/src/icons/Warning';
+import type { AccessibilityActionEvent } from 'react-native';
+import { useStore } from 'zustand';
+
+import type { Favorite } from '@/api/schema';
+import { useStores } from '@/AppProvider';
+import { ScoredProductCard } from '@/components/catalog/ScoredProductCard';
+import { useRemoveFavorite } from '@/components/favorites/useRemoveFavorite';
+import type { BadgeProps } from '@/components/ui/Badge';
+import { IconButton } from '@/components/ui/IconButton';
+import { formatViolationLabel } from '@/copy/compare';
+import { favoriteNoteCopy as noteCopy, favoritesCopy as copy } from '@/copy/favorites';
+import { syncStatusCopy } from '@/copy/syncStatus';
+import { explainScore } from '@/domain/score/explainScore';
+import { useScoringModel } from '@/store/scores';
+import { useIsOnline } from '@/store/syncStatus';
+import { colors } from '@/theme/colors';
+
+import { SwipeToRemove } from './SwipeToRemove';
+
+const ROUTINE_BADGE: BadgeProps = { label: copy.inRoutine };
+const PENDING_BADGE: BadgeProps = {
+  label: syncStatusCopy.waitingTitle,
+  tone: 'grey',
+  icon: CloudArrowUpIcon,
+};
+const FAILED_BADGE: BadgeProps = {
+  label: syncStatusCopy.failedTitle,
+  tone: 'red',
+  icon: WarningIcon,
+};
+
+interface FavoriteRowProps {
+  favorite: Favorite;
+  isInRoutine: boolean;
+  onEditNote: (favorite: Favorite) => void;
+}
+
+export function FavoriteRow({ favorite, isInRoutine, onEditNote }: FavoriteRowProps) {
+  const { product, note } = favorite;
+  const removeFavorite = useRemoveFavorite();
+  const violationBadges = useViolationBadges(favorite);
+  const syncBadges = useSyncBadges(favorite);
+  const noteLabel = note ? noteCopy.edit : noteCopy.add;
+
+  function runAccessibilityAction({ nativeEvent }: AccessibilityActionEvent) {
+    if (nativeEvent.actionName === 'editNote') onEditNote(favorite);
+    if (nativeEvent.actionName === 'remove') void removeFavorite(product.id);
+  }
+
+  return (
+    <SwipeToRemove onRemove={() => removeFavorite(product.id)}>
+      <ScoredProductCard
+        product={product}
+        badges={[...violationBadges, ...(isInRoutine ? [ROUTINE_BADGE] : []), ...syncBadges]}
+        caption={note && noteCopy.formatNote(note)}
+        accessibilityActions={[
+          { name: 'editNote', label: noteLabel },
+          { name: 'remove', label: copy.removeAction },
+        ]}
+        onAccessibilityAction={runAccessibilityAction}
+        secondaryAction={
+          <IconButton
+            variant="plain"
+            icon={NotePencilIcon}
+            iconColor={colors.textSecondary}
+            aria-label={noteCopy.describeAction(noteLabel, product.name)}
+            onPress={() => onEditNote(favorite)}
+          />
+        }
+      />
+    </SwipeToRemove>
+  );
+}
+
+function useViolationBadges({ product }: Favorite): BadgeProps[] {
+  const model = useScoringModel();
+  const violations = model ? explainScore(product.label, model).violations : [];
+  return violations.map((violation) => ({ label: formatViolationLabel(violation), tone: 'red' }));
+}
+
+/** A waiting change is marked only while offline, so that a normal save does not flicker. */
+function useSyncBadges({ product }: Favorite): BadgeProps[] {
+  const { state } = useStores().favorites;
+  const status = useStore(state, ({ entries }) => entries.get(product.id)?.status);
+  const isOnline = useIsOnline();
+
+  if (status === 'failed') return [FAILED_BADGE];
+  return status === 'pending' && !isOnline ? [PENDING_BADGE] : [];
+}

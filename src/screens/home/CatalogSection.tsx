@@ -1,0 +1,39 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { Notice } from '@/components/ui/Notice';
+import { RetryNotice } from '@/components/ui/RetryNotice';
+import { SectionHeader } from '@/components/ui/SectionHeader';
+import { categoryLabels } from '@/copy/catalog';
+import { homeCopy } from '@/copy/home';
+import { useProductSearch } from '@/store/productSearch';
+
+import { ProductTileRow, ProductTileRowSkeleton, TILE_COUNT } from './ProductTileRow';
+
+const copy = homeCopy.catalog;
+
+/** Replaces the recommendations while there are no scores to rank by. */
+export function CatalogSection() {
+  const { navigate } = useNavigation();
+  const openSearch = () => navigate('Tabs', { screen: 'SearchTab' });
+  return (
+    <>
+      <SectionHeader title={copy.title} action={{ label: copy.browse, onPress: openSearch }} />
+      <CatalogTiles />
+    </>
+  );
+}
+
+function CatalogTiles() {
+  const { data, error, isPending, refetch } = useProductSearch('');
+
+  if (isPending) return <ProductTileRowSkeleton />;
+  if (!data) {
+    return <RetryNotice title={copy.failed} error={error} onRetry={refetch} />;
+  }
+  if (data.products.length === 0) return <Notice message={copy.empty} />;
+
+  const tiles = data.products
+    .slice(0, TILE_COUNT)
+    .map((product) => ({ product, caption: categoryLabels[product.category] }));
+  return <ProductTileRow tiles={tiles} />;
+}

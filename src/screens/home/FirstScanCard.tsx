@@ -1,0 +1,34 @@
+import { useNavigation } from '@react-navigation/native';
+import { BarcodeIcon } from 'phosphor-react-native/src/icons/Barcode';
+
+import { useMemberAction } from '@/components/account/useMemberAction';
+import { PatternCard } from '@/components/profile/PatternCard';
+import { Button } from '@/components/ui/Button';
+import { homeCopy } from '@/copy/home';
+import { useFavorites } from '@/store/favorites';
+import { useProfile } from '@/store/profile';
+import { useRecentScans } from '@/store/recentScans';
+
+const { action: actionLabel, ...cardCopy } = homeCopy.scanCard;
+
+/** Invites a scan. Renders nothing once there is a scan or a favorite. */
+export function FirstScanCard() {
+  const { navigate } = useNavigation();
+  const { profile } = useProfile();
+  const favorites = useFavorites();
+  const recentScans = useRecentScans();
+  const openScan = useMemberAction('scan', () => navigate('Scan'));
+  if (favorites.length > 0 || recentScans.length > 0) return null;
+
+  return (
+    <PatternCard {...cardCopy} pattern={profile?.curlPattern ?? '3C'}>
+      <Button
+        compact
+        variant="secondary"
+        icon={BarcodeIcon}
+        label={actionLabel}
+        onPress={openScan}
+      />
+    </PatternCard>
+  );
+}

@@ -1,0 +1,66 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+
+import type { CurlPattern } from '@/api/schema';
+import { ClosestMatchesHeader } from '@/components/recommendations/ClosestMatchesHeader';
+import { RecommendationCard } from '@/components/recommendations/RecommendationCard';
+import { RecommendationsFallback } from '@/components/recommendations/RecommendationsFallback';
+import { SectionHeader } from '@/components/ui/SectionHeader';
+import { getRecommendationReason, recommendationsCopy as copy } from '@/copy/recommendations';
+import { partitionRecommendations, type Recommendation } from '@/domain/recommendations';
+import { useRecommendations } from '@/store/recommendations';
+import { spacing } from '@/theme/layout';
+
+import { ProductTileRow, ProductTileRowSkeleton, TILE_COUNT } from './ProductTileRow';
+
+/** Three products: the great matches, and the closest ones if there are too few of those. */
+export function RecommendationsSection({ curlPattern }: { curlPattern: CurlPattern }) {
+  const { navigate } = useNavigation();
+  const result = useRecommendations([]);
+  const recommendations = result.recommendations.slice(0, TILE_COUNT);
+  const { greatMatches, closestMatches } = partitionRecommendations(recommendations);
+  const seeAllAction = { label: copy.seeAll, onPress: () => navigate('Recommendations') };
+
+  return (
+    <View testID="recommendations" style={styles.section}>
+      {recommendations.length === 0 && (
+        <>
+          <SectionHeader title={copy.formatTitle(curlPattern)} />
+          <RecommendationsFallback result={result} skeleton={<ProductTileRowSkeleton />} />
+        </>
+      )}
+      {greatMatches.length > 0 && (
+        <>
+          <SectionHeader title={copy.formatTitle(curlPattern)} action={seeAllAction} />
+          <RecommendationGroup recommendations={greatMatches} />
+        </>
+      )}
+      {closestMatches.length > 0 && (
+        <>
+          <ClosestMatchesHeader action={greatMatches.length === 0 ? seeAllAction : undefined} />
+          <RecommendationGroup recommendations={closestMatches} />
+        </>
+      )}
+    </View>
+  );
+}
+
+/** Tiles if they fill their row, and otherwise full-width cards. */
+function RecommendationGroup({ recommendations }: { recommendations: Recommendation[] }) {
+  if (recommendations.length < TILE_COUNT) {
+    return recommendations.map((recommendation) => (
+      <RecommendationCard key={recommendation.product.id} recommendation={recommendation} />
+    ));
+  }
+
+  const tiles = recommendations.map((recommendation) => ({
+    product: recommendation.product,
+    score: recommendation.productScore,
+    caption: getRecommendationReason(recommendation),
+  }));
+  return <ProductTileRow tiles={tiles} />;
+}
+
+const styles = StyleSheet.create({
+  section: { gap: spacing.md },
+});

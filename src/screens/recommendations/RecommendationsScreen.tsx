@@ -1,0 +1,97 @@
+import { useState } from 'react';
+
+import { productCategoryValues, type ProductCategory } from '@/api/schema';
+import { ProfilePrompt } from '@/components/account/ProfilePrompt';
+import { useSyncRefreshControl } from '@/components/account/useSyncRefreshControl';
+import { CompareIndicator } from '@/components/compare/CompareIndicator';
+import { ProductListSkeleton } from '@/components/product/ProductCard';
+import { ClosestMatchesHeader } from '@/components/recommendations/ClosestMatchesHeader';
+import { RecommendationCard } from '@/components/recommendations/RecommendationCard';
+import { RecommendationsFallback } from '@/components/recommendations/RecommendationsFallback';
+import { Chip } from '@/components/ui/Chip';
+import { ChipRow } from '@/components/ui/ChipRow';
+import { Notice } from '@/components/ui/Notice';
+import { Screen } from '@/components/ui/Screen';
+import { categoryLabels } from '@/copy/catalog';
+import { recommendationsCopy as copy } from '@/copy/recommendations';
+import { partitionRecommendations, type Recommendation } from '@/domain/recommendations';
+import type { RootScreenProps } from '@/navigation/routes';
+import { useRecommendations } from '@/store/recommendations';
+import { useScoringModel } from '@/store/scores';
+import { useIsOnline } from '@/store/syncStatus';
+
+interface CategoryFilter {
+  label: string;
+  categories: readonly ProductCategory[];
+}
+
+const ALL_CATEGORIES_FILTER: CategoryFilter = { label: copy.allCategories, categories: [] };
+const SINGLE_CATEGORY_FILTERS = productCategoryValues.map((category) => ({
+  label: categoryLabels[category],
+  categories: [category],
+}));
+
+export function RecommendationsScreen({ navigation }: RootScreenProps<'Recommendations'>) {
+  const profile = useScoringModel()?.profile;
+  const missingCategories: ProductCategory[] = [];
+  const refreshControl = useSyncRefreshControl();
+  const routineFilters =
+    missingCategories.length > 0
+      ? [{ label: copy.missingCategories, categories: missingCategories }]
+      : [];
+  const [selectedFilter, setSelectedFilter] = useState(routineFilters[0] ?? ALL_CATEGORIES_FILTER);
+
+  if (!profile) {
+    return (
+      <Screen onBack={navigation.goBack}>
+        <ProfilePrompt />
+      </Screen>
+    );
+  }
+
+  return (
+    <Screen
+      onBack={navigation.goBack}
+      actions={<CompareIndicator />}
+      title={copy.formatTitle(profile.curlPattern)}
+      emphasis={profile.curlPattern}
+      subtitle={copy.subtitle}
+      refreshControl={refreshControl}
+    >
+      <ChipRow>
+        {[...routineFilters, ALL_CATEGORIES_FILTER, ...SINGLE_CATEGORY_FILTERS].map((filter) => (
+          <Chip
+            key={filter.label}
+            role="radio"
+            label={filter.label}
+            selected={filter.label === selectedFilter.label}
+            onPress={() => setSelectedFilter(filter)}
+          />
+        ))}
+      </ChipRow>
+      <RecommendationList categories={selectedFilter.categories} />
+    </Screen>
+  );
+}
+
+function RecommendationList({ categories }: Pick<CategoryFilter, 'categories'>) {
+  const result = useRecommendations(categories);
+  const isOnline = useIsOnline();
+  const { greatMatches, closestMatches } = partitionRecommendations(result.recommendations);
+
+  if (result.recommendations.length === 0) {
+    return <RecommendationsFallback result={result} skeleton={<ProductListSkeleton />} />;
+  }
+  return (
+    <>
+      {!isOnline && <Notice variant="offline" message={copy.offline} />}
+      {greatMatches.map(renderRecommendation)}
+      {closestMatches.length > 0 && <ClosestMatchesHeader />}
+      {closestMatches.map(renderRecommendation)}
+    </>
+  );
+}
+
+function renderRecommendation(recommendation: Recommendation) {
+  return <RecommendationCard key={recommendation.product.id} recommendation={recommendation} />;
+}
