@@ -7,12 +7,12 @@ import { saveScreenshot } from '../support/screenshots';
 
 const ERROR_BODY = { message: 'Simulated', fields: [], productId: null };
 
-async function scrollToHeading(page: Page, name: string) {
-  await page.getByRole('heading', { name }).evaluate((heading: HTMLElement) => {
-    // Clears the floating header of Product detail.
-    heading.style.scrollMarginTop = '120px';
+/** The default `topMargin` clears the floating header of Product detail. */
+async function scrollToHeading(page: Page, name: string, topMargin = '120px') {
+  await page.getByRole('heading', { name }).evaluate((heading: HTMLElement, margin) => {
+    heading.style.scrollMarginTop = margin;
     heading.scrollIntoView();
-  });
+  }, topMargin);
 }
 
 async function tapButton(page: Page, name: string | RegExp) {
@@ -70,11 +70,11 @@ test('an avoided product and the scoring rules', async ({ app, page }) => {
 
   await tapButton(page, 'How scores work');
   await saveScreenshot(page, 'how-scores-work');
-  await scrollToHeading(page, 'For other hair');
+  await scrollToHeading(page, 'For other hair', '8px');
   await saveScreenshot(page, 'how-scores-work-rules');
-  await scrollToHeading(page, 'Your avoid-list');
+  await scrollToHeading(page, 'Order matters', '8px');
   await saveScreenshot(page, 'how-scores-work-avoid-list');
-  await scrollToHeading(page, 'When there’s no score');
+  await scrollToHeading(page, 'Ingredient flags', '8px');
   await saveScreenshot(page, 'how-scores-work-flags');
 });
 

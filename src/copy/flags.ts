@@ -17,7 +17,7 @@ export function describeFlag({ item, flag, reason }: FlaggedItem, hasScore: bool
   switch (reason.kind) {
     case 'avoided':
       return {
-        title: ingredientsCopy.onAvoidList,
+        title: 'On your avoid-list',
         message: isSulfonateViolation(reason.criterion, [item])
           ? 'You avoid sulfates. This isn’t one, but it cleans just as strongly.'
           : `You asked us to watch for ${getAvoidEntryName(reason.criterion)}.`,
@@ -38,7 +38,7 @@ export function describeFlag({ item, flag, reason }: FlaggedItem, hasScore: bool
         message: 'You avoid protein. This is one of its building blocks, and is usually gentler.',
       };
     case 'earnsPoints':
-      return { title: 'Good for your hair', message: 'It’s just what your profile asks for.' };
+      return { title: 'Good for your hair', message: 'It suits your profile.' };
     case 'neutral':
       return describeNeutralFlag(item.functions, hasScore);
     case 'unknown':

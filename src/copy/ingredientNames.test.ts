@@ -9,6 +9,7 @@ import {
   formatIngredientNames,
   formatOrdinal,
   getDisplayName,
+  getPrintedName,
 } from './ingredientNames';
 
 describe('getDisplayName', () => {
@@ -25,6 +26,14 @@ describe('getDisplayName', () => {
   test('truncates pack text that was read as one name', () => {
     expect(getDisplayName(createUnknownIngredient('x'.repeat(300)))).toBe(`${'x'.repeat(72)}…`);
   });
+});
+
+test.each([
+  ['PEG-40 HYDROGENATED CASTOR OIL', 'PEG-40 Hydrogenated Castor Oil'],
+  ['DISODIUM EDTA', 'Disodium EDTA'],
+  ['KARITÉ', 'Karité'],
+])('getPrintedName shows %s as %s', (name, expected) => {
+  expect(getPrintedName({ name })).toBe(expected);
 });
 
 describe('formatIngredientNames', () => {

@@ -4,14 +4,19 @@ import { functionLabels } from '@/copy/ingredients';
 /** An unrecognized "name" can be a whole sentence of pack text. */
 const MAX_NAME_LENGTH = 72;
 const MAX_LISTED_NAME_COUNT = 3;
+const UPPERCASE_WORD = /\p{Lu}{3,}/gu;
+const ABBREVIATION = /^(AMP|BH[AT]|BTMS|[DMT]EA|DMDM|EDTA|HCL|[MT]IPA|PCA|PEG|PPG|PVP|SLE?S)$/;
 const ORDINAL_SUFFIXES = ['th', 'st', 'nd', 'rd'];
 
 /** The items of a product list have only `name`. */
 export type NamedItem = Pick<LabelItem, 'name'> & Partial<LabelItem>;
 
-/** Returns the name as printed, truncated to MAX_NAME_LENGTH. */
+/** Returns the name as printed, without words in capitals and truncated to MAX_NAME_LENGTH. */
 export function getPrintedName({ name }: NamedItem): string {
-  return name.length > MAX_NAME_LENGTH ? `${name.slice(0, MAX_NAME_LENGTH).trimEnd()}…` : name;
+  const text = name.replace(UPPERCASE_WORD, (word) =>
+    ABBREVIATION.test(word) ? word : capitalizeText(word.toLowerCase()),
+  );
+  return text.length > MAX_NAME_LENGTH ? `${text.slice(0, MAX_NAME_LENGTH).trimEnd()}…` : text;
 }
 
 /** Returns the common name, unless there is none or it is an abbreviation such as "SLES". */

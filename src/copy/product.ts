@@ -1,9 +1,9 @@
-import type { Product } from '@/api/schema';
+import type { ProductSummary } from '@/api/schema';
 import { catalogCopy, categoryLabels } from '@/copy/catalog';
 import { formatCount } from '@/copy/common';
 
 export const productCopy = {
-  formatOverline: ({ brand, category, priceTier }: Product) =>
+  formatOverline: ({ brand, category, priceTier }: ProductSummary) =>
     [
       brand,
       category !== 'other' && categoryLabels[category],
@@ -11,10 +11,11 @@ export const productCopy = {
     ]
       .filter(Boolean)
       .join(' · '),
-  formatRebuyShare: ({ rebuyCount, reviewCount }: Product) =>
-    `${Math.round((100 * rebuyCount) / reviewCount)}% would buy again`,
+  formatRebuyShare: (share: number) => `${Math.round(100 * share)}% would buy again`,
   scoreIngredients: 'Score its ingredients',
   cachedProduct: 'You’re offline. This is your saved copy.',
+  offlineSummary: 'You’re offline. Claims and ingredient explanations will load when you’re back.',
+  detailsFailed: 'Claims and explanations didn’t load',
   betterMatches: 'Better matches for you',
   betterMatchesFailed: 'Better matches didn’t load',
   showBetterMatches: (count: number) =>

@@ -5,5 +5,6 @@ export const productPickerCopy = {
   alreadyAdded: 'Added',
   noMatch: 'No product matches that. Try the brand, or fewer words.',
   offline: 'You’re offline, so only your favorites are available.',
+  searchFailed: 'The catalog didn’t load',
   moreResults: 'Type a name or brand to find more.',
 };

@@ -1,5 +1,5 @@
 import type { HairProfile, UnscoredReason } from '@/api/schema';
-import { ingredientsCopy } from '@/copy/ingredients';
+import { getAvoidEntryName } from '@/copy/avoidWarnings';
 import { describePorosity } from '@/copy/profile';
 import { ruleCopy } from '@/copy/scoringRules';
 import type { ScoreExplanation } from '@/domain/score/explainScore';
@@ -18,7 +18,6 @@ export const scoreCopy = {
   breakdownTitle: 'How it adds up',
   baseScore: 'Every product starts at',
   finalScore: 'Your score',
-  formatAvoidEntry: (entryName: string) => `You avoid ${entryName}`,
   countedOnce: 'Counted once',
   howScoresWork: 'How scores work',
 };
@@ -49,7 +48,8 @@ export function formatSignedPoints(points: number): string {
 }
 
 export function getReasonTitle(criterion: Criterion): string {
-  return criterion.kind === 'rule' ? ruleCopy[criterion.ruleId].title : ingredientsCopy.onAvoidList;
+  if (criterion.kind === 'rule') return ruleCopy[criterion.ruleId].title;
+  return `You avoid ${getAvoidEntryName(criterion)}`;
 }
 
 /** Returns the sentence beside the dial, and the profile answers that it rests on. */

@@ -12,9 +12,10 @@ export const searchCopy = {
   describeResultCount: (count: number, hasMore: boolean) =>
     `${hasMore ? 'More than ' : ''}${formatCount(count, 'product')}`,
   noMatch: {
+    overline: 'Not in the catalog yet',
     title: 'No match. Scan or submit it.',
     emphasis: 'Scan',
-    message: 'We don’t have that one yet, but you can still get your score.',
+    message: 'If you have the bottle, you can still get your score right now.',
     scan: { title: 'Scan its barcode', subtitle: 'It may be listed under another name' },
     score: { title: 'Score its ingredients', subtitle: 'Photograph or paste the list' },
     submit: { title: 'Submit this product', subtitle: 'An editor adds it for everyone' },

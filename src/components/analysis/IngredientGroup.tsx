@@ -10,6 +10,7 @@ import { Text } from '@/components/ui/Text';
 import { flagLabels } from '@/copy/catalog';
 import { formatFunctions, getPrintedName } from '@/copy/ingredientNames';
 import { ingredientsCopy as copy } from '@/copy/ingredients';
+import { getReasonTitle } from '@/copy/score';
 import type { FlaggedItem } from '@/domain/score/flagIngredients';
 import { extractMatchWords } from '@/domain/score/matchWords';
 import { spacing } from '@/theme/layout';
@@ -80,7 +81,7 @@ function describeItem({ item, reason }: FlaggedItem<LabelItem>): string {
     printedWords.includes(word),
   );
   const parts = [
-    reason.kind === 'avoided' && copy.onAvoidList,
+    reason.kind === 'avoided' && getReasonTitle(reason.criterion),
     matchKind === 'misspelling' && inciName && copy.formatReadAs(inciName),
     !isCommonNamePrinted && commonName,
     functions.length > 0 ? formatFunctions(functions) : copy.notRecognized,

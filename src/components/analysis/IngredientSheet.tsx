@@ -34,7 +34,8 @@ export function IngredientSheet({
   onClose,
 }: IngredientSheetProps) {
   const { item, position, flag, rulePoints } = flaggedItem;
-  const title = getDisplayName(item);
+  const isUnknown = item.matchKind === 'unknown';
+  const title = isUnknown ? copy.unknownIngredient : getDisplayName(item);
   const flagDescription = describeFlag(flaggedItem, hasScore);
   const matchNote = describeInexactMatch(item);
 
@@ -50,10 +51,10 @@ export function IngredientSheet({
           {copy.formatPrintedName(item.name)}
         </Text>
       )}
-      {item.explanation !== null && (
+      {!isUnknown && (
         <View style={styles.section}>
           <SectionHeader variant="overline" title={copy.whatItDoes} />
-          <Text>{item.explanation}</Text>
+          {item.explanation !== null && <Text>{item.explanation}</Text>}
           <ChipRow wrap>
             {item.functions.map((name) => (
               <Badge key={name} label={functionLabels[name]} />

@@ -7,7 +7,6 @@ import { DividedList } from '@/components/ui/Divider';
 import { ListRow } from '@/components/ui/ListRow';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
-import { getAvoidEntryName } from '@/copy/avoidWarnings';
 import { capitalizeText, formatIngredientNames, formatOrdinal } from '@/copy/ingredientNames';
 import {
   adjustmentCopy,
@@ -81,7 +80,7 @@ function ReasonDetails({ reason }: { reason: ScoreReason<LabelItem> }) {
     <View style={styles.reason}>
       <View accessible style={styles.row}>
         <Text variant="heading" style={styles.rowLabel}>
-          {isRule ? getReasonTitle(criterion) : copy.formatAvoidEntry(getAvoidEntryName(criterion))}
+          {getReasonTitle(criterion)}
         </Text>
         <PointsBadge points={points} />
       </View>

@@ -3,22 +3,23 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { NetworkError } from '@/api/errors';
 import type { ProductSummary } from '@/api/schema';
+import { describeProduct } from '@/components/product/describeProduct';
 import { ProductImage } from '@/components/product/ProductImage';
 import { ScoreBadge } from '@/components/product/ScoreBadge';
-import { describeProduct } from '@/components/product/describeProduct';
 import { Badge } from '@/components/ui/Badge';
 import { DividedList } from '@/components/ui/Divider';
 import { joinLabels } from '@/components/ui/joinLabels';
 import { ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
+import { RetryNotice } from '@/components/ui/RetryNotice';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { Sheet } from '@/components/ui/Sheet';
 import { Skeleton, SkeletonGroup } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
 import { categoryLabels } from '@/copy/catalog';
-import { commonCopy } from '@/copy/common';
-import { getErrorMessage } from '@/copy/errors';
 import { productPickerCopy as copy } from '@/copy/productPicker';
+import { searchFavorites } from '@/domain/favorites/searchFavorites';
+import { useFavorites } from '@/store/favorites';
 import { useProductSearch, type ProductSearch } from '@/store/productSearch';
 import { useProductScore } from '@/store/scores';
 import { useDebouncedValue } from '@/store/useDebouncedValue';
@@ -26,6 +27,8 @@ import { spacing } from '@/theme/layout';
 
 import { ProductSearchField } from './ProductSearchField';
 
+/** A sheet does not virtualize its rows. Typing reaches the other favorites. */
+const MAX_FAVORITE_COUNT = 20;
 const IMAGE_SIZE = 52;
 const SKELETON_ROW_COUNT = 4;
 
@@ -62,7 +65,10 @@ export function ProductPickerSheet({
 function ProductPicker({ onSelect, addedProductIds = [] }: ProductPickerProps) {
   const [text, setText] = useState('');
   const search = useProductSearch(useDebouncedValue(text.trim()));
-  const favorites: ProductSummary[] = [];
+  const favorites = searchFavorites(useFavorites(), text)
+    .map(({ product }) => product)
+    .sort((first, second) => first.name.localeCompare(second.name))
+    .slice(0, MAX_FAVORITE_COUNT);
   const favoriteIds = new Set(favorites.map(({ id }) => id));
   const groups = [
     { title: copy.favorites, products: favorites },
@@ -121,13 +127,11 @@ function ProductOption({ product, isAdded, onPress }: ProductOptionProps) {
 }
 
 function SearchStatus({ search, hasResults }: { search: ProductSearch; hasResults: boolean }) {
-  const retryAction = { label: commonCopy.retry, onPress: () => void search.refetch() };
-  if (search.error instanceof NetworkError) {
-    return <Notice variant="offline" message={copy.offline} action={retryAction} />;
-  }
-  if (search.error) {
-    return (
-      <Notice variant="warning" message={getErrorMessage(search.error)} action={retryAction} />
+  if (search.isLoadingError) {
+    return search.error instanceof NetworkError ? (
+      <Notice variant="offline" message={copy.offline} />
+    ) : (
+      <RetryNotice title={copy.searchFailed} error={search.error} onRetry={search.refetch} />
     );
   }
   if (search.isPending) {

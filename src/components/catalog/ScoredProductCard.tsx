@@ -1,5 +1,6 @@
 import type { ComponentProps } from 'react';
 
+import { FavoriteButton } from '@/components/favorites/FavoriteButton';
 import { ProductCard } from '@/components/product/ProductCard';
 import { useProductScore } from '@/store/scores';
 
@@ -19,6 +20,7 @@ export function ScoredProductCard({
       product={product}
       score={score ?? undefined}
       onPress={() => openProduct(product.id)}
+      trailingAction={<FavoriteButton product={product} />}
       {...props}
     />
   );

@@ -1,7 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 import Animated, { interpolate, useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 
-import type { Product } from '@/api/schema';
+import type { ProductSummary } from '@/api/schema';
+import { CompareIndicator } from '@/components/compare/CompareIndicator';
+import { FavoriteButton } from '@/components/favorites/FavoriteButton';
 import { ScoreBadge } from '@/components/product/ScoreBadge';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { useProductScore } from '@/store/scores';
@@ -12,7 +14,7 @@ import { useHeroLayout } from './useHeroLayout';
 const FADE_DISTANCE = 60;
 
 interface CollapsingHeaderProps {
-  product: Product;
+  product: ProductSummary;
   scrollOffset: SharedValue<number>;
   /** The product's name has scrolled out of view, so the header repeats it with the score. */
   isCollapsed: boolean;
@@ -44,7 +46,13 @@ export function CollapsingHeader({
       <ScreenHeader
         onBack={onBack}
         headerTitle={isCollapsed ? product.name : undefined}
-        actions={<>{isCollapsed && score && <ScoreBadge compact score={score} />}</>}
+        actions={
+          <>
+            {isCollapsed && score && <ScoreBadge compact score={score} />}
+            {!isCollapsed && <CompareIndicator />}
+            <FavoriteButton product={product} variant="light" />
+          </>
+        }
       />
     </View>
   );

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import type { Product } from '@/api/schema';
+import type { ProductSummary } from '@/api/schema';
 import { RatingLabel } from '@/components/product/RatingLabel';
 import { Text } from '@/components/ui/Text';
 import { Title } from '@/components/ui/Title';
@@ -10,7 +10,12 @@ import { spacing } from '@/theme/layout';
 /** A longer name is set smaller, so that it does not push the score off the first screen. */
 const MAX_HEADLINE_LENGTH = 56;
 
-export function ProductHeading({ product }: { product: Product }) {
+interface ProductHeadingProps {
+  product: ProductSummary;
+  rebuyCount?: number;
+}
+
+export function ProductHeading({ product, rebuyCount }: ProductHeadingProps) {
   const { name, ratingAvg, reviewCount } = product;
   return (
     <View style={styles.heading}>
@@ -21,9 +26,11 @@ export function ProductHeading({ product }: { product: Product }) {
       {reviewCount > 0 && (
         <View style={styles.rating}>
           <RatingLabel ratingAvg={ratingAvg} reviewCount={reviewCount} />
-          <Text variant="caption" color="secondary">
-            · {copy.formatRebuyShare(product)}
-          </Text>
+          {rebuyCount !== undefined && (
+            <Text variant="caption" color="secondary">
+              · {copy.formatRebuyShare(rebuyCount / reviewCount)}
+            </Text>
+          )}
         </View>
       )}
     </View>

@@ -1,14 +1,14 @@
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 
-import type { Product } from '@/api/schema';
+import type { ProductSummary } from '@/api/schema';
 import { ProductImage } from '@/components/product/ProductImage';
 import { radii, spacing } from '@/theme/layout';
 
 import { useHeroLayout } from './useHeroLayout';
 
 interface ProductHeroProps {
-  product: Product;
+  product: ProductSummary;
   scrollOffset: SharedValue<number>;
 }
 

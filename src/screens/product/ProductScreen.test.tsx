@@ -161,6 +161,19 @@ describe('loading the product', () => {
     expect(screen.getByText('You’re offline. This is your saved copy.')).toBeOnTheScreen();
   });
 
+  test('scores a favorite from its summary when it is offline and not cached', async () => {
+    const product = createProduct();
+    const context = await createContext(product, {
+      routes: { 'GET /favorites': () => [{ product, note: '', createdAt: product.updatedAt }] },
+    });
+    context.setOnline(false);
+
+    await renderScreen(ProductScreen, context, { productId: product.id });
+
+    expect(await screen.findByText(/explanations will load when you’re back/)).toBeOnTheScreen();
+    expect(screen.getByRole('img', { name: 'Score 60, OK' })).toBeOnTheScreen();
+  });
+
   test('loads an uncached product after reconnecting', async () => {
     const product = createProduct();
     const context = await createContext(product);

@@ -8,20 +8,35 @@ import { getErrorMessage } from '@/copy/errors';
 import { productCopy as copy } from '@/copy/product';
 import type { RootScreenProps } from '@/navigation/routes';
 import { useProduct } from '@/store/products';
+import { useStoredSummaries } from '@/store/storedSummaries';
 
 import { ProductDetail } from './ProductDetail';
+import { ProductLoadNotice } from './ProductLoadNotice';
 import { ProductSkeleton } from './ProductSkeleton';
 
 export function ProductScreen({ navigation, route }: RootScreenProps<'Product'>) {
-  const { product, error, refetch } = useProduct(route.params.productId);
+  const { productId } = route.params;
+  const { product, error, refetch } = useProduct(productId);
+  const storedSummary = useStoredSummaries().get(productId);
+  const summary = hasErrorCode(error, 'not-found') ? undefined : (product ?? storedSummary);
+  const reloadProduct = () => void refetch();
 
-  if (product) return <ProductDetail product={product} onBack={navigation.goBack} />;
+  if (summary) {
+    return (
+      <ProductDetail
+        summary={summary}
+        product={product}
+        loadNotice={<ProductLoadNotice error={error} onRetry={reloadProduct} />}
+        onBack={navigation.goBack}
+      />
+    );
+  }
   if (!error) return <ProductSkeleton onBack={navigation.goBack} />;
   return (
     <Screen onBack={navigation.goBack}>
       <ProductError
         error={error}
-        onRetry={() => void refetch()}
+        onRetry={reloadProduct}
         onSearch={() => navigation.popTo('Tabs', { screen: 'SearchTab' })}
       />
     </Screen>

@@ -1,11 +1,11 @@
 import { useQuery } from '@tanstack/react-query';
 
 import { unwrapData } from '@/api/client';
-import type { Product } from '@/api/schema';
+import type { ProductSummary } from '@/api/schema';
 import { useAppContext } from '@/AppProvider';
 import { useProfile } from '@/store/profile';
 
-export function useBetterMatches({ id: productId, label }: Product) {
+export function useBetterMatches({ id: productId, label }: ProductSummary) {
   const { api } = useAppContext();
   // The server ranks by its copy of the profile, which is outdated while an edit waits to sync.
   const isEnabled = useProfile().isSynced && label.unscoredReason === null;

@@ -2,22 +2,25 @@ import { useNavigation } from '@react-navigation/native';
 import { BarcodeIcon } from 'phosphor-react-native/src/icons/Barcode';
 import { CameraIcon } from 'phosphor-react-native/src/icons/Camera';
 import { FunnelIcon } from 'phosphor-react-native/src/icons/Funnel';
-import { MagnifyingGlassIcon } from 'phosphor-react-native/src/icons/MagnifyingGlass';
 import { PlusCircleIcon } from 'phosphor-react-native/src/icons/PlusCircle';
-import { View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { hasErrorCode, NetworkError } from '@/api/errors';
 import { useMemberAction } from '@/components/account/useMemberAction';
 import { ProductListSkeleton } from '@/components/product/ProductCard';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ErrorState } from '@/components/ui/ErrorState';
+import { FadeIn } from '@/components/ui/FadeIn';
+import { FeatureCard } from '@/components/ui/FeatureCard';
 import { ListCard } from '@/components/ui/ListCard';
 import { ListRow } from '@/components/ui/ListRow';
+import { Text } from '@/components/ui/Text';
 import { getErrorMessage } from '@/copy/errors';
 import { searchCopy as copy } from '@/copy/search';
 import { parseBarcode } from '@/domain/barcode';
 import { useAuth } from '@/store/auth';
 import type { ProductSearch } from '@/store/productSearch';
+import { spacing } from '@/theme/layout';
 
 interface EmptyResultsProps {
   search: ProductSearch;
@@ -73,7 +76,7 @@ function SearchError({ error, onRetry }: { error: Error; onRetry: () => void }) 
 
 function NoMatch({ queryText }: { queryText: string }) {
   const { navigate } = useNavigation();
-  const { title, emphasis, message, scan, score, submit } = copy.noMatch;
+  const { overline, title, emphasis, message, scan, score, submit } = copy.noMatch;
   const parsedQuery = parseBarcode(queryText);
   const barcode = parsedQuery.isValid ? parsedQuery.barcode : undefined;
   const scanBarcode = useMemberAction('scan', () => navigate('Scan'));
@@ -83,13 +86,21 @@ function NoMatch({ queryText }: { queryText: string }) {
   const submitProduct = useMemberAction('submit', () => navigate('SubmitProduct', { barcode }));
 
   return (
-    <View>
-      <EmptyState icon={MagnifyingGlassIcon} title={title} emphasis={emphasis} message={message} />
+    <FadeIn style={styles.noMatch}>
+      <FeatureCard overline={overline} title={title} emphasis={emphasis}>
+        <Text variant="small" color="onDarkSecondary">
+          {message}
+        </Text>
+      </FeatureCard>
       <ListCard>
         <ListRow {...scan} icon={BarcodeIcon} onPress={scanBarcode} />
         <ListRow {...score} icon={CameraIcon} onPress={scoreIngredients} />
         <ListRow {...submit} icon={PlusCircleIcon} onPress={submitProduct} />
       </ListCard>
-    </View>
+    </FadeIn>
   );
 }
+
+const styles = StyleSheet.create({
+  noMatch: { gap: spacing.md },
+});

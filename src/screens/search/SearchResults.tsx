@@ -8,17 +8,17 @@ import { ProfilePrompt } from '@/components/account/ProfilePrompt';
 import { ScoredProductCard } from '@/components/catalog/ScoredProductCard';
 import { ProductListSkeleton } from '@/components/product/ProductCard';
 import { Notice } from '@/components/ui/Notice';
+import { RetryNotice } from '@/components/ui/RetryNotice';
 import { Text } from '@/components/ui/Text';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import { useContentInsets } from '@/components/ui/useContentInsets';
-import { commonCopy } from '@/copy/common';
-import { getErrorMessage } from '@/copy/errors';
 import { searchCopy as copy } from '@/copy/search';
 import { useProductSearch, type ProductSearch, type SearchFilters } from '@/store/productSearch';
 import { useIsOnline } from '@/store/syncStatus';
 import { spacing } from '@/theme/layout';
 
 import { EmptyResults } from './EmptyResults';
+import { useNextPageLoader } from './useNextPageLoader';
 
 interface SearchResultsProps {
   queryText: string;
@@ -29,6 +29,7 @@ interface SearchResultsProps {
 export function SearchResults({ queryText, filters, onResetFilters }: SearchResultsProps) {
   const search = useProductSearch(queryText, filters);
   const products = search.data?.products ?? [];
+  const loadNextPage = useNextPageLoader(search);
   const isOnline = useIsOnline();
   const contentInsets = useContentInsets();
   const listRef = useRef<FlashListRef<ProductSummary>>(null);
@@ -40,13 +41,6 @@ export function SearchResults({ queryText, filters, onResetFilters }: SearchResu
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [queryText, filters]);
-
-  // After a failure only the retry button loads the page, so that scrolling cannot loop on it.
-  function loadNextPage() {
-    if (search.hasNextPage && !search.isFetching && !search.isFetchNextPageError) {
-      void search.fetchNextPage();
-    }
-  }
 
   return (
     <View style={[styles.container, search.isPlaceholderData && styles.outdated]}>
@@ -99,13 +93,12 @@ function renderProduct({ item }: { item: ProductSummary }) {
 }
 
 function ResultsFooter({ search, resultCount }: { search: ProductSearch; resultCount: string }) {
-  if (search.isFetchNextPageError && !search.isFetching) {
+  if (search.hasNextPage && search.isError && !search.isFetching) {
     return (
-      <Notice
-        variant="warning"
+      <RetryNotice
         title={copy.nextPageFailed}
-        message={getErrorMessage(search.error)}
-        action={{ label: commonCopy.retry, onPress: () => void search.fetchNextPage() }}
+        error={search.error}
+        onRetry={search.fetchNextPage}
       />
     );
   }

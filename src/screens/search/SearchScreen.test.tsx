@@ -103,6 +103,21 @@ describe('paging', () => {
 
     expect(await screen.findByText('Flaxseed Custard')).toBeOnTheScreen();
   });
+
+  test('loads a failed page by itself after reconnecting', async () => {
+    const { context } = await renderSearch(({ query }) =>
+      query.get('offset') === '0' ? firstPage : Promise.reject(new TypeError('Network failed')),
+    );
+    await screen.findByText('More products didn’t load');
+    context.fakeApi.setRoutes({
+      [SEARCH_ROUTE]: ({ query }) =>
+        query.get('offset') === '0' ? firstPage : createProductPage([CUSTARD]),
+    });
+
+    await act(context.synchronizeData);
+
+    expect(await screen.findByText('Flaxseed Custard')).toBeOnTheScreen();
+  });
 });
 
 describe('filters', () => {

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { unwrapData } from '@/api/client';
 import { useAppContext } from '@/AppProvider';
 import { ProductSearchField } from '@/components/catalog/ProductSearchField';
+import { CompareIndicator } from '@/components/compare/CompareIndicator';
 import { Screen } from '@/components/ui/Screen';
 import { searchCopy as copy } from '@/copy/search';
 import type { SearchFilters } from '@/store/productSearch';
@@ -25,6 +26,7 @@ export function SearchScreen() {
       body="list"
       title={copy.title}
       overline={productCount ? copy.formatCatalogSize(productCount) : copy.overline}
+      titleAccessory={<CompareIndicator />}
     >
       <View style={styles.controls}>
         <ProductSearchField value={text} onChangeText={setText} />
