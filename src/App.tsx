@@ -3,6 +3,7 @@ import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 
+import { clearQueries } from '@/api/queryClient';
 import { createAppContext } from '@/appContext';
 import { AppProvider } from '@/AppProvider';
 import { ErrorBoundary } from '@/components/account/ErrorBoundary';
@@ -33,6 +34,8 @@ export function App({ services }: { services: DeviceServices }) {
 
   function handleRenderError(error: unknown) {
     services.crashReporter.reportError(error);
+    // A cached response that caused the error would cause it again after the restart.
+    clearQueries(context.queryClient);
     // After an error in the first render, the navigator never becomes ready.
     SplashScreen.hide();
   }

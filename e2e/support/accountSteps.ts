@@ -10,7 +10,7 @@ export function getSheetButton(page: Page, name: string | RegExp) {
   return page.getByRole('dialog').getByRole('button', { name, exact: true });
 }
 
-/** Covered screens stay mounted, so the lookup is limited to visible fields. */
+/** Unlike `getByLabel`, skips the fields of covered screens, which stay mounted. */
 export function getField(page: Page, label: string) {
   return page.getByRole('textbox', { name: label, exact: true });
 }

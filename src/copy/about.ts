@@ -1,8 +1,8 @@
 export const aboutCopy = {
-  headerTitle: 'Independence and privacy',
-  title: 'On your side of the label',
+  headerTitle: 'About Curlprint',
+  title: 'On your side',
   emphasis: 'your',
-  message: 'Curlprint is an independent platform for wavy, curly, coily and kinky hair.',
+  message: 'Curlprint is an independent platform for textured hair.',
   independenceTitle: 'Independent',
   formula: {
     title: 'No brand can buy a score',
@@ -27,6 +27,10 @@ export const aboutCopy = {
     title: 'Shared when you submit',
     subtitle:
       'Editors see the product and its photos. Once approved, it joins the catalog with its front photo.',
+  },
+  labelPhotos: {
+    title: 'Labels you photograph',
+    subtitle: 'Our own server reads the text, and keeps the photo only if you submit it.',
   },
   crashReports: {
     title: 'Crash reports',

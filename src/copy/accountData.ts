@@ -15,8 +15,7 @@ export const deleteAccountCopy = {
   title: 'Delete your account',
   subtitle: 'This can’t be undone.',
   offline: 'You’re offline. Deleting your account needs a connection.',
-  unconfirmed:
-    'The connection dropped before we could confirm. If the deletion went through, this phone will sign out once you’re back online. If it doesn’t, try again.',
+  unconfirmed: 'The connection dropped before we could confirm. Try again once you’re back online.',
   records: {
     title: 'Deleted right away',
     subtitle: 'Your sign-in, hair profile, favorites, routines and progress',

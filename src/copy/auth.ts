@@ -1,3 +1,5 @@
+import { guestCopy } from '@/copy/guest';
+
 export const credentialsCopy = {
   email: 'Email',
   emailRequired: 'Enter your email.',
@@ -16,8 +18,9 @@ export const credentialsCopy = {
 export const signInCopy = {
   title: 'Welcome back',
   emphasis: 'back',
-  message: 'Your scores, favorites and routines are right where you left them.',
+  message: 'Your scores, favorites and routines are waiting.',
   offline: 'You’re offline. Signing in needs a connection.',
+  submit: guestCopy.signIn,
   forgotPassword: 'Forgot your password?',
   switchForm: 'New here? Create an account',
 };
@@ -27,28 +30,32 @@ export const signUpCopy = {
   emphasis: 'Curlprint',
   message: 'It’s free, and every score is made for your hair.',
   offline: 'You’re offline. Creating an account needs a connection.',
+  submit: guestCopy.createAccount,
   switchForm: 'Have an account? Sign in',
   privacy: 'Privacy',
 };
 
+const RESET_OFFLINE_MESSAGE = 'You’re offline. Resetting your password needs a connection.';
+
 export const resetPasswordCopy = {
-  offline: 'You’re offline. Resetting your password needs a connection.',
   request: {
-    title: 'Reset your password',
-    emphasis: 'Reset',
+    title: 'Reset password',
+    emphasis: 'password',
     message: 'We’ll email you a code, so you can choose a new one.',
+    offline: RESET_OFFLINE_MESSAGE,
     submit: 'Email me a code',
   },
   confirm: {
     title: 'Check your email',
     emphasis: 'email',
-    message: 'The code works once, for 15 minutes.',
+    message: 'The code works once, and it lasts for 15 minutes.',
     formatSentNotice: (email: string) => `If ${email} has an account, a code is on its way.`,
     changeEmail: 'Use a different email',
     formatCodeLabel: (length: number) => `${length}-digit code`,
     formatCodeInvalid: (length: number) => `Enter the ${length} digits from the email.`,
     resend: 'Send a new code',
     resent: 'New code sent. Check your spam folder too.',
+    offline: RESET_OFFLINE_MESSAGE,
     submit: 'Save and sign in',
     done: 'Password changed. Your other devices are signed out.',
   },

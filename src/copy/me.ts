@@ -10,7 +10,7 @@ export const meCopy = {
   overline: 'Me',
   openProfile: 'See and edit your answers',
   favorites: { title: 'Favorites', subtitle: 'Saved products' },
-  progress: { title: 'Progress', subtitle: 'Photos and trends' },
+  progress: { title: 'Progress', subtitle: 'Your timeline' },
   editorTitle: 'Editor tools',
   editorQueue: { title: 'Editor queue', subtitle: 'Submissions and reported reviews' },
   editorDictionary: {
@@ -27,6 +27,7 @@ export const meCopy = {
   reminders: { title: 'Reminders', subtitle: 'Routines and progress' },
   accountTitle: 'Account',
   aboutTitle: 'About',
+  independence: 'Independence and privacy',
   howScoresWork: 'How scores work',
   displayNameSheet: {
     title: 'Change your name',
@@ -36,7 +37,8 @@ export const meCopy = {
   signOut: 'Sign out',
   signOutSheet: {
     title: 'Sign out?',
-    message: 'Your data leaves this phone and stays safe in your account.',
+    message:
+      'Your profile, favorites, routines and progress stay safe in your account. This phone’s recent scans and reminders are cleared.',
     confirmLabel: 'Sign out',
   },
   formatUnsentSheet: (count: number) => ({

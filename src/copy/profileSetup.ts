@@ -40,7 +40,7 @@ export const profileStepCopy: Record<
   porosity: {
     title: 'What’s your porosity?',
     emphasis: 'porosity',
-    message: 'It’s how easily your hair takes in and holds water.',
+    message: 'It’s how easily your hair takes in water.',
   },
   hairAndScalp: {
     title: 'A closer look',
@@ -55,7 +55,7 @@ export const profileStepCopy: Record<
   avoid: {
     title: 'Anything to avoid?',
     emphasis: 'avoid',
-    message: 'We’ll warn you when a product has it. It’s fine to pick none.',
+    message: 'Optional. We’ll flag it on every label.',
   },
 };
 
@@ -88,25 +88,25 @@ export const curlPatternHints: Record<CurlPattern, string> = {
 };
 
 export const porosityHints: Record<Porosity, string> = {
-  low: 'Water beads on top, and drying takes hours.',
-  medium: 'Gets wet easily and stays soft for days.',
-  high: 'Soaks up water fast, and dries out fast too.',
+  low: 'Water beads up, and drying is slow',
+  medium: 'Gets wet easily, stays soft for days',
+  high: 'Soaks up water, then dries out fast',
 };
 
 export const hairAndScalpCopy = {
   density: { title: 'Density', detail: 'Does your scalp show?' },
   thickness: { title: 'Strand thickness', detail: 'Feel a single hair' },
-  scalp: { title: 'Scalp', detail: 'Two days after a wash' },
+  scalp: { title: 'Scalp', detail: 'Between washes' },
 };
 
 export const densityHints: Record<Density, string> = {
   low: 'Scalp shows easily',
   medium: 'Shows when parted',
-  high: 'Hard to see at all',
+  high: 'Hard to see, even parted',
 };
 
 export const thicknessHints: Record<Thickness, string> = {
-  fine: 'You barely feel it',
+  fine: 'Silky, barely there',
   medium: 'Like sewing thread',
   coarse: 'Strong, almost wiry',
 };
@@ -123,14 +123,14 @@ export const goalHints: Record<Goal, string> = {
   growth: 'Keeping the length you grow',
   'frizz-control': 'Smoother hair in any weather',
   volume: 'More lift and fullness',
-  repair: 'Strength after heat, color or breakage',
+  repair: 'Strength after heat or color',
 };
 
 export const avoidGroupHints: Record<AvoidGroup, string> = {
   sulfates: 'Strong cleansers that can strip oils',
-  silicones: 'Smoothing coatings that can build up',
+  silicones: 'Coatings that can build up',
   fragrance: 'Perfume and essential oils',
-  protein: 'Strengthens, but leaves some hair stiff',
+  protein: 'Can leave some hair feeling stiff',
   'drying-alcohols': 'Quick-drying, unlike fatty alcohols',
 };
 

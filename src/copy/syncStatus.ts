@@ -15,7 +15,7 @@ export const syncStatusCopy = {
   empty: {
     title: 'All synced',
     emphasis: 'synced',
-    message: 'Everything you’ve saved on this phone is safe in your account.',
+    message: 'Your profile, favorites, routines and progress are safe in your account.',
   },
   failedTitle: 'Couldn’t sync',
   waitingTitle: 'Waiting to sync',

@@ -1,6 +1,6 @@
 export const welcomeCopy = {
   overline: 'Independent · For textured hair',
-  title: 'Read the fine print for\u00A0your curls.',
+  title: 'Read the fine print\nfor your curls.',
   emphasis: 'your',
   message: 'Scan any hair product and see how it suits your waves, curls, coils or kinks.',
   continueAsGuest: 'Continue as guest',

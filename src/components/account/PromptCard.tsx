@@ -6,6 +6,7 @@ import { ButtonRow } from '@/components/ui/ButtonRow';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { Title } from '@/components/ui/Title';
+import { useIsNarrow } from '@/components/ui/useIsNarrow';
 import { colors } from '@/theme/colors';
 import { radii, spacing } from '@/theme/layout';
 
@@ -18,12 +19,15 @@ interface PromptCardProps {
 }
 
 export function PromptCard({ title, emphasis, message, children }: PromptCardProps) {
+  const isNarrow = useIsNarrow();
   return (
     <Card>
       <View style={styles.row}>
-        <View style={styles.art}>
-          <CurlPatternArt pattern="3B" size={48} color={colors.accentFill} />
-        </View>
+        {!isNarrow && (
+          <View style={styles.art}>
+            <CurlPatternArt pattern="3B" size={48} color={colors.accentFill} />
+          </View>
+        )}
         <View style={styles.text}>
           <Title variant="section" emphasis={emphasis}>
             {title}

@@ -8,7 +8,7 @@ import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
 import { guestCopy } from '@/copy/guest';
 
-/** Shows the prompt of `useMemberAction` and completes every sign-in. Render it once, after the navigator. */
+/** Shows the prompt of `useMemberAction` and completes a sign-in. Render it after the navigator. */
 export function SignInFlow() {
   const navigation = useNavigation();
   const { state, hidePrompt } = useAppContext().signInPrompt;

@@ -1,14 +1,15 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { joinLabels } from '@/components/ui/joinLabels';
 import { OptionCard } from '@/components/ui/OptionCard';
 import { SectionHeader } from '@/components/ui/SectionHeader';
+import { useIsNarrow } from '@/components/ui/useIsNarrow';
 import { artColors } from '@/theme/artColors';
 import { colors } from '@/theme/colors';
 import { spacing } from '@/theme/layout';
 
-/** The window width, divided by the font scale, below which a tile would break its words. */
+/** The window width below which a tile would break its words. */
 const MIN_TILE_LAYOUT_WIDTH = 320;
 
 interface OptionTileGroupProps<TValue extends string> {
@@ -34,8 +35,7 @@ export function OptionTileGroup<TValue extends string>({
   selectedValue,
   onChange,
 }: OptionTileGroupProps<TValue>) {
-  const { width, fontScale } = useWindowDimensions();
-  const isStacked = width / fontScale < MIN_TILE_LAYOUT_WIDTH;
+  const isStacked = useIsNarrow(MIN_TILE_LAYOUT_WIDTH);
 
   return (
     <View style={styles.group}>

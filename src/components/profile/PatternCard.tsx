@@ -8,6 +8,7 @@ import { Strand } from '@/components/art/Strand';
 import { STRAND_SHAPES } from '@/components/art/strandGeometry';
 import { Text } from '@/components/ui/Text';
 import { Title } from '@/components/ui/Title';
+import { useIsNarrow } from '@/components/ui/useIsNarrow';
 import { artColors } from '@/theme/artColors';
 import { colors } from '@/theme/colors';
 import { radii, spacing } from '@/theme/layout';
@@ -38,6 +39,8 @@ export function PatternCard({
   overline,
   children,
 }: PatternCardProps) {
+  const isNarrow = useIsNarrow();
+  const strands = isNarrow ? STRANDS.slice(0, -1) : STRANDS;
   return (
     <View style={styles.card}>
       <DarkBackground />
@@ -48,7 +51,7 @@ export function PatternCard({
               {overline}
             </Text>
           )}
-          <Title color="onDark" emphasis={emphasis}>
+          <Title variant={isNarrow ? 'headline' : 'title'} color="onDark" emphasis={emphasis}>
             {title}
           </Title>
           <Text variant="small" color="onDarkSecondary">
@@ -57,11 +60,11 @@ export function PatternCard({
         </View>
         <Svg
           aria-hidden
-          width={STRAND_WIDTH * STRANDS.length}
+          width={STRAND_WIDTH * strands.length}
           height={ART_HEIGHT}
           style={styles.art}
         >
-          {STRANDS.map((strand, index) => (
+          {strands.map((strand, index) => (
             <Strand
               {...strand}
               key={strand.stroke}

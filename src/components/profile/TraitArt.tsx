@@ -46,7 +46,7 @@ export function ThicknessArt({ thickness, color }: { thickness: Thickness; color
 }
 
 /** A magnified hair shaft, whose cuticle opens and admits more water as `porosity` rises. */
-export function PorosityArt({ porosity, size = 64 }: { porosity: Porosity; size?: number }) {
+export function PorosityArt({ porosity, size = 56 }: { porosity: Porosity; size?: number }) {
   const offset = CUTICLE_OFFSETS[porosity];
   const cuticlePath = CUTICLE_Y_POSITIONS.map(
     (y) => `M22 ${y} q0 -5 ${-offset} -10 M42 ${y} q0 -5 ${offset} -10`,

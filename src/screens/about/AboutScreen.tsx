@@ -1,4 +1,5 @@
 import { BugIcon } from 'phosphor-react-native/src/icons/Bug';
+import { CameraIcon } from 'phosphor-react-native/src/icons/Camera';
 import { DownloadSimpleIcon } from 'phosphor-react-native/src/icons/DownloadSimple';
 import { EnvelopeSimpleIcon } from 'phosphor-react-native/src/icons/EnvelopeSimple';
 import { HandHeartIcon } from 'phosphor-react-native/src/icons/HandHeart';
@@ -37,6 +38,7 @@ export function AboutScreen({ navigation }: RootScreenProps<'About'>) {
         <ListRow {...copy.privateData} icon={LockSimpleIcon} />
         <ListRow {...copy.publicData} icon={UsersThreeIcon} />
         <ListRow {...copy.submissions} icon={PackageIcon} />
+        <ListRow {...copy.labelPhotos} icon={CameraIcon} />
         <ListRow {...copy.crashReports} icon={BugIcon} />
         <ListRow {...copy.ownership} icon={DownloadSimpleIcon} />
       </ListSection>

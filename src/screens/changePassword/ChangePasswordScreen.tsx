@@ -6,12 +6,9 @@ import {
   NEW_PASSWORD_FIELD_PROPS,
 } from '@/components/account/credentialFields';
 import { currentPasswordSchema, newPasswordSchema } from '@/components/account/credentialSchemas';
-import { RequestNotice } from '@/components/account/RequestNotice';
+import { CredentialsLayout } from '@/components/account/CredentialsLayout';
 import { useRequestForm } from '@/components/account/useRequestForm';
-import { PatternCard } from '@/components/profile/PatternCard';
-import { Button } from '@/components/ui/Button';
 import { FormTextField } from '@/components/ui/FormTextField';
-import { Screen } from '@/components/ui/Screen';
 import { useToast } from '@/components/ui/useToast';
 import { changePasswordCopy as copy } from '@/copy/auth';
 import type { RootScreenProps } from '@/navigation/routes';
@@ -35,17 +32,7 @@ export function ChangePasswordScreen({ navigation }: RootScreenProps<'ChangePass
   });
 
   return (
-    <Screen
-      onBack={navigation.goBack}
-      footer={<Button label={copy.submit} loading={form.isSubmitting} onPress={form.submitForm} />}
-    >
-      <PatternCard
-        pattern="4B"
-        title={copy.title}
-        emphasis={copy.emphasis}
-        message={copy.message}
-      />
-      <RequestNotice errorMessage={form.requestError} offlineMessage={copy.offline} />
+    <CredentialsLayout form={form} copy={copy} pattern="4B">
       <FormTextField
         control={form.control}
         name="currentPassword"
@@ -60,6 +47,6 @@ export function ChangePasswordScreen({ navigation }: RootScreenProps<'ChangePass
         {...NEW_PASSWORD_FIELD_PROPS}
         {...form.submitKeyProps}
       />
-    </Screen>
+    </CredentialsLayout>
   );
 }

@@ -43,23 +43,7 @@ export function DeleteAccountScreen({ navigation }: RootScreenProps<'DeleteAccou
     form.requestError && isDeletionPending ? copy.unconfirmed : form.requestError;
 
   return (
-    <Screen
-      onBack={navigation.goBack}
-      title={copy.title}
-      subtitle={copy.subtitle}
-      footer={
-        <>
-          <RequestNotice errorMessage={errorMessage} offlineMessage={copy.offline} />
-          <Button
-            label={copy.submit}
-            variant="destructive"
-            haptic="warning"
-            loading={form.isSubmitting}
-            onPress={form.submitForm}
-          />
-        </>
-      }
-    >
+    <Screen onBack={navigation.goBack} title={copy.title} subtitle={copy.subtitle}>
       <ListCard>
         <ListRow {...copy.records} leading={<IconCircle icon={TrashIcon} tone="red" />} />
         <ListRow {...copy.photos} leading={<IconCircle icon={ImagesIcon} tone="red" />} />
@@ -84,6 +68,14 @@ export function DeleteAccountScreen({ navigation }: RootScreenProps<'DeleteAccou
         autoComplete="off"
         autoCorrect={false}
         returnKeyType="done"
+      />
+      <RequestNotice errorMessage={errorMessage} offlineMessage={copy.offline} />
+      <Button
+        label={copy.submit}
+        variant="destructive"
+        haptic="warning"
+        loading={form.isSubmitting}
+        onPress={form.submitForm}
       />
     </Screen>
   );

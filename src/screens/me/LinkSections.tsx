@@ -9,7 +9,6 @@ import { UserMinusIcon } from 'phosphor-react-native/src/icons/UserMinus';
 
 import { ListRow } from '@/components/ui/ListRow';
 import { ListSection } from '@/components/ui/ListSection';
-import { aboutCopy } from '@/copy/about';
 import { meCopy as copy } from '@/copy/me';
 
 export function EditorSection() {
@@ -54,11 +53,7 @@ export function AboutSection() {
         icon={GaugeIcon}
         onPress={() => navigate('HowScoresWork')}
       />
-      <ListRow
-        title={aboutCopy.headerTitle}
-        icon={ShieldCheckIcon}
-        onPress={() => navigate('About')}
-      />
+      <ListRow title={copy.independence} icon={ShieldCheckIcon} onPress={() => navigate('About')} />
     </ListSection>
   );
 }

@@ -1,6 +1,7 @@
 import { TrashIcon } from 'phosphor-react-native/src/icons/Trash';
 
 import { SyncNotice } from '@/components/account/SyncNotice';
+import { useSyncRefreshControl } from '@/components/account/useSyncRefreshControl';
 import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
 import { deleteAccountCopy } from '@/copy/accountData';
@@ -18,10 +19,11 @@ import { SignOutButton } from './SignOutButton';
 
 export function MeScreen({ navigation }: TabStackScreenProps<'Me'>) {
   const { user } = useAuth();
+  const refreshControl = useSyncRefreshControl();
   if (!user) return <GuestOverview />;
 
   return (
-    <Screen overline={meCopy.overline} title={user.displayName}>
+    <Screen overline={meCopy.overline} title={user.displayName} refreshControl={refreshControl}>
       <SyncNotice />
       <ProfileLink />
       <ShortcutTiles

@@ -8,11 +8,10 @@ import { useSyncSummary } from '@/components/account/useSyncSummary';
 import { ListRow } from '@/components/ui/ListRow';
 import { ListSection } from '@/components/ui/ListSection';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
-import { useToast } from '@/components/ui/useToast';
-import { getErrorMessage } from '@/copy/errors';
+import { useErrorToast } from '@/components/ui/useErrorToast';
 import { meCopy as copy } from '@/copy/me';
 import { syncStatusCopy } from '@/copy/syncStatus';
-import { useSettings, type LengthUnit } from '@/store/settings';
+import { useSettings } from '@/store/settings';
 
 export function SettingsSection() {
   const { navigate } = useNavigation();
@@ -34,20 +33,14 @@ export function SettingsSection() {
 function LengthUnitControl() {
   const { updateSettings } = useStores().settings;
   const settings = useSettings();
-  const showToast = useToast();
-
-  function saveLengthUnit(lengthUnit: LengthUnit) {
-    updateSettings({ lengthUnit }).catch((error: unknown) =>
-      showToast({ variant: 'error', message: getErrorMessage(error) }),
-    );
-  }
+  const showError = useErrorToast();
 
   return (
     <SegmentedControl
       aria-label={copy.units.title}
       options={copy.unitOptions}
       value={settings.lengthUnit}
-      onChange={saveLengthUnit}
+      onChange={(lengthUnit) => updateSettings({ lengthUnit }).catch(showError)}
     />
   );
 }

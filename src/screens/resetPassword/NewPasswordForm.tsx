@@ -6,16 +6,14 @@ import { unwrapData } from '@/api/client';
 import { useAppContext } from '@/AppProvider';
 import { NEW_PASSWORD_FIELD_PROPS } from '@/components/account/credentialFields';
 import { newPasswordSchema } from '@/components/account/credentialSchemas';
-import { RequestNotice } from '@/components/account/RequestNotice';
+import { CredentialsLayout } from '@/components/account/CredentialsLayout';
 import { useRequestForm } from '@/components/account/useRequestForm';
-import { PatternCard } from '@/components/profile/PatternCard';
 import { Button } from '@/components/ui/Button';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { Notice } from '@/components/ui/Notice';
-import { Screen } from '@/components/ui/Screen';
+import { useErrorToast } from '@/components/ui/useErrorToast';
 import { useToast } from '@/components/ui/useToast';
 import { resetPasswordCopy } from '@/copy/auth';
-import { getErrorMessage } from '@/copy/errors';
 
 const CODE_LENGTH = 6;
 
@@ -32,17 +30,12 @@ interface NewPasswordFormProps {
   email: string;
   onResendCode: () => Promise<void>;
   onChangeEmail: () => void;
-  onBack: () => void;
 }
 
-export function NewPasswordForm({
-  email,
-  onResendCode,
-  onChangeEmail,
-  onBack,
-}: NewPasswordFormProps) {
+export function NewPasswordForm({ email, onResendCode, onChangeEmail }: NewPasswordFormProps) {
   const { publicApi, auth } = useAppContext();
   const showToast = useToast();
+  const showError = useErrorToast();
   const form = useRequestForm({
     schema: resetSchema,
     defaultValues: { code: '', newPassword: '' },
@@ -55,21 +48,11 @@ export function NewPasswordForm({
   const resendMutation = useMutation({
     mutationFn: onResendCode,
     onSuccess: () => showToast({ variant: 'success', message: copy.resent }),
-    onError: (error) => showToast({ variant: 'error', message: getErrorMessage(error) }),
+    onError: showError,
   });
 
   return (
-    <Screen
-      onBack={onBack}
-      footer={<Button label={copy.submit} loading={form.isSubmitting} onPress={form.submitForm} />}
-    >
-      <PatternCard
-        pattern="2C"
-        title={copy.title}
-        emphasis={copy.emphasis}
-        message={copy.message}
-      />
-      <RequestNotice errorMessage={form.requestError} offlineMessage={resetPasswordCopy.offline} />
+    <CredentialsLayout form={form} copy={copy} pattern="2C">
       <Notice
         icon={EnvelopeSimpleIcon}
         message={copy.formatSentNotice(email)}
@@ -95,6 +78,6 @@ export function NewPasswordForm({
         loading={resendMutation.isPending}
         onPress={resendMutation.mutate}
       />
-    </Screen>
+    </CredentialsLayout>
   );
 }

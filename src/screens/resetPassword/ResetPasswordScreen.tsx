@@ -6,7 +6,7 @@ import type { RootScreenProps } from '@/navigation/routes';
 import { CodeRequestForm } from './CodeRequestForm';
 import { NewPasswordForm } from './NewPasswordForm';
 
-export function ResetPasswordScreen({ navigation, route }: RootScreenProps<'ResetPassword'>) {
+export function ResetPasswordScreen({ route }: RootScreenProps<'ResetPassword'>) {
   const { publicApi } = useAppContext();
   const [email, setEmail] = useState(route.params?.email ?? '');
   const [isCodeSent, setIsCodeSent] = useState(false);
@@ -22,9 +22,8 @@ export function ResetPasswordScreen({ navigation, route }: RootScreenProps<'Rese
       email={email}
       onResendCode={() => requestCode(email)}
       onChangeEmail={() => setIsCodeSent(false)}
-      onBack={navigation.goBack}
     />
   ) : (
-    <CodeRequestForm initialEmail={email} onRequestCode={requestCode} onBack={navigation.goBack} />
+    <CodeRequestForm initialEmail={email} onRequestCode={requestCode} />
   );
 }

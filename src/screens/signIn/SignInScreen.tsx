@@ -7,12 +7,10 @@ import {
   EMAIL_FIELD_PROPS,
 } from '@/components/account/credentialFields';
 import { currentPasswordSchema, emailSchema } from '@/components/account/credentialSchemas';
-import { RequestNotice } from '@/components/account/RequestNotice';
+import { CredentialsLayout } from '@/components/account/CredentialsLayout';
 import { useRequestForm } from '@/components/account/useRequestForm';
-import { PatternCard } from '@/components/profile/PatternCard';
 import { Button } from '@/components/ui/Button';
 import { FormTextField } from '@/components/ui/FormTextField';
-import { Screen } from '@/components/ui/Screen';
 import { signInCopy as copy } from '@/copy/auth';
 import { guestCopy } from '@/copy/guest';
 import type { RootScreenProps } from '@/navigation/routes';
@@ -27,19 +25,7 @@ export function SignInScreen({ navigation, route }: RootScreenProps<'SignIn'>) {
   });
 
   return (
-    <Screen
-      onBack={navigation.goBack}
-      footer={
-        <Button label={guestCopy.signIn} loading={form.isSubmitting} onPress={form.submitForm} />
-      }
-    >
-      <PatternCard
-        pattern="4A"
-        title={copy.title}
-        emphasis={copy.emphasis}
-        message={copy.message}
-      />
-      <RequestNotice errorMessage={form.requestError} offlineMessage={copy.offline} />
+    <CredentialsLayout form={form} copy={copy} pattern="4A">
       <FormTextField
         control={form.control}
         name="email"
@@ -64,7 +50,7 @@ export function SignInScreen({ navigation, route }: RootScreenProps<'SignIn'>) {
         style={styles.switchForm}
         onPress={() => navigation.replace('SignUp', { email: form.getValues('email') })}
       />
-    </Screen>
+    </CredentialsLayout>
   );
 }
 

@@ -13,12 +13,10 @@ import {
   emailSchema,
   newPasswordSchema,
 } from '@/components/account/credentialSchemas';
-import { RequestNotice } from '@/components/account/RequestNotice';
+import { CredentialsLayout } from '@/components/account/CredentialsLayout';
 import { useRequestForm } from '@/components/account/useRequestForm';
-import { PatternCard } from '@/components/profile/PatternCard';
 import { Button } from '@/components/ui/Button';
 import { FormTextField } from '@/components/ui/FormTextField';
-import { Screen } from '@/components/ui/Screen';
 import { credentialsCopy, signUpCopy as copy } from '@/copy/auth';
 import { guestCopy } from '@/copy/guest';
 import type { RootScreenProps } from '@/navigation/routes';
@@ -37,9 +35,11 @@ export function SignUpScreen({ navigation, route }: RootScreenProps<'SignUp'>) {
   });
 
   return (
-    <Screen
-      onBack={navigation.goBack}
-      actions={
+    <CredentialsLayout
+      form={form}
+      copy={copy}
+      pattern="3B"
+      headerAction={
         <Button
           label={copy.privacy}
           icon={ShieldCheckIcon}
@@ -47,21 +47,7 @@ export function SignUpScreen({ navigation, route }: RootScreenProps<'SignUp'>) {
           onPress={() => navigation.navigate('About')}
         />
       }
-      footer={
-        <Button
-          label={guestCopy.createAccount}
-          loading={form.isSubmitting}
-          onPress={form.submitForm}
-        />
-      }
     >
-      <PatternCard
-        pattern="3B"
-        title={copy.title}
-        emphasis={copy.emphasis}
-        message={copy.message}
-      />
-      <RequestNotice errorMessage={form.requestError} offlineMessage={copy.offline} />
       <FormTextField
         control={form.control}
         name="displayName"
@@ -87,7 +73,7 @@ export function SignUpScreen({ navigation, route }: RootScreenProps<'SignUp'>) {
         style={styles.switchForm}
         onPress={() => navigation.replace('SignIn', { email: form.getValues('email') })}
       />
-    </Screen>
+    </CredentialsLayout>
   );
 }
 

@@ -8,7 +8,7 @@ import { Card } from '@/components/ui/Card';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { joinLabels } from '@/components/ui/joinLabels';
 import { Text } from '@/components/ui/Text';
-import { useToast } from '@/components/ui/useToast';
+import { useErrorToast } from '@/components/ui/useErrorToast';
 import { commonCopy } from '@/copy/common';
 import { getErrorMessage } from '@/copy/errors';
 import { syncStatusCopy as copy } from '@/copy/syncStatus';
@@ -19,13 +19,9 @@ import { ChangeRow } from './ChangeRow';
 
 export function FailedChangeCard({ change }: { change: UnsentChange }) {
   const { retryChange, discardChange } = useStores().unsentChanges;
-  const showToast = useToast();
+  const showError = useErrorToast();
   const [isConfirming, setIsConfirming] = useState(false);
   const description = copy.describeChange(change);
-
-  function showError(error: unknown) {
-    showToast({ variant: 'error', message: getErrorMessage(error) });
-  }
 
   function confirmDiscard() {
     setIsConfirming(false);

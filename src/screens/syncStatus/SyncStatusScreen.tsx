@@ -5,8 +5,8 @@ import { CloudCheckIcon } from 'phosphor-react-native/src/icons/CloudCheck';
 import { useAppContext } from '@/AppProvider';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { ListCard } from '@/components/ui/ListCard';
 import { ListRow } from '@/components/ui/ListRow';
+import { ListSection } from '@/components/ui/ListSection';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { SectionHeader } from '@/components/ui/SectionHeader';
@@ -65,14 +65,11 @@ function WaitingChanges({ changes }: { changes: UnsentChange[] }) {
   if (changes.length === 0) return null;
   const hiddenCount = changes.length - MAX_WAITING_ROW_COUNT;
   return (
-    <>
-      <SectionHeader title={copy.waitingTitle} detail={copy.formatChangeCount(changes.length)} />
-      <ListCard>
-        {changes.slice(0, MAX_WAITING_ROW_COUNT).map((change) => (
-          <ChangeRow key={change.key} change={change} />
-        ))}
-        {hiddenCount > 0 && <ListRow title={copy.formatHiddenCount(hiddenCount)} />}
-      </ListCard>
-    </>
+    <ListSection title={copy.waitingTitle} detail={copy.formatChangeCount(changes.length)}>
+      {changes.slice(0, MAX_WAITING_ROW_COUNT).map((change) => (
+        <ChangeRow key={change.key} change={change} />
+      ))}
+      {hiddenCount > 0 && <ListRow title={copy.formatHiddenCount(hiddenCount)} />}
+    </ListSection>
   );
 }

@@ -1,4 +1,4 @@
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useAppContext } from '@/AppProvider';
 import { StrandHero } from '@/components/art/StrandHero';
@@ -15,10 +15,14 @@ import type { RootScreenProps } from '@/navigation/routes';
 import { useAuth } from '@/store/auth';
 import { spacing } from '@/theme/layout';
 
+/** Below this window height, smaller text leaves room for the art. */
+const REGULAR_LAYOUT_HEIGHT = 740;
+
 export function WelcomeScreen({ navigation }: RootScreenProps<'Welcome'>) {
   const { auth } = useAppContext();
   const { signOutReason } = useAuth();
   const bottomInset = useBottomInset();
+  const isCompact = useWindowDimensions().height < REGULAR_LAYOUT_HEIGHT;
 
   return (
     <ScrollView
@@ -32,7 +36,7 @@ export function WelcomeScreen({ navigation }: RootScreenProps<'Welcome'>) {
           <Text variant="overline" color="secondary">
             {copy.overline}
           </Text>
-          <Title variant="display" emphasis={copy.emphasis}>
+          <Title variant={isCompact ? 'title' : 'display'} emphasis={copy.emphasis}>
             {copy.title}
           </Title>
           {signOutReason ? (
@@ -41,7 +45,9 @@ export function WelcomeScreen({ navigation }: RootScreenProps<'Welcome'>) {
               {...copy.signOutNotices[signOutReason]}
             />
           ) : (
-            <Text color="secondary">{copy.message}</Text>
+            <Text variant={isCompact ? 'small' : 'body'} color="secondary">
+              {copy.message}
+            </Text>
           )}
         </View>
         <View style={styles.group}>
