@@ -1,5 +1,5 @@
 import { formatCount } from '@/copy/common';
-import type { LengthUnit } from '@/store/settings';
+import type { LengthUnit } from '@/domain/progress/length';
 
 const unitOptions: { value: LengthUnit; label: string; 'aria-label': string }[] = [
   { value: 'cm', label: 'cm', 'aria-label': 'Centimeters' },

@@ -43,3 +43,7 @@ export function getMonthStart(date: CalendarDate): CalendarDate {
 export function getYearStart(date: CalendarDate): CalendarDate {
   return `${date.slice(0, 4)}-01-01`;
 }
+
+export function getLaterDate(first: CalendarDate, second: CalendarDate): CalendarDate {
+  return first > second ? first : second;
+}

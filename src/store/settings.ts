@@ -2,12 +2,12 @@ import { z } from 'zod';
 import { useStore } from 'zustand';
 
 import { useStores } from '@/AppProvider';
+import { LENGTH_UNITS } from '@/domain/progress/length';
 import type { AccountScope } from '@/sync/accountScope';
 
-const settingsSchema = z.object({ lengthUnit: z.enum(['cm', 'in']) });
+const settingsSchema = z.object({ lengthUnit: z.enum(LENGTH_UNITS) });
 
 type Settings = z.infer<typeof settingsSchema>;
-export type LengthUnit = Settings['lengthUnit'];
 
 export function createSettingsStore({ addLocalStore }: AccountScope) {
   const { state, updateValue } = addLocalStore<Settings>({

@@ -1,4 +1,4 @@
-import { Image, type ImageContentFit, type ImageSource } from 'expo-image';
+import { Image, type ImageProps, type ImageSource } from 'expo-image';
 import { useState } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
@@ -11,9 +11,8 @@ import { radii } from '@/theme/layout';
 import { PhotoFallback } from './PhotoFallback';
 import { UploadMarker } from './UploadMarker';
 
-interface PhotoImageProps {
+interface PhotoImageProps extends Pick<ImageProps, 'contentFit' | 'onLoad'> {
   photoId: string;
-  contentFit?: ImageContentFit;
   /** There is room for the reason why a photo is missing. A thumbnail shows only its icon. */
   isLarge?: boolean;
 }
@@ -51,6 +50,7 @@ function SourceImage({
   source,
   contentFit,
   isLarge,
+  onLoad,
 }: PhotoImageProps & { source: ImageSource }) {
   // A failed load is retried when a list recycles the view or the connection changes.
   const attemptKey = `${source.uri} ${useIsOnline()}`;
@@ -65,6 +65,7 @@ function SourceImage({
       contentFit={contentFit}
       // A contained photo can be zoomed, which needs its full resolution.
       allowDownscaling={contentFit !== 'contain'}
+      onLoad={onLoad}
       onError={() => setFailedAttemptKey(attemptKey)}
       style={StyleSheet.absoluteFill}
     />
@@ -72,5 +73,10 @@ function SourceImage({
 }
 
 const styles = StyleSheet.create({
-  frame: { borderRadius: radii.tile, backgroundColor: colors.border, overflow: 'hidden' },
+  frame: {
+    justifyContent: 'center',
+    borderRadius: radii.tile,
+    backgroundColor: colors.border,
+    overflow: 'hidden',
+  },
 });

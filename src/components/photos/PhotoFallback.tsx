@@ -7,13 +7,18 @@ import { hasErrorCode, NetworkError } from '@/api/errors';
 import { Text } from '@/components/ui/Text';
 import { photosCopy } from '@/copy/photos';
 import { tones } from '@/theme/colors';
-import { spacing } from '@/theme/layout';
+import { radii, spacing } from '@/theme/layout';
 
-/** Fills the frame of a photo that cannot be shown, and gives the reason. */
+/** Gives the reason why a photo cannot be shown. */
 export function PhotoFallback({ error, hasLabel }: { error?: unknown; hasLabel?: boolean }) {
   const { icon: Icon, label } = describeFailure(error);
   return (
-    <View accessible role="img" aria-label={label} style={styles.fallback}>
+    <View
+      accessible
+      role="img"
+      aria-label={label}
+      style={[styles.fallback, hasLabel && styles.labeled]}
+    >
       <Icon size={hasLabel ? 32 : 22} color={tones.grey.text} weight="duotone" />
       {hasLabel && (
         <Text variant="caption" color="secondary" align="center">
@@ -33,12 +38,7 @@ function describeFailure(error: unknown) {
 }
 
 const styles = StyleSheet.create({
-  fallback: {
-    flex: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: spacing.xs,
-    padding: spacing.sm,
-    backgroundColor: tones.grey.tint,
-  },
+  fallback: { alignSelf: 'center', alignItems: 'center', gap: spacing.xs },
+  // Its own background keeps the label readable in a dark frame.
+  labeled: { padding: spacing.lg, borderRadius: radii.tile, backgroundColor: tones.grey.tint },
 });

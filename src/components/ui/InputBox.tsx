@@ -1,5 +1,12 @@
 import { use, useState, type ComponentProps, type ReactNode } from 'react';
-import { StyleSheet, TextInput, View, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  StyleSheet,
+  TextInput,
+  View,
+  type StyleProp,
+  type TextStyle,
+  type ViewStyle,
+} from 'react-native';
 
 import { IsInSheetContext } from '@/components/ui/Sheet';
 import { SheetTextInput } from '@/components/ui/SheetTextInput';
@@ -12,10 +19,18 @@ export interface InputBoxProps extends Omit<ComponentProps<typeof TextInput>, 's
   trailing?: ReactNode;
   invalid?: boolean;
   style?: StyleProp<ViewStyle>;
+  inputStyle?: StyleProp<TextStyle>;
 }
 
 /** The bordered text input that TextField and SearchField share. */
-export function InputBox({ leading, trailing, invalid, style, ...props }: InputBoxProps) {
+export function InputBox({
+  leading,
+  trailing,
+  invalid,
+  style,
+  inputStyle,
+  ...props
+}: InputBoxProps) {
   const [isFocused, setIsFocused] = useState(false);
   const Input = use(IsInSheetContext) ? SheetTextInput : TextInput;
 
@@ -35,7 +50,7 @@ export function InputBox({ leading, trailing, invalid, style, ...props }: InputB
           setIsFocused(false);
           props.onBlur?.(event);
         }}
-        style={[styles.input, props.multiline && styles.multiline]}
+        style={[styles.input, props.multiline && styles.multiline, inputStyle]}
       />
       {trailing}
     </View>

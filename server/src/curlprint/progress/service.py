@@ -1,7 +1,6 @@
 """Reads and writes a member's progress entries."""
 
 from collections.abc import Sequence
-from datetime import date, datetime, timedelta, timezone
 from uuid import UUID
 
 from sqlalchemy import delete, select
@@ -9,14 +8,13 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from curlprint.auth.models import UserRow
+from curlprint.calendar_dates import reject_future_date
 from curlprint.errors import ApiError, ErrorCode
 from curlprint.media.attachments import PhotoRecord, release_record_photos, set_record_photos
 from curlprint.media.schemas import MediaPurpose
 from curlprint.progress.models import ProgressEntryRow
 from curlprint.progress.product_references import load_product_references
 from curlprint.progress.schemas import ProgressEntry, ProgressEntryChanges, ProgressEntryInput
-
-EASTERNMOST_TIME_ZONE = timezone(timedelta(hours=14))
 
 
 async def list_entries(session: AsyncSession, user: UserRow) -> list[ProgressEntry]:
@@ -32,7 +30,7 @@ async def save_entry(
     session: AsyncSession, user: UserRow, entry: ProgressEntryInput
 ) -> ProgressEntry:
     """Create the entry with `entry.id`, or overwrite it."""
-    _reject_future_date(entry.date)
+    reject_future_date(entry.date)
     values = entry.model_dump(by_alias=False)
     row = await session.scalar(
         insert(ProgressEntryRow)
@@ -71,13 +69,6 @@ async def update_entry(
 async def delete_entry(session: AsyncSession, user_id: UUID, entry_id: UUID) -> None:
     await session.execute(delete(ProgressEntryRow).filter_by(id=entry_id, user_id=user_id))
     await release_record_photos(session, PhotoRecord(user_id, MediaPurpose.PROGRESS, entry_id))
-
-
-def _reject_future_date(entry_date: date) -> None:
-    """The member's time zone is unknown, so any date that has begun somewhere is accepted."""
-    latest_date = datetime.now(EASTERNMOST_TIME_ZONE).date()
-    if entry_date > latest_date:
-        raise ApiError(ErrorCode.FUTURE_DATE, f"date must be <= {latest_date}, got {entry_date}")
 
 
 def _build_not_found_error(entry_id: UUID) -> ApiError:

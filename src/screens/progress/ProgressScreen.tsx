@@ -1,0 +1,61 @@
+import { ChartLineUpIcon } from 'phosphor-react-native/src/icons/ChartLineUp';
+import { PlusIcon } from 'phosphor-react-native/src/icons/Plus';
+import { useState } from 'react';
+
+import { NetworkError } from '@/api/errors';
+import { GuestState } from '@/components/account/GuestState';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { ErrorState } from '@/components/ui/ErrorState';
+import { Screen } from '@/components/ui/Screen';
+import { getErrorMessage } from '@/copy/errors';
+import { progressCopy as copy } from '@/copy/progress';
+import type { TabStackScreenProps } from '@/navigation/routes';
+import { useAuth } from '@/store/auth';
+import { useProgressEntries, useProgressFetchState } from '@/store/progress';
+
+import { ProgressSkeleton } from './ProgressSkeleton';
+import { Timeline } from './Timeline';
+
+export function ProgressScreen({ navigation }: TabStackScreenProps<'Progress'>) {
+  const isMember = useAuth().status === 'member';
+  const entries = useProgressEntries();
+  const [isTitleVisible, setIsTitleVisible] = useState(true);
+  const openForm = () => navigation.navigate('ProgressEntryForm');
+  const headerProps = {
+    onBack: navigation.goBack,
+    actions: isMember && (
+      <Button compact icon={PlusIcon} label={copy.addEntry} onPress={openForm} />
+    ),
+  };
+
+  if (entries.length === 0) {
+    return (
+      <Screen {...headerProps} title={copy.title}>
+        {isMember ? <NoEntriesState onAddEntry={openForm} /> : <GuestState reason="progress" />}
+      </Screen>
+    );
+  }
+  return (
+    <Screen {...headerProps} body="list" headerTitle={isTitleVisible ? undefined : copy.title}>
+      <Timeline entries={entries} onTitleVisibilityChange={setIsTitleVisible} />
+    </Screen>
+  );
+}
+
+function NoEntriesState({ onAddEntry }: { onAddEntry: () => void }) {
+  const { isLoaded, fetchError, retryFetch } = useProgressFetchState();
+  if (isLoaded) {
+    const action = { label: copy.empty.action, onPress: onAddEntry };
+    return <EmptyState {...copy.empty} icon={ChartLineUpIcon} action={action} />;
+  }
+  if (!fetchError) return <ProgressSkeleton />;
+  return (
+    <ErrorState
+      title={copy.loadErrorTitle}
+      message={getErrorMessage(fetchError)}
+      offline={fetchError instanceof NetworkError}
+      onRetry={retryFetch}
+    />
+  );
+}

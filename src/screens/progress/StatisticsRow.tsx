@@ -1,0 +1,55 @@
+import { StyleSheet, View } from 'react-native';
+
+import type { ProgressEntry } from '@/api/schema';
+import { StatTile } from '@/components/ui/StatTile';
+import { formatNumber } from '@/copy/common';
+import { formatLengthDelta } from '@/copy/length';
+import { progressCopy } from '@/copy/progress';
+import { calculateGrowth, listMeasuredEntries } from '@/domain/progress/growth';
+import { convertLength } from '@/domain/progress/length';
+import { listEntryPhotos } from '@/domain/progress/photoComparison';
+import { useSettings } from '@/store/settings';
+import { spacing } from '@/theme/layout';
+
+const copy = progressCopy.stats;
+
+/** Until growth and its rate are known, the latest length and the photo count take their tiles. */
+export function StatisticsRow({ entries }: { entries: readonly ProgressEntry[] }) {
+  const { lengthUnit } = useSettings();
+  const growth = calculateGrowth(entries);
+  const latestMeasurement = listMeasuredEntries(entries).at(-1);
+  const photoCount = listEntryPhotos(entries).length;
+
+  return (
+    <View style={styles.row}>
+      {growth && (
+        <StatTile
+          value={formatLengthDelta(growth.totalCm, lengthUnit)}
+          label={copy.formatGrowthLabel(lengthUnit, growth.totalCm)}
+        />
+      )}
+      {!growth && latestMeasurement && (
+        <StatTile
+          value={formatNumber(convertLength(latestMeasurement.lengthCm, lengthUnit))}
+          label={copy.formatLengthLabel(lengthUnit)}
+        />
+      )}
+      {growth && growth.monthlyCm !== null ? (
+        <StatTile
+          value={formatLengthDelta(growth.monthlyCm, lengthUnit)}
+          label={copy.formatRateLabel(lengthUnit)}
+        />
+      ) : (
+        <StatTile value={formatNumber(photoCount)} label={copy.formatPhotoLabel(photoCount)} />
+      )}
+      <StatTile
+        value={formatNumber(entries.length)}
+        label={copy.formatEntryLabel(entries.length)}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: spacing.sm },
+});
