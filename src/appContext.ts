@@ -7,14 +7,20 @@ import { createAuthStore } from '@/store/auth';
 import { createCompareSetStore } from '@/store/compareSet';
 import { createFavoritesStore } from '@/store/favorites';
 import { createLabelScansStore } from '@/store/labelScans';
+import { createOwnReviewsStore } from '@/store/ownReviews';
 import { createProductsStore } from '@/store/products';
 import { createProfileStore } from '@/store/profile';
+import { createProgressStore } from '@/store/progress';
 import { createRecentScansStore } from '@/store/recentScans';
 import { createRecommendationsStore } from '@/store/recommendations';
+import { createRemindersStore } from '@/store/reminders';
+import { createReviewFeedbackStore } from '@/store/reviewFeedback';
+import { createRoutinesStore } from '@/store/routines';
 import { createScoresStore } from '@/store/scores';
 import { createScoringRulesStore } from '@/store/scoringRules';
 import { createSettingsStore } from '@/store/settings';
 import { createSignInPromptStore } from '@/store/signInPrompt';
+import { createSubmissionsStore } from '@/store/submissions';
 import type { AccountScope } from '@/sync/accountScope';
 import { createConnectivity } from '@/sync/connectivity';
 
@@ -23,6 +29,7 @@ function createStores(scope: AccountScope) {
   const profile = createProfileStore(scope);
   const products = createProductsStore(scope);
   const favorites = createFavoritesStore(scope);
+  const routines = createRoutinesStore(scope);
   return {
     photos: scope.photoSync,
     unsentChanges: scope.unsentChanges,
@@ -35,6 +42,12 @@ function createStores(scope: AccountScope) {
     favorites,
     compareSet: createCompareSetStore(scope),
     recommendations: createRecommendationsStore(scope, favorites),
+    routines,
+    reminders: createRemindersStore(scope, routines),
+    ownReviews: createOwnReviewsStore(scope),
+    reviewFeedback: createReviewFeedbackStore(scope),
+    progress: createProgressStore(scope),
+    submissions: createSubmissionsStore(scope),
   };
 }
 

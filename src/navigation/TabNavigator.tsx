@@ -5,6 +5,8 @@ import { useMemberAction } from '@/components/account/useMemberAction';
 import { FavoritesScreen } from '@/screens/favorites/FavoritesScreen';
 import { HomeScreen } from '@/screens/home/HomeScreen';
 import { MeScreen } from '@/screens/me/MeScreen';
+import { ProgressScreen } from '@/screens/progress/ProgressScreen';
+import { RoutineScreen } from '@/screens/routine/RoutineScreen';
 import { SearchScreen } from '@/screens/search/SearchScreen';
 
 import type { RootScreenProps, TabParamList, TabStackParamList } from './routes';
@@ -32,6 +34,7 @@ export function TabNavigator({ navigation }: RootScreenProps<'Tabs'>) {
       >
         {() => null}
       </Tab.Screen>
+      <Tab.Screen name="RoutineTab" component={RoutineScreen} />
       <Tab.Screen name="MeTab">{() => <TabStack initialRouteName="Me" />}</Tab.Screen>
     </Tab.Navigator>
   );
@@ -43,6 +46,7 @@ function TabStack({ initialRouteName }: { initialRouteName: 'Home' | 'Me' }) {
       <Stack.Screen name="Home" component={HomeScreen} />
       <Stack.Screen name="Me" component={MeScreen} />
       <Stack.Screen name="Favorites" component={FavoritesScreen} />
+      <Stack.Screen name="Progress" component={ProgressScreen} />
     </Stack.Navigator>
   );
 }

@@ -2,7 +2,9 @@ import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigat
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { ProductReference } from '@/api/schema';
+import type { CalendarDate } from '@/domain/calendarDate';
 import type { ProfileStep } from '@/domain/profile/steps';
+import type { TemplateId } from '@/domain/routines/templates';
 import type { ScanMode, ScanTarget } from '@/domain/scanTarget';
 
 /** The screens that open inside the Home and Me tabs, under the tab bar. */
@@ -17,7 +19,7 @@ export type TabParamList = {
   HomeTab: NavigatorScreenParams<TabStackParamList> | undefined;
   SearchTab: undefined;
   ScanTab: undefined;
-  RoutineTab: undefined;
+  RoutineTab: { routineId?: string; date?: CalendarDate } | undefined;
   MeTab: NavigatorScreenParams<TabStackParamList> | undefined;
 };
 
@@ -45,7 +47,7 @@ export type RootStackParamList = {
   ProgressEntry: { entryId: string };
   ProgressEntryForm: { entryId?: string; products?: ProductReference[] } | undefined;
   ProgressComparison: { beforePhotoId: string; afterPhotoId: string };
-  NewRoutine: { product?: ProductReference } | undefined;
+  NewRoutine: { templateId?: TemplateId; product?: ProductReference } | undefined;
   RoutineStep: { routineId: string; stepId?: string };
   WashSchedule: undefined;
   Reminders: undefined;

@@ -2,6 +2,7 @@ import type { QueryClient } from '@tanstack/react-query';
 
 import type { ApiClient } from '@/api/client';
 import { ApiError, NetworkError } from '@/api/errors';
+import type { TokenManager } from '@/api/tokenManager';
 import type { CrashReporter, DeviceServices } from '@/services/types';
 import { StorageError, type Namespace } from '@/storage/namespace';
 
@@ -17,6 +18,7 @@ export interface SyncEnvironment {
   services: DeviceServices;
   api: ApiClient;
   transferApi: ApiClient;
+  tokenManager: TokenManager;
   queryClient: QueryClient;
   connectivity: Connectivity;
 }

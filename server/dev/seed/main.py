@@ -9,6 +9,7 @@ from curlprint.ingredients.bundled_sync import sync_bundled_entries
 from curlprint.ingredients.dictionary import load_bundled_entries
 from dev.sample_catalog.seed import seed_sample_catalog
 from dev.seed.logins import seed_logins
+from dev.seed.progress import seed_progress
 
 
 async def seed_database(session: AsyncSession) -> None:
@@ -18,4 +19,5 @@ async def seed_database(session: AsyncSession) -> None:
         await reanalyze_products(session, build_outdated_condition())
         return
     await seed_sample_catalog(session)
-    await seed_logins(session)
+    users = await seed_logins(session)
+    await seed_progress(session, users.member)
