@@ -48,6 +48,12 @@ test('a great match', async ({ app, page }) => {
   await tapButton(page, 'Back');
   await openProduct(page, getSampleProduct('longName'));
   await saveScreenshot(page, 'product-long-name');
+  await tapButton(page, /^Save Hibiscus, Marshmallow Root/);
+  await tapButton(page, 'Add to Compare');
+  await expect(page.getByRole('button', { name: /^Compare 1/ })).toBeVisible();
+  await saveScreenshot(page, 'product-saved');
+  await scrollToHeading(page, 'What members say');
+  await saveScreenshot(page, 'product-end');
 });
 
 test('an avoided product and the scoring rules', async ({ app, page }) => {

@@ -1,3 +1,5 @@
+import type { ReactNode } from 'react';
+
 import type { LabelAnalysis } from '@/api/schema';
 import { ProfilePrompt } from '@/components/account/ProfilePrompt';
 import type { Action } from '@/components/ui/action';
@@ -21,6 +23,7 @@ interface LabelAnalysisSectionsProps {
   scoreAction?: Action;
   /** The remedy for a label that is missing or incomplete. */
   unscoredAction?: Action;
+  belowScore?: ReactNode;
 }
 
 /** Everything that a label says about a product. The parent sets the gap between the sections. */
@@ -29,6 +32,7 @@ export function LabelAnalysisSections({
   isPartial = false,
   scoreAction,
   unscoredAction,
+  belowScore,
 }: LabelAnalysisSectionsProps) {
   const model = useScoringModel();
   const explanation = model && explainScore(label, model);
@@ -42,17 +46,18 @@ export function LabelAnalysisSections({
         <ProfilePrompt />
       )}
       {model?.profile && explanation?.arithmetic && (
-        <>
-          <ScoreCard
-            explanation={explanation}
-            arithmetic={explanation.arithmetic}
-            profile={model.profile}
-            rules={model.rules}
-            isPartial={isPartial}
-            action={scoreAction}
-          />
-          <GoalNotesSection label={label} goals={model.profile.goals} />
-        </>
+        <ScoreCard
+          explanation={explanation}
+          arithmetic={explanation.arithmetic}
+          profile={model.profile}
+          rules={model.rules}
+          isPartial={isPartial}
+          action={scoreAction}
+        />
+      )}
+      {belowScore}
+      {model?.profile && !label.unscoredReason && (
+        <GoalNotesSection label={label} goals={model.profile.goals} />
       )}
       <ClaimsSection label={label} />
       {model ? (

@@ -6,6 +6,7 @@ import type { HostInstance } from 'react-native';
 import type { LabelAnalysis, ProductSummary } from '@/api/schema';
 import { useMemberAction } from '@/components/account/useMemberAction';
 import { LabelAnalysisSections } from '@/components/analysis/LabelAnalysisSections';
+import { FavoriteNoteCard } from '@/components/favorites/FavoriteNoteCard';
 import { productCopy as copy } from '@/copy/product';
 import { useProductScore } from '@/store/scores';
 
@@ -44,6 +45,7 @@ export function ProductAnalysis({ product, label, onScrollToView }: ProductAnaly
     <>
       <LabelAnalysisSections
         label={label}
+        belowScore={<FavoriteNoteCard productId={product.id} />}
         scoreAction={
           isUnsuitable && matchCount > 0
             ? { label: copy.showBetterMatches(matchCount), onPress: showBetterMatches }

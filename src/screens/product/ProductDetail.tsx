@@ -3,10 +3,10 @@ import { StyleSheet, View, type HostInstance } from 'react-native';
 import Animated, { useAnimatedRef, useScrollOffset } from 'react-native-reanimated';
 
 import type { Product, ProductSummary } from '@/api/schema';
-import { CompareButton } from '@/components/compare/CompareButton';
-import { ButtonRow } from '@/components/ui/ButtonRow';
+import { ReviewsSection } from '@/components/reviews/ReviewsSection';
+import { LabelSourceSection } from '@/components/submissions/LabelSourceSection';
+import { ProductStatusNotice } from '@/components/submissions/ProductStatusNotice';
 import { FadeIn } from '@/components/ui/FadeIn';
-import { ScreenFooter } from '@/components/ui/ScreenFooter';
 import { useContentInsets } from '@/components/ui/useContentInsets';
 import { colors } from '@/theme/colors';
 import { spacing } from '@/theme/layout';
@@ -14,6 +14,7 @@ import { spacing } from '@/theme/layout';
 import { CollapsingHeader } from './CollapsingHeader';
 import { expandScoringLabel } from './expandScoringLabel';
 import { ProductAnalysis } from './ProductAnalysis';
+import { ProductFooter } from './ProductFooter';
 import { ProductHeading } from './ProductHeading';
 import { ProductHero } from './ProductHero';
 import { useHeroLayout } from './useHeroLayout';
@@ -61,19 +62,18 @@ export function ProductDetail({ summary, product, loadNotice, onBack }: ProductD
         <ProductHero product={summary} scrollOffset={scrollOffset} />
         <FadeIn style={[contentInsets, styles.content]}>
           <ProductHeading product={summary} rebuyCount={product?.rebuyCount} />
+          <ProductStatusNotice product={summary} />
           {loadNotice}
           <ProductAnalysis
             product={summary}
             label={product?.label ?? expandScoringLabel(summary.label)}
             onScrollToView={scrollToView}
           />
+          <ReviewsSection product={summary} />
+          {product && <LabelSourceSection product={product} />}
         </FadeIn>
       </Animated.ScrollView>
-      <ScreenFooter>
-        <ButtonRow>
-          <CompareButton product={summary} />
-        </ButtonRow>
-      </ScreenFooter>
+      <ProductFooter product={summary} />
     </View>
   );
 }
