@@ -1,9 +1,9 @@
-import type { CurlPattern, ProductSummary } from '@/api/schema';
+import type { HairProfile } from '@/api/schema';
 import { getAvoidEntryName } from '@/copy/avoidWarnings';
 import { formatCount } from '@/copy/common';
 import { capitalizeText, joinWords } from '@/copy/ingredientNames';
+import { summarizeScore } from '@/copy/score';
 import { MAX_COMPARE_COUNT, type ComparisonOutcome } from '@/domain/comparison';
-import type { ProductScore } from '@/domain/score/calculateScore';
 import type { AvoidViolation } from '@/domain/score/explainScore';
 import type { IngredientFlag } from '@/domain/score/flagIngredients';
 
@@ -28,8 +28,8 @@ export const compareCopy = {
   describeRemove: (name: string) => `Remove ${name} from Compare`,
   clear: 'Clear all',
   cleared: 'Compare is cleared',
-  offline: 'You’re offline. These are the copies saved on your phone.',
-  emptySlot: 'Pick one to compare it with',
+  offline: 'You’re offline. Showing saved copies.',
+  emptySlot: 'Pick another',
   empty: {
     title: 'Torn between two?',
     emphasis: 'two',
@@ -48,7 +48,10 @@ export const compareCopy = {
     price: 'Price',
     reviews: 'Reviews',
   },
+  best: 'Best',
   none: 'None',
+  noneFound: 'None found',
+  formatUnknownCount: (count: number) => `${count} not recognized`,
   unknown: 'Unknown',
   getPriceTierLabel: (priceTier: number | null) =>
     PRICE_TIER_LABELS[(priceTier ?? 0) - 1] ?? 'Not listed',
@@ -56,7 +59,6 @@ export const compareCopy = {
     `${green} green, ${amber} amber, ${red} red, ${grey} not recognized`,
   ingredientsTitle: 'First five ingredients',
   formatAvoidedNames: (names: string) => `You avoid: ${names}`,
-  formatOutcomeOverline: (curlPattern: CurlPattern) => `For your ${curlPattern} hair`,
 };
 
 /** Returns "Sulfates" or "May contain silicones". */
@@ -65,30 +67,26 @@ export function formatViolationLabel({ criterion, isMayContain }: AvoidViolation
   return isMayContain ? `May contain ${entryName}` : capitalizeText(entryName);
 }
 
-type NamedOutcome = ComparisonOutcome<{ product: ProductSummary; productScore: ProductScore }>;
-
-export function describeOutcome(outcome: NamedOutcome) {
+export function describeOutcome(outcome: ComparisonOutcome, profile: HairProfile) {
+  const hair = `your ${profile.curlPattern} hair`;
   if (outcome.kind === 'noneEligible') {
-    return {
-      title: 'We’d keep looking.',
-      emphasis: 'looking',
-      message: 'Each of these has something you avoid, or no score.',
-    };
+    const message = 'Each of these has an avoid warning or no score.';
+    return { overline: `For ${hair}`, title: 'We’d keep looking', message };
   }
   if (outcome.kind === 'tie') {
-    const names = joinWords(outcome.items.map(({ product }) => product.name));
-    return {
-      title: 'It’s a tie.',
-      emphasis: 'tie',
-      message: `${names} each score ${outcome.score}.`,
-    };
+    const names = joinWords(outcome.products.map(({ name }) => name));
+    const message = `${names} each score ${outcome.score}.`;
+    return { overline: `For ${hair}`, title: 'It’s a tie', message };
   }
 
-  const { product, productScore } = outcome.item;
-  const emphasis = productScore.matchLevel === 'poor' ? 'comes closest' : 'suits you best';
-  const message =
-    outcome.margin === null
-      ? 'It’s the only one here with a score and no avoid warning.'
-      : `It leads by ${formatCount(outcome.margin, 'point')}.`;
-  return { title: `${product.name} ${emphasis}.`, emphasis, message };
+  const { product, explanation, margin } = outcome;
+  const comparison =
+    margin === null
+      ? 'The only one with a score and no avoid warning.'
+      : `${formatCount(margin, 'point')} ahead.`;
+  return {
+    overline: `${explanation.matchLevel === 'poor' ? 'Closest' : 'Best'} for ${hair}`,
+    title: product.name,
+    message: `${comparison} ${summarizeScore(explanation, profile).summary}`,
+  };
 }

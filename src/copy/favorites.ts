@@ -27,7 +27,7 @@ export const favoritesCopy = {
   removeAction: 'Remove from favorites',
   removed: 'Removed from favorites',
   inRoutine: 'In routine',
-  offline: 'You’re offline. These are saved on your phone.',
+  offline: 'You’re offline. Changes sync later.',
   keptInAccount: 'Your favorites are safe in your account.',
   swipeHint: 'Swipe left on a product to remove it.',
   sortTitle: 'Sort by',

@@ -1,11 +1,11 @@
+import type { User } from '@/api/schema';
+
 const MAX_GREETING_NAME_LENGTH = 14;
 
 export const homeCopy = {
-  washDayTitle: { title: 'It’s wash day', emphasis: 'wash day' },
-  guestTitle: { title: 'Know what’s inside', emphasis: 'inside' },
-  offline: 'You’re offline. Showing what’s saved on your phone.',
+  offline: 'You’re offline. Changes sync later.',
   scanCard: {
-    overline: 'Start here',
+    overline: 'Takes seconds',
     title: 'Scan your first bottle',
     emphasis: 'first',
     message: 'See what’s really in it, and how it suits your hair.',
@@ -28,10 +28,12 @@ export const homeCopy = {
   },
 };
 
-/** Greets by first name, unless that is too long for a title. */
-export function getGreeting(displayName: string): { title: string; emphasis: string } {
-  const [firstName = ''] = displayName.split(' ');
-  if (firstName.length > MAX_GREETING_NAME_LENGTH)
-    return { title: 'Hello there', emphasis: 'there' };
-  return { title: `Hello, ${firstName}`, emphasis: ` ${firstName}` };
+export function getHomeTitle(user: User | null, isWashDay: boolean) {
+  if (!user) return { title: 'Know what’s inside', emphasis: 'inside' };
+  if (isWashDay) return { title: 'It’s wash day', emphasis: 'wash day' };
+
+  const [firstName = ''] = user.displayName.split(' ');
+  const name = firstName.length > MAX_GREETING_NAME_LENGTH ? 'there' : firstName;
+  // The leading space keeps a name such as "H" from matching inside "Hello".
+  return { title: `Hello, ${name}`, emphasis: ` ${name}` };
 }

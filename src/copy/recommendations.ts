@@ -1,4 +1,6 @@
 import type { CurlPattern } from '@/api/schema';
+import { joinWords } from '@/copy/ingredientNames';
+import { goalLabels } from '@/copy/profile';
 import { ruleCopy } from '@/copy/scoringRules';
 import type { Recommendation } from '@/domain/recommendations';
 
@@ -21,6 +23,8 @@ export const recommendationsCopy = {
   },
 };
 
-export function getRecommendationReason({ ruleId }: Recommendation): string {
-  return ruleId ? ruleCopy[ruleId].title : 'Neutral for your hair';
+export function getRecommendationReason({ ruleId, supportedGoals }: Recommendation): string {
+  if (ruleId) return ruleCopy[ruleId].title;
+  if (supportedGoals.length === 0) return 'Neutral for your hair';
+  return `Supports ${joinWords(supportedGoals.map((goal) => goalLabels[goal].toLowerCase()))}`;
 }

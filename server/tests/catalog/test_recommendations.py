@@ -37,6 +37,15 @@ async def test_closest_matches_rank_supported_goals_before_rating(member_client,
     assert (await fetch_names(member_client))["closestMatches"] == ["Repairing", "Rated"]
 
 
+async def test_a_closest_match_lists_its_supported_goals(member_client, session, user):
+    await create_profile(session, user, goals=["repair"])
+    await create_product(session, label_text="Water, Hydrolyzed Keratin")
+
+    response = await member_client.get("/recommendations")
+
+    assert "repair" in response.json()["closestMatches"][0]["supportedGoals"]
+
+
 async def test_keeps_to_the_requested_categories(member_client, session, user):
     await create_profile(session, user, porosity="high")
     for category in ("gel", "oil", "mask"):

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { ColumnsIcon } from 'phosphor-react-native/src/icons/Columns';
 import { StyleSheet, View } from 'react-native';
 
@@ -9,11 +8,13 @@ import { useCompareSet } from '@/store/compareSet';
 import { colors } from '@/theme/colors';
 import { radii, spacing } from '@/theme/layout';
 
+import { useCompareActions } from './useCompareActions';
+
 const BADGE_SIZE = 18;
 
 /** A header button that counts the compared products and opens Compare. Hidden without any. */
 export function CompareIndicator() {
-  const { navigate } = useNavigation();
+  const { openCompare } = useCompareActions();
   const productCount = useCompareSet().length;
   if (productCount === 0) return null;
 
@@ -22,7 +23,7 @@ export function CompareIndicator() {
       <IconButton
         icon={ColumnsIcon}
         aria-label={compareCopy.formatOpen(productCount)}
-        onPress={() => navigate('Compare')}
+        onPress={openCompare}
       />
       <View aria-hidden style={styles.badge}>
         <Text variant="micro" color="onDark" allowFontScaling={false}>

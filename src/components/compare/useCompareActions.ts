@@ -12,7 +12,9 @@ export function useCompareActions() {
   const { navigate } = useNavigation();
   const showToast = useToast();
   const showError = useErrorToast();
-  const viewAction = { label: copy.view, onPress: () => navigate('Compare') };
+  // From a product that was opened in Compare, `pop` returns there instead of pushing a copy.
+  const openCompare = () => navigate('Compare', undefined, { pop: true });
+  const viewAction = { label: copy.view, onPress: openCompare };
 
   async function addWithinLimit(productIds: readonly string[]) {
     const areAllAdded = await compareSet.addProducts(productIds);
@@ -29,6 +31,7 @@ export function useCompareActions() {
   }
 
   return {
+    openCompare,
     viewAction,
     addProducts: (productIds: readonly string[]) => addWithinLimit(productIds).catch(handleError),
     removeProducts: (productIds: readonly string[]) =>

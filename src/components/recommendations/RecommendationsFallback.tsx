@@ -6,8 +6,9 @@ import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { RetryNotice } from '@/components/ui/RetryNotice';
 import { recommendationsCopy as copy } from '@/copy/recommendations';
-import type { RecommendationsResult } from '@/store/recommendations';
 import { useIsOnline } from '@/store/syncStatus';
+
+import type { RecommendationsResult } from './useRecommendations';
 
 interface RecommendationsFallbackProps {
   result: RecommendationsResult;

@@ -5,7 +5,6 @@ import { StyleSheet, View } from 'react-native';
 import type { ProductSummary } from '@/api/schema';
 import { useOpenProduct } from '@/components/catalog/useOpenProduct';
 import { ProductImage } from '@/components/product/ProductImage';
-import { IconCircle } from '@/components/ui/IconCircle';
 import { joinLabels } from '@/components/ui/joinLabels';
 import { Pressable } from '@/components/ui/Pressable';
 import { compareCopy as copy } from '@/copy/compare';
@@ -20,19 +19,23 @@ const IMAGE_ASPECT_RATIO = 0.86;
 interface ColumnHeaderProps {
   product: ProductSummary;
   width: number;
+  isBest: boolean;
   onRemove: (productId: string) => void;
 }
 
-export function ColumnHeader({ product, width, onRemove }: ColumnHeaderProps) {
+export function ColumnHeader({ product, width, isBest, onRemove }: ColumnHeaderProps) {
   const openProduct = useOpenProduct();
   const height = Math.min(width / IMAGE_ASPECT_RATIO, MAX_IMAGE_HEIGHT);
   return (
     <View style={{ width }}>
       <Pressable
-        aria-label={joinLabels(product.name, product.brand)}
+        aria-label={joinLabels(product.name, product.brand, isBest && copy.best)}
         onPress={() => openProduct(product.id)}
       >
-        <ProductImage product={product} style={[styles.image, { height }]} />
+        <ProductImage
+          product={product}
+          style={[styles.image, isBest && styles.bestImage, { height }]}
+        />
         <CellText color="secondary" numberOfLines={1}>
           {product.brand}
         </CellText>
@@ -58,7 +61,7 @@ export function ColumnHeader({ product, width, onRemove }: ColumnHeaderProps) {
 export function EmptyColumnHeader({ onPress }: { onPress: () => void }) {
   return (
     <Pressable aria-label={copy.emptySlot} onPress={onPress} style={styles.emptyColumn}>
-      <IconCircle icon={PlusIcon} />
+      <PlusIcon size={26} color={colors.link} />
       <CellText isStrong color="link">
         {copy.emptySlot}
       </CellText>
@@ -68,6 +71,7 @@ export function EmptyColumnHeader({ onPress }: { onPress: () => void }) {
 
 const styles = StyleSheet.create({
   image: { marginBottom: 6, paddingTop: spacing.sm },
+  bestImage: { borderWidth: 2, borderColor: colors.accentFill },
   removeButton: {
     position: 'absolute',
     top: -spacing.sm,

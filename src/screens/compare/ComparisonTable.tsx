@@ -23,11 +23,18 @@ const titles = compareCopy.rows;
 interface ComparisonTableProps {
   products: readonly ProductSummary[];
   model: ScoringModel | null;
+  bestProductId: string | undefined;
   onAdd: () => void;
   onRemove: (productId: string) => void;
 }
 
-export function ComparisonTable({ products, model, onAdd, onRemove }: ComparisonTableProps) {
+export function ComparisonTable({
+  products,
+  model,
+  bestProductId,
+  onAdd,
+  onRemove,
+}: ComparisonTableProps) {
   const columnCount = Math.max(products.length, MIN_COMPARE_COUNT);
   const layout = calculateTableLayout(useWindowDimensions().width, columnCount);
   const { columnWidth, columnGap, isNarrow, margin, padding } = layout;
@@ -64,6 +71,7 @@ export function ComparisonTable({ products, model, onAdd, onRemove }: Comparison
               key={product.id}
               product={product}
               width={columnWidth}
+              isBest={product.id === bestProductId}
               onRemove={onRemove}
             />
           ))}

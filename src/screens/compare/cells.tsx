@@ -9,7 +9,6 @@ import { joinLabels } from '@/components/ui/joinLabels';
 import { Text } from '@/components/ui/Text';
 import { catalogCopy, describeScore, unscoredReasonLabels } from '@/copy/catalog';
 import { compareCopy as copy, formatViolationLabel } from '@/copy/compare';
-import { scoreCopy } from '@/copy/score';
 import { calculateScore } from '@/domain/score/calculateScore';
 import { countFlags, INGREDIENT_FLAGS } from '@/domain/score/countFlags';
 import { explainScore } from '@/domain/score/explainScore';
@@ -71,8 +70,9 @@ export function AvoidedCell({ product, model }: ScoredCellProps) {
   if (unscoredReason === 'ingredients-unknown' || unscoredReason === 'incomplete-label') {
     return <TextCell product={product} lines={[copy.unknown]} />;
   }
-  const text = unknownCount > 0 ? scoreCopy.describeUnconfirmed(unknownCount) : copy.none;
-  return <TextCell product={product} lines={[text]} />;
+  const lines =
+    unknownCount > 0 ? [copy.noneFound, copy.formatUnknownCount(unknownCount)] : [copy.none];
+  return <TextCell product={product} lines={lines} />;
 }
 
 export function PriceCell({ product }: ProductCellProps) {
@@ -133,6 +133,6 @@ function Cell({ product, description, children }: CellProps) {
 
 const styles = StyleSheet.create({
   cell: { alignItems: 'center', gap: spacing.xxs },
-  flags: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: 5 },
-  flag: { flexDirection: 'row', alignItems: 'center', gap: spacing.xxs },
+  flags: { width: '90%', flexDirection: 'row', justifyContent: 'center' },
+  flag: { flex: 1, maxWidth: 21, alignItems: 'center', gap: spacing.xxs },
 });

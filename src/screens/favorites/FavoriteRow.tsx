@@ -1,6 +1,4 @@
-import { CloudArrowUpIcon } from 'phosphor-react-native/src/icons/CloudArrowUp';
 import { NotePencilIcon } from 'phosphor-react-native/src/icons/NotePencil';
-import { WarningIcon } from 'phosphor-react-native/src/icons/Warning';
 import type { AccessibilityActionEvent } from 'react-native';
 import { useStore } from 'zustand';
 
@@ -8,11 +6,11 @@ import type { Favorite } from '@/api/schema';
 import { useStores } from '@/AppProvider';
 import { ScoredProductCard } from '@/components/catalog/ScoredProductCard';
 import { useRemoveFavorite } from '@/components/favorites/useRemoveFavorite';
+import { listSyncBadges } from '@/components/progress/listSyncBadges';
 import type { BadgeProps } from '@/components/ui/Badge';
 import { IconButton } from '@/components/ui/IconButton';
 import { formatViolationLabel } from '@/copy/compare';
 import { favoriteNoteCopy as noteCopy, favoritesCopy as copy } from '@/copy/favorites';
-import { syncStatusCopy } from '@/copy/syncStatus';
 import { explainScore } from '@/domain/score/explainScore';
 import { useScoringModel } from '@/store/scores';
 import { useIsOnline } from '@/store/syncStatus';
@@ -21,16 +19,6 @@ import { colors } from '@/theme/colors';
 import { SwipeToRemove } from './SwipeToRemove';
 
 const ROUTINE_BADGE: BadgeProps = { label: copy.inRoutine };
-const PENDING_BADGE: BadgeProps = {
-  label: syncStatusCopy.waitingTitle,
-  tone: 'grey',
-  icon: CloudArrowUpIcon,
-};
-const FAILED_BADGE: BadgeProps = {
-  label: syncStatusCopy.failedTitle,
-  tone: 'red',
-  icon: WarningIcon,
-};
 
 interface FavoriteRowProps {
   favorite: Favorite;
@@ -84,9 +72,7 @@ function useViolationBadges({ product }: Favorite): BadgeProps[] {
 /** A waiting change is marked only while offline, so that a normal save does not flicker. */
 function useSyncBadges({ product }: Favorite): BadgeProps[] {
   const { state } = useStores().favorites;
-  const status = useStore(state, ({ entries }) => entries.get(product.id)?.status);
+  const entry = useStore(state, ({ entries }) => entries.get(product.id));
   const isOnline = useIsOnline();
-
-  if (status === 'failed') return [FAILED_BADGE];
-  return status === 'pending' && !isOnline ? [PENDING_BADGE] : [];
+  return entry && (entry.status === 'failed' || !isOnline) ? listSyncBadges(entry) : [];
 }

@@ -10,6 +10,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { Text } from '@/components/ui/Text';
 import { useContentInsets } from '@/components/ui/useContentInsets';
 import { favoritesCopy as copy } from '@/copy/favorites';
+import { useRoutineProductIds } from '@/store/routines';
 import { spacing } from '@/theme/layout';
 
 import { SelectableRow } from './CompareSelection';
@@ -25,7 +26,7 @@ interface FavoritesListProps {
 
 export function FavoritesList({ view, isSelecting, onScroll }: FavoritesListProps) {
   const { visibleFavorites, searchText, sortOrder } = view;
-  const routineProductIds = new Set<string>();
+  const routineProductIds = useRoutineProductIds();
   const contentInsets = useContentInsets({ hasFooter: isSelecting });
   const refreshControl = useSyncRefreshControl();
   const listRef = useRef<FlashListRef<Favorite>>(null);

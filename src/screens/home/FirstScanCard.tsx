@@ -1,11 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { BarcodeIcon } from 'phosphor-react-native/src/icons/Barcode';
+import { useStore } from 'zustand';
 
+import { useStores } from '@/AppProvider';
 import { useMemberAction } from '@/components/account/useMemberAction';
 import { PatternCard } from '@/components/profile/PatternCard';
 import { Button } from '@/components/ui/Button';
 import { homeCopy } from '@/copy/home';
-import { useFavorites } from '@/store/favorites';
 import { useProfile } from '@/store/profile';
 import { useRecentScans } from '@/store/recentScans';
 
@@ -15,10 +16,10 @@ const { action: actionLabel, ...cardCopy } = homeCopy.scanCard;
 export function FirstScanCard() {
   const { navigate } = useNavigation();
   const { profile } = useProfile();
-  const favorites = useFavorites();
+  const favorites = useStore(useStores().favorites.state);
   const recentScans = useRecentScans();
   const openScan = useMemberAction('scan', () => navigate('Scan'));
-  if (favorites.length > 0 || recentScans.length > 0) return null;
+  if (!favorites.isLoaded || favorites.records.length > 0 || recentScans.length > 0) return null;
 
   return (
     <PatternCard {...cardCopy} pattern={profile?.curlPattern ?? '3C'}>

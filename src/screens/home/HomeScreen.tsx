@@ -4,15 +4,18 @@ import { ProfilePrompt } from '@/components/account/ProfilePrompt';
 import { SyncNotice } from '@/components/account/SyncNotice';
 import { useSyncRefreshControl } from '@/components/account/useSyncRefreshControl';
 import { CompareIndicator } from '@/components/compare/CompareIndicator';
+import { LatestProgressSection } from '@/components/progress/LatestProgressSection';
+import { TodayCard } from '@/components/routine/TodayCard';
 import { IconButton } from '@/components/ui/IconButton';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { formatDate } from '@/copy/dates';
 import { favoritesCopy } from '@/copy/favorites';
-import { getGreeting, homeCopy as copy } from '@/copy/home';
+import { getHomeTitle, homeCopy } from '@/copy/home';
 import type { TabStackScreenProps } from '@/navigation/routes';
 import { useAuth } from '@/store/auth';
-import { useScoringModel } from '@/store/scores';
+import { useProfile } from '@/store/profile';
+import { useIsWashDay } from '@/store/routines';
 import { useIsOnline } from '@/store/syncStatus';
 import { useToday } from '@/store/today';
 
@@ -23,14 +26,13 @@ import { RecommendationsSection } from './RecommendationsSection';
 
 export function HomeScreen({ navigation }: TabStackScreenProps<'Home'>) {
   const { user } = useAuth();
-  const profile = useScoringModel()?.profile;
-  const isOnline = useIsOnline();
   const today = useToday();
+  const isWashDay = useIsWashDay();
   const refreshControl = useSyncRefreshControl();
 
   return (
     <Screen
-      {...(user ? getGreeting(user.displayName) : copy.guestTitle)}
+      {...getHomeTitle(user, isWashDay)}
       overline={formatDate(today, today, 'longWeekday')}
       refreshControl={refreshControl}
       titleAccessory={
@@ -44,11 +46,38 @@ export function HomeScreen({ navigation }: TabStackScreenProps<'Home'>) {
         </>
       }
     >
-      {isOnline ? <SyncNotice /> : <Notice variant="offline" message={copy.offline} />}
-      <ProfilePrompt />
-      {profile ? <RecommendationsSection curlPattern={profile.curlPattern} /> : <CatalogSection />}
-      <FirstScanCard />
-      {!profile && <HowItWorksSection />}
+      {user ? (
+        <MemberSections onOpenProgress={() => navigation.navigate('Progress')} />
+      ) : (
+        <GuestSections />
+      )}
     </Screen>
+  );
+}
+
+function MemberSections({ onOpenProgress }: { onOpenProgress: () => void }) {
+  const isProfileMissing = useProfile().status === 'missing';
+  const isOnline = useIsOnline();
+  return (
+    <>
+      {isOnline ? <SyncNotice /> : <Notice variant="offline" message={homeCopy.offline} />}
+      <ProfilePrompt />
+      {isProfileMissing && <CatalogSection />}
+      <TodayCard />
+      <RecommendationsSection />
+      <FirstScanCard />
+      <LatestProgressSection onOpenTimeline={onOpenProgress} />
+    </>
+  );
+}
+
+function GuestSections() {
+  return (
+    <>
+      <FirstScanCard />
+      <CatalogSection />
+      <ProfilePrompt />
+      <HowItWorksSection />
+    </>
   );
 }

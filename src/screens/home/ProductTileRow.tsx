@@ -7,6 +7,7 @@ import { ProductTile } from '@/components/product/ProductTile';
 import { FadeIn } from '@/components/ui/FadeIn';
 import { Skeleton, SkeletonGroup } from '@/components/ui/Skeleton';
 import type { ProductScore } from '@/domain/score/calculateScore';
+import { spacing } from '@/theme/layout';
 
 export const TILE_COUNT = 3;
 
@@ -47,7 +48,7 @@ export function ProductTileRowSkeleton() {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: 10 },
+  row: { flexDirection: 'row', gap: 10, paddingBottom: spacing.xs },
   tile: { flex: 1, maxWidth: `${100 / TILE_COUNT}%` },
   skeletonTile: { gap: 7 },
 });

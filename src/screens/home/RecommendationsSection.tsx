@@ -1,22 +1,27 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
-import type { CurlPattern } from '@/api/schema';
 import { ClosestMatchesHeader } from '@/components/recommendations/ClosestMatchesHeader';
 import { RecommendationCard } from '@/components/recommendations/RecommendationCard';
 import { RecommendationsFallback } from '@/components/recommendations/RecommendationsFallback';
+import { useRecommendations } from '@/components/recommendations/useRecommendations';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { getRecommendationReason, recommendationsCopy as copy } from '@/copy/recommendations';
 import { partitionRecommendations, type Recommendation } from '@/domain/recommendations';
-import { useRecommendations } from '@/store/recommendations';
+import { useMissingCategories } from '@/store/routines';
+import { useScoringModel } from '@/store/scores';
 import { spacing } from '@/theme/layout';
 
 import { ProductTileRow, ProductTileRowSkeleton, TILE_COUNT } from './ProductTileRow';
 
 /** Three products: the great matches, and the closest ones if there are too few of those. */
-export function RecommendationsSection({ curlPattern }: { curlPattern: CurlPattern }) {
+export function RecommendationsSection() {
   const { navigate } = useNavigation();
-  const result = useRecommendations([]);
+  const result = useRecommendations(useMissingCategories());
+  const profile = useScoringModel()?.profile;
+  if (!profile) return null;
+
+  const title = copy.formatTitle(profile.curlPattern);
   const recommendations = result.recommendations.slice(0, TILE_COUNT);
   const { greatMatches, closestMatches } = partitionRecommendations(recommendations);
   const seeAllAction = { label: copy.seeAll, onPress: () => navigate('Recommendations') };
@@ -25,13 +30,13 @@ export function RecommendationsSection({ curlPattern }: { curlPattern: CurlPatte
     <View testID="recommendations" style={styles.section}>
       {recommendations.length === 0 && (
         <>
-          <SectionHeader title={copy.formatTitle(curlPattern)} />
+          <SectionHeader title={title} />
           <RecommendationsFallback result={result} skeleton={<ProductTileRowSkeleton />} />
         </>
       )}
       {greatMatches.length > 0 && (
         <>
-          <SectionHeader title={copy.formatTitle(curlPattern)} action={seeAllAction} />
+          <SectionHeader title={title} action={seeAllAction} />
           <RecommendationGroup recommendations={greatMatches} />
         </>
       )}

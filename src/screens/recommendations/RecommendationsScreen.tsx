@@ -8,6 +8,7 @@ import { ProductListSkeleton } from '@/components/product/ProductCard';
 import { ClosestMatchesHeader } from '@/components/recommendations/ClosestMatchesHeader';
 import { RecommendationCard } from '@/components/recommendations/RecommendationCard';
 import { RecommendationsFallback } from '@/components/recommendations/RecommendationsFallback';
+import { useRecommendations } from '@/components/recommendations/useRecommendations';
 import { Chip } from '@/components/ui/Chip';
 import { ChipRow } from '@/components/ui/ChipRow';
 import { Notice } from '@/components/ui/Notice';
@@ -16,7 +17,7 @@ import { categoryLabels } from '@/copy/catalog';
 import { recommendationsCopy as copy } from '@/copy/recommendations';
 import { partitionRecommendations, type Recommendation } from '@/domain/recommendations';
 import type { RootScreenProps } from '@/navigation/routes';
-import { useRecommendations } from '@/store/recommendations';
+import { useMissingCategories } from '@/store/routines';
 import { useScoringModel } from '@/store/scores';
 import { useIsOnline } from '@/store/syncStatus';
 
@@ -33,7 +34,7 @@ const SINGLE_CATEGORY_FILTERS = productCategoryValues.map((category) => ({
 
 export function RecommendationsScreen({ navigation }: RootScreenProps<'Recommendations'>) {
   const profile = useScoringModel()?.profile;
-  const missingCategories: ProductCategory[] = [];
+  const missingCategories = useMissingCategories();
   const refreshControl = useSyncRefreshControl();
   const routineFilters =
     missingCategories.length > 0

@@ -13,7 +13,12 @@ from curlprint.catalog.queries import (
     fetch_summaries,
     parse_summary,
 )
-from curlprint.catalog.schemas import ProductSummary, RecommendationQuery, Recommendations
+from curlprint.catalog.schemas import (
+    ClosestMatch,
+    ProductSummary,
+    RecommendationQuery,
+    Recommendations,
+)
 from curlprint.catalog.service import ProductNotFoundError
 from curlprint.favorites.models import FavoriteRow
 from curlprint.profiles.schemas import HairProfile
@@ -38,7 +43,7 @@ async def list_recommendations(
     goal_count = case((score < great_match_score, build_supported_goal_count(ProductRow, profile)))
     favorite_ids = select(FavoriteRow.product_id).where(FavoriteRow.user_id == user_id)
     statement = (
-        select(*SUMMARY_COLUMNS, score)
+        select(*SUMMARY_COLUMNS, ProductRow.supported_goals, score)
         .where(_build_candidate_condition(profile), ProductRow.id.not_in(favorite_ids))
         .order_by(score.desc(), goal_count.desc(), *_RATING_ORDER)
         .limit(query.limit)
@@ -49,7 +54,11 @@ async def list_recommendations(
     rows = (await session.execute(statement)).mappings().all()
     return Recommendations(
         recommended=[parse_summary(row) for row in rows if row["score"] >= great_match_score],
-        closest_matches=[parse_summary(row) for row in rows if row["score"] < great_match_score],
+        closest_matches=[
+            ClosestMatch.model_validate(dict(row))
+            for row in rows
+            if row["score"] < great_match_score
+        ],
     )
 
 

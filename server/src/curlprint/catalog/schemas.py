@@ -9,6 +9,7 @@ from pydantic import Field
 
 from curlprint.catalog.barcodes import Barcode
 from curlprint.labels.schemas import LabelAnalysis, LabelText, ScoringLabel
+from curlprint.profiles.schemas import Goal
 from curlprint.schemas import UNIQUE, ApiModel, Name, PageQuery, SearchText
 
 MAX_CLAIM_COUNT = 20
@@ -101,8 +102,14 @@ class RecommendationQuery(ApiModel):
     limit: int = Field(default=3, ge=1, le=MAX_RECOMMENDATION_COUNT)
 
 
+class ClosestMatch(ProductSummary):
+    supported_goals: list[Goal] = Field(
+        description="The goals without a scoring rule that the label supports, for any profile."
+    )
+
+
 class Recommendations(ApiModel):
     recommended: list[ProductSummary]
-    closest_matches: list[ProductSummary] = Field(
+    closest_matches: list[ClosestMatch] = Field(
         description="Best products below the great-match score, filling the list up to `limit`."
     )
