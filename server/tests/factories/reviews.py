@@ -65,3 +65,8 @@ async def create_review_records(session, client):
     await send_vote(client, body)
     await send_report(client, body)
     await client.put(f"/me/blocked-members/{author.id}")
+
+
+async def get_own_review(client):
+    [review] = (await client.get("/me/reviews")).json()
+    return review

@@ -10,6 +10,8 @@ from curlprint.errors import ApiError, ErrorCode
 from curlprint.media.models import FileDeletionRow, MediaRow, MediaStatus
 from curlprint.media.schemas import MediaPurpose
 
+MODERATED_PURPOSES = (MediaPurpose.REVIEW, MediaPurpose.SUBMISSION)
+
 
 async def complete_upload(session: AsyncSession, media: MediaRow) -> None:
     """Mark `media` as stored, unless its record or account was deleted during the upload."""
@@ -32,5 +34,5 @@ async def get_readable_media(session: AsyncSession, media_id: UUID, user: UserRo
 
 
 def _can_read_media(user: UserRow, media: MediaRow) -> bool:
-    is_submitted = media.purpose is MediaPurpose.SUBMISSION and media.record_id is not None
-    return media.user_id == user.id or media.is_public or (user.is_editor and is_submitted)
+    is_moderated = media.purpose in MODERATED_PURPOSES and media.record_id is not None
+    return media.user_id == user.id or media.is_public or (user.is_editor and is_moderated)

@@ -44,7 +44,9 @@ async def list_reported_reviews(
         )
         for review, author_name in rows[: query.limit]
     ]
-    return ReportedReviewPage(items=items, next_offset=query.get_next_offset(len(rows)))
+    total_count = (await session.execute(select(func.count()).where(IS_REPORTED))).scalar_one()
+    next_offset = query.get_next_offset(len(rows))
+    return ReportedReviewPage(items=items, next_offset=next_offset, total_count=total_count)
 
 
 async def close_reports(session: AsyncSession, review_id: UUID, *, hide_review: bool) -> None:

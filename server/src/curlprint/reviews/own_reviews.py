@@ -13,6 +13,8 @@ from curlprint.auth.models import UserRow
 from curlprint.catalog.models import IS_PUBLISHED, ProductRow
 from curlprint.catalog.service import ProductNotFoundError
 from curlprint.errors import ApiError, ErrorCode
+from curlprint.events.publishing import publish_event
+from curlprint.events.schemas import EventType
 from curlprint.media.attachments import PhotoRecord, release_record_photos, set_record_photos
 from curlprint.media.schemas import MediaPurpose
 from curlprint.progress.product_references import load_product_references
@@ -42,6 +44,7 @@ async def save_review(session: AsyncSession, user: UserRow, review_input: Review
     if session.is_modified(review):
         review.updated_at = datetime.now(UTC)
     await update_review_visibility(session, review)
+    await _notify_editors_if_reported(session, review)
     [own_review] = await _build_own_reviews(session, user, [review])
     return own_review
 
@@ -66,6 +69,12 @@ async def delete_review(session: AsyncSession, user_id: UUID, review_id: UUID) -
     await session.delete(review)
     await release_record_photos(session, PhotoRecord(user_id, MediaPurpose.REVIEW, review_id))
     await update_product_ratings(session, [review.product_id])
+    await _notify_editors_if_reported(session, review)
+
+
+async def _notify_editors_if_reported(session: AsyncSession, review: ReviewRow) -> None:
+    if review.report_count > 0:
+        await publish_event(session, EventType.EDITOR_QUEUE_CHANGED)
 
 
 async def _lock_or_insert_review(

@@ -145,3 +145,4 @@ class ReportedReview(ReviewBase):
 class ReportedReviewPage(ApiModel):
     items: list[ReportedReview]
     next_offset: int | None
+    total_count: int

@@ -1,0 +1,24 @@
+import type { ReasonCount } from '@/api/schema';
+import { formatCount, formatNumber } from '@/copy/common';
+import { reportReasonCopy } from '@/copy/reviewFeedback';
+
+export const reportedReviewsCopy = {
+  formatReportCount: (count: number) => formatCount(count, 'report'),
+  formatReason: ({ reason, reportCount }: ReasonCount) =>
+    `${reportReasonCopy[reason].title} · ${formatNumber(reportCount)}`,
+  statusLabels: { visible: 'Still visible', hidden: 'Hidden until you decide' },
+  hide: 'Hide review',
+  dismiss: 'Dismiss',
+  hideSheet: {
+    title: 'Hide this review?',
+    message: 'Only its author will see it, and it won’t count in the rating. This can’t be undone.',
+    confirmLabel: 'Hide it',
+  },
+  decisionMessages: { hide: 'Review hidden', dismiss: 'Reports dismissed. The review is visible.' },
+  offline: 'You’re offline. Decisions need a connection.',
+  empty: {
+    title: 'All is calm',
+    emphasis: 'calm',
+    message: 'When a member reports a review, it shows up here.',
+  },
+};

@@ -1,0 +1,73 @@
+import {
+  keepPreviousData,
+  useInfiniteQuery,
+  useQuery,
+  type InfiniteData,
+} from '@tanstack/react-query';
+import { useMemo } from 'react';
+import { useStore } from 'zustand';
+
+import { unwrapData } from '@/api/client';
+import type { CurlPattern, Porosity, Review, ReviewSort } from '@/api/schema';
+import { useAppContext, useStores } from '@/AppProvider';
+
+import { useAuth } from './auth';
+
+export const REVIEWS_QUERY_KEY = ['reviews'];
+
+export const getReviewsQueryKey = (productId: string) => [...REVIEWS_QUERY_KEY, productId];
+
+interface ReviewListOptions {
+  sort: ReviewSort;
+  curlPatterns?: CurlPattern[];
+  porosity?: Porosity;
+}
+
+export function useReviewSummary(productId: string) {
+  const { api } = useAppContext();
+  return useQuery({
+    queryKey: [...getReviewsQueryKey(productId), 'summary'],
+    queryFn: ({ signal }) =>
+      unwrapData(api.GET('/reviews/summary', { params: { query: { productId } }, signal })),
+  });
+}
+
+/** Pages through other members' reviews. The previous list stays while new `options` load. */
+export function useProductReviews(productId: string, options: ReviewListOptions) {
+  const { api } = useAppContext();
+  const query = useInfiniteQuery({
+    queryKey: [...getReviewsQueryKey(productId), options],
+    queryFn({ pageParam: offset, signal }) {
+      const params = { query: { ...options, productId, offset } };
+      return unwrapData(api.GET('/reviews', { params, signal }));
+    },
+    initialPageParam: 0,
+    getNextPageParam: (lastPage) => lastPage.nextOffset,
+    placeholderData: keepPreviousData,
+    select: mergeReviewPages,
+  });
+  return { query, reviews: useFilteredReviews(query.data) };
+}
+
+/** A review that is posted between two requests shifts the offsets, which repeats a row. */
+export function mergeReviewPages<TReview extends { id: string }>({
+  pages,
+}: InfiniteData<{ items: TReview[] }>): TReview[] {
+  return [...new Map(pages.flatMap(({ items }) => items).map((item) => [item.id, item])).values()];
+}
+
+/** Omits what the member wrote, reported or blocked, whether or not the server has it yet. */
+function useFilteredReviews(reviews: Review[] | undefined): Review[] {
+  const userId = useAuth().user?.id;
+  const { reports, blocks } = useStores().reviewFeedback;
+  const reportsByReviewId = useStore(reports.state, (state) => state.entries);
+  const blocksByMemberId = useStore(blocks.state, (state) => state.entries);
+
+  return useMemo(() => {
+    const hasOmittedAuthor = ({ author }: Review) =>
+      author !== null && (author.id === userId || blocksByMemberId.has(author.id));
+    return (reviews ?? []).filter(
+      (review) => !reportsByReviewId.has(review.id) && !hasOmittedAuthor(review),
+    );
+  }, [reviews, userId, reportsByReviewId, blocksByMemberId]);
+}
