@@ -1,5 +1,6 @@
 import type { Product } from '@/api/schema';
 
+import { createRoutineRoutes } from '../factories/routines';
 import { SCORING_RULES } from '../factories/scoringRules';
 import { createFakeAccounts } from './accounts';
 import { createErrorResponse, createFakeServer } from './server';
@@ -19,6 +20,7 @@ export function createFakeApi() {
 
   server.setRoutes({
     ...accountRoutes,
+    ...createRoutineRoutes(),
     'GET /scoring/rules': () => SCORING_RULES,
     'GET /products/{productId}': ({ params }) =>
       productsById.get(params.productId) ?? createNotFoundResponse(),

@@ -1,0 +1,62 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '@/components/ui/Button';
+import { CheckIndicator } from '@/components/ui/Checkbox';
+import { DividedList } from '@/components/ui/Divider';
+import { Text } from '@/components/ui/Text';
+import { routinesCopy } from '@/copy/routines';
+import type { RoutineDay } from '@/domain/routines/routineDay';
+import { spacing } from '@/theme/layout';
+
+import { StepRow } from './StepRow';
+import { useToggleCompletion } from './useToggleCompletion';
+
+interface DayChecklistProps {
+  day: RoutineDay;
+  /** Further steps are behind a button. */
+  initialRowCount?: number;
+}
+
+/** The due steps of every routine. With several routines, each one's name heads its steps. */
+export function DayChecklist({ day, initialRowCount = Infinity }: DayChecklistProps) {
+  const { toggleCompletion, getToggleHaptic } = useToggleCompletion(day);
+  const [isExpanded, setIsExpanded] = useState(false);
+  // A button that reveals one step would be as tall as that step.
+  const isTruncated = !isExpanded && day.dueSteps.length > initialRowCount + 1;
+  const visibleSteps = isTruncated ? day.dueSteps.slice(0, initialRowCount) : day.dueSteps;
+  const hasSeveralRoutines = new Set(day.dueSteps.map(({ routineId }) => routineId)).size > 1;
+
+  return (
+    <DividedList>
+      {visibleSteps.map((dueStep, index) => (
+        <View key={dueStep.step.id}>
+          {hasSeveralRoutines && dueStep.routineId !== visibleSteps[index - 1]?.routineId && (
+            <Text role="heading" variant="captionStrong" color="accent" style={styles.routineName}>
+              {dueStep.routineName}
+            </Text>
+          )}
+          <StepRow
+            step={dueStep.step}
+            role="checkbox"
+            aria-checked={dueStep.isCompleted}
+            trailing={<CheckIndicator checked={dueStep.isCompleted} />}
+            haptic={getToggleHaptic(dueStep)}
+            onPress={() => toggleCompletion(dueStep)}
+          />
+        </View>
+      ))}
+      {isTruncated && (
+        <Button
+          variant="link"
+          label={routinesCopy.day.formatShowMore(day.dueSteps.length - visibleSteps.length)}
+          onPress={() => setIsExpanded(true)}
+        />
+      )}
+    </DividedList>
+  );
+}
+
+const styles = StyleSheet.create({
+  routineName: { marginTop: spacing.sm },
+});

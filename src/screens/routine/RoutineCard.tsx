@@ -1,0 +1,115 @@
+import { useNavigation } from '@react-navigation/native';
+import { PlusIcon } from 'phosphor-react-native/src/icons/Plus';
+import { StyleSheet } from 'react-native';
+import Sortable, { type SortableGridProps } from 'react-native-sortables';
+
+import type { Routine, RoutineStep } from '@/api/schema';
+import { useStores } from '@/AppProvider';
+import { StepsCard } from '@/components/routine/StepsCard';
+import { Button } from '@/components/ui/Button';
+import { triggerHaptic } from '@/components/ui/haptics';
+import { Text } from '@/components/ui/Text';
+import { useErrorToast } from '@/components/ui/useErrorToast';
+import { useToast } from '@/components/ui/useToast';
+import { routinesCopy as copy } from '@/copy/routines';
+import { describeRecurrence } from '@/copy/routineSchedule';
+import { MAX_STEP_COUNT } from '@/domain/routines/limits';
+import { findNextDate, listRoutineSteps, type RoutineDay } from '@/domain/routines/routineDay';
+import { insertStep } from '@/domain/routines/stepChanges';
+import type { Timeline } from '@/domain/routines/timeline';
+import { useTimeline } from '@/store/routines';
+import { spacing } from '@/theme/layout';
+
+import { RoutineMenu } from './RoutineMenu';
+import { SortableStepRow } from './SortableStepRow';
+
+export interface RoutineCardProps {
+  routine: Routine;
+  /** Today. */
+  day: RoutineDay;
+  /** Scrolls when a step is dragged to the edge of the screen. */
+  scrollRef: SortableGridProps<RoutineStep>['scrollableRef'];
+}
+
+export function RoutineCard({ routine, day, scrollRef }: RoutineCardProps) {
+  const { navigate } = useNavigation();
+  const { updateSteps } = useStores().routines;
+  const timeline = useTimeline();
+  const showToast = useToast();
+  const showError = useErrorToast();
+  const { id: routineId, steps } = routine;
+  const hasMixedRecurrences = new Set(steps.map(describeRecurrence)).size > 1;
+
+  function moveStep(step: RoutineStep | undefined, toIndex: number) {
+    if (!step) return;
+    updateSteps(routineId, (latestSteps) => insertStep(latestSteps, step, toIndex)).catch(
+      showError,
+    );
+  }
+
+  function addStep() {
+    if (steps.length < MAX_STEP_COUNT) navigate('RoutineStep', { routineId });
+    else showToast({ message: copy.stepLimit });
+  }
+
+  return (
+    <StepsCard
+      heading={getHeading(timeline, routine, day)}
+      accessory={<RoutineMenu routine={routine} />}
+    >
+      {steps.length === 0 && (
+        <Text variant="small" color="secondary">
+          {copy.noStepsHint}
+        </Text>
+      )}
+      <Sortable.Grid
+        customHandle
+        columns={1}
+        data={steps}
+        keyExtractor={({ id }) => id}
+        scrollableRef={scrollRef}
+        overDrag="vertical"
+        activeItemScale={1.03}
+        dragActivationDelay={100}
+        enableActiveItemSnap={false}
+        itemEntering={null}
+        itemExiting={null}
+        onDragStart={() => triggerHaptic('light')}
+        onOrderChange={() => triggerHaptic('selection')}
+        onDragEnd={({ fromIndex, toIndex }) => {
+          if (fromIndex !== toIndex) moveStep(steps[fromIndex], toIndex);
+        }}
+        renderItem={({ item: step, index }) => (
+          <SortableStepRow
+            step={step}
+            index={index}
+            stepCount={steps.length}
+            day={day}
+            detail={hasMixedRecurrences ? describeRecurrence(step) : undefined}
+            onMove={(toIndex) => moveStep(step, toIndex)}
+            onEdit={() => navigate('RoutineStep', { routineId, stepId: step.id })}
+          />
+        )}
+      />
+      <Button
+        variant="link"
+        icon={PlusIcon}
+        label={copy.addStep}
+        onPress={addStep}
+        style={styles.addButton}
+      />
+    </StepsCard>
+  );
+}
+
+function getHeading(timeline: Timeline, { id, steps }: Routine, day: RoutineDay): string {
+  if (steps.length === 0) return copy.noSteps;
+  const dueSteps = listRoutineSteps(day, id);
+  if (dueSteps.length > 0) return copy.formatTodayProgress(dueSteps);
+  const hasDueStep = (laterDay: RoutineDay) => listRoutineSteps(laterDay, id).length > 0;
+  return copy.formatNextDue(findNextDate(timeline, day.date, hasDueStep), day.date);
+}
+
+const styles = StyleSheet.create({
+  addButton: { alignSelf: 'flex-start', marginTop: spacing.xs },
+});

@@ -1,0 +1,50 @@
+import { useNavigation } from '@react-navigation/native';
+import { BellIcon } from 'phosphor-react-native/src/icons/Bell';
+import { PauseIcon } from 'phosphor-react-native/src/icons/Pause';
+
+import { useStores } from '@/AppProvider';
+import { WashScheduleRow } from '@/components/routine/WashScheduleRow';
+import { ListCard } from '@/components/ui/ListCard';
+import { ListRow } from '@/components/ui/ListRow';
+import { SectionHeader } from '@/components/ui/SectionHeader';
+import { SwitchRow } from '@/components/ui/SwitchRow';
+import { useErrorToast } from '@/components/ui/useErrorToast';
+import { remindersCopy } from '@/copy/reminders';
+import { scheduleCopy as copy } from '@/copy/routineSchedule';
+import type { RoutineDay } from '@/domain/routines/routineDay';
+import { getLatestWashSchedule } from '@/domain/routines/washDays';
+import { isAnyReminderEnabled } from '@/store/reminderPlan';
+import { useReminderSettings } from '@/store/reminders';
+import { useTimeline } from '@/store/routines';
+
+import { NextWashCard } from './NextWashCard';
+
+export function ScheduleSection({ day }: { day: RoutineDay }) {
+  const { navigate } = useNavigation();
+  const { updateWashSchedule } = useStores().routines;
+  const showError = useErrorToast();
+  const { isPaused } = getLatestWashSchedule(useTimeline());
+  const hasReminders = isAnyReminderEnabled(useReminderSettings());
+
+  return (
+    <>
+      <SectionHeader title={copy.title} />
+      {!isPaused && <NextWashCard day={day} />}
+      <ListCard>
+        <WashScheduleRow />
+        <ListRow
+          icon={BellIcon}
+          title={remindersCopy.title}
+          subtitle={hasReminders ? remindersCopy.on : remindersCopy.off}
+          onPress={() => navigate('Reminders')}
+        />
+        <SwitchRow
+          {...copy.pause}
+          icon={PauseIcon}
+          value={isPaused}
+          onChange={(value) => updateWashSchedule({ isPaused: value }).catch(showError)}
+        />
+      </ListCard>
+    </>
+  );
+}

@@ -1,0 +1,43 @@
+import { useController, useFormContext } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+
+import { stepActionValues, type StepAction } from '@/api/schema';
+import { ACTION_ICONS } from '@/components/routine/actionIcons';
+import { OptionCard } from '@/components/ui/OptionCard';
+import { actionLabels } from '@/copy/routines';
+import { routineStepCopy } from '@/copy/routineStep';
+import { spacing } from '@/theme/layout';
+
+import type { StepFormValues } from './stepForm';
+
+export function ActionField() {
+  const { control } = useFormContext<StepFormValues>();
+  const { field } = useController({ control, name: 'action' });
+
+  function selectAction(action: StepAction) {
+    field.onChange(action);
+    // Marks the field as touched, so that choosing a product no longer sets it.
+    field.onBlur();
+  }
+
+  return (
+    <View role="radiogroup" aria-label={routineStepCopy.action} style={styles.grid}>
+      {stepActionValues.map((action) => (
+        <OptionCard
+          key={action}
+          layout="tile"
+          icon={ACTION_ICONS[action]}
+          title={actionLabels[action]}
+          selected={action === field.value}
+          onPress={() => selectAction(action)}
+          style={styles.tile}
+        />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  tile: { minWidth: '30%', gap: spacing.xs, paddingHorizontal: 0, paddingVertical: spacing.sm },
+});
