@@ -94,8 +94,12 @@ export function RootNavigator() {
             options={SLIDE_UP_OPTIONS}
           />
           <Stack.Screen name="ProgressComparison" component={ProgressComparisonScreen} />
-          <Stack.Screen name="NewRoutine" component={NewRoutineScreen} />
-          <Stack.Screen name="RoutineStep" component={RoutineStepScreen} />
+          <Stack.Screen name="NewRoutine" component={NewRoutineScreen} options={SLIDE_UP_OPTIONS} />
+          <Stack.Screen
+            name="RoutineStep"
+            component={RoutineStepScreen}
+            options={SLIDE_UP_OPTIONS}
+          />
           <Stack.Screen name="WashSchedule" component={WashScheduleScreen} />
           <Stack.Screen name="Reminders" component={RemindersScreen} />
           <Stack.Screen name="ReviewForm" component={ReviewFormScreen} options={SLIDE_UP_OPTIONS} />
@@ -121,9 +125,17 @@ export function RootNavigator() {
         <Stack.Group>
           <Stack.Screen name="EditorQueue" component={EditorQueueScreen} />
           <Stack.Screen name="EditorSubmission" component={EditorSubmissionScreen} />
-          <Stack.Screen name="EditorSubmissionEdit" component={EditorSubmissionEditScreen} />
+          <Stack.Screen
+            name="EditorSubmissionEdit"
+            component={EditorSubmissionEditScreen}
+            options={SLIDE_UP_OPTIONS}
+          />
           <Stack.Screen name="EditorDictionary" component={EditorDictionaryScreen} />
-          <Stack.Screen name="IngredientForm" component={IngredientFormScreen} />
+          <Stack.Screen
+            name="IngredientForm"
+            component={IngredientFormScreen}
+            options={SLIDE_UP_OPTIONS}
+          />
         </Stack.Group>
       )}
       <Stack.Screen name="About" component={AboutScreen} navigationKey={status} />

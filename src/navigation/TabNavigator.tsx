@@ -11,11 +11,13 @@ import { SearchScreen } from '@/screens/search/SearchScreen';
 
 import type { RootScreenProps, TabParamList, TabStackParamList } from './routes';
 import { TabBar } from './TabBar';
+import { useReminderTaps } from './useReminderTaps';
 
 const Tab = createBottomTabNavigator<TabParamList>();
 const Stack = createNativeStackNavigator<TabStackParamList>();
 
 export function TabNavigator({ navigation }: RootScreenProps<'Tabs'>) {
+  useReminderTaps();
   const openScan = useMemberAction('scan', () => navigation.navigate('Scan'));
 
   return (

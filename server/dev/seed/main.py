@@ -8,8 +8,10 @@ from curlprint.catalog.reanalysis import build_outdated_condition, reanalyze_pro
 from curlprint.ingredients.bundled_sync import sync_bundled_entries
 from curlprint.ingredients.dictionary import load_bundled_entries
 from dev.sample_catalog.seed import seed_sample_catalog
+from dev.seed.favorites import seed_favorites
 from dev.seed.logins import seed_logins
 from dev.seed.progress import seed_progress
+from dev.seed.reviews import seed_reviews
 
 
 async def seed_database(session: AsyncSession) -> None:
@@ -21,3 +23,5 @@ async def seed_database(session: AsyncSession) -> None:
     await seed_sample_catalog(session)
     users = await seed_logins(session)
     await seed_progress(session, users.member)
+    await seed_favorites(session, users.member)
+    await seed_reviews(session, users.member)
