@@ -1,11 +1,37 @@
-"""Dictionary entries as the API returns them."""
+"""Dictionary entries as the API returns them, and as editors write them."""
 
+from typing import Annotated
 from uuid import UUID
 
-from pydantic import Field
+from pydantic import AfterValidator, Field
 
 from curlprint.ingredients.functions import IngredientFunction
-from curlprint.schemas import ApiModel, PageQuery, SearchText
+from curlprint.labels.match_words import extract_words
+from curlprint.schemas import STORABLE, UNIQUE, ApiModel, Name, PageQuery, SearchText
+
+MAX_ALIAS_COUNT = 50
+MAX_KEYWORD_COUNT = 20
+MAX_EXPLANATION_LENGTH = 400
+
+
+def require_words(name: str) -> str:
+    if not extract_words(name):
+        raise ValueError("name must contain a letter or a digit")
+    return name
+
+
+IngredientName = Annotated[Name, AfterValidator(require_words)]
+
+
+class IngredientInput(ApiModel):
+    inci_name: IngredientName
+    common_name: IngredientName | None
+    aliases: Annotated[list[IngredientName], Field(max_length=MAX_ALIAS_COUNT), UNIQUE]
+    functions: Annotated[
+        list[IngredientFunction], Field(min_length=1, max_length=len(IngredientFunction)), UNIQUE
+    ]
+    keywords: Annotated[list[IngredientName], Field(max_length=MAX_KEYWORD_COUNT), UNIQUE]
+    explanation: Annotated[str, Field(min_length=1, max_length=MAX_EXPLANATION_LENGTH), STORABLE]
 
 
 class Ingredient(ApiModel):
