@@ -1,0 +1,24 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { ChipRow } from '@/components/ui/ChipRow';
+import { FieldError } from '@/components/ui/FieldError';
+import { Text } from '@/components/ui/Text';
+
+interface ChipFieldProps {
+  label: string;
+  role?: 'group' | 'radiogroup';
+  error?: string;
+  children: ReactNode;
+}
+
+/** Chips with the label and the error of a form field. */
+export function ChipField({ label, role = 'group', error, children }: ChipFieldProps) {
+  return (
+    <View role={role} aria-label={label}>
+      <Text variant="smallStrong">{label}</Text>
+      <ChipRow wrap>{children}</ChipRow>
+      <FieldError message={error} />
+    </View>
+  );
+}

@@ -1,0 +1,33 @@
+import { Notice } from '@/components/ui/Notice';
+import { getErrorMessage } from '@/copy/errors';
+import { submissionsCopy as copy, submissionStateLabels } from '@/copy/submissions';
+import type { SubmissionEntry } from '@/store/submissions';
+import { useIsOnline } from '@/store/syncStatus';
+
+import { EditorNote } from './EditorNote';
+
+interface SubmissionFormNoticesProps {
+  /** The submission that the form revises. */
+  entry: SubmissionEntry | undefined;
+  isAtLimit: boolean;
+}
+
+export function SubmissionFormNotices({ entry, isAtLimit }: SubmissionFormNoticesProps) {
+  const isOnline = useIsOnline();
+  const rejectReason = entry?.record.rejectReason ?? null;
+
+  return (
+    <>
+      {rejectReason !== null && <EditorNote reason={rejectReason} />}
+      {isAtLimit && <Notice variant="warning" {...copy.limit} />}
+      {!isAtLimit && entry?.error && (
+        <Notice
+          variant="error"
+          title={submissionStateLabels.failed}
+          message={getErrorMessage(entry.error)}
+        />
+      )}
+      {!isAtLimit && !isOnline && <Notice variant="offline" message={copy.offline} />}
+    </>
+  );
+}

@@ -1,0 +1,107 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
+import { FormProvider, useForm, useWatch, type FieldErrors } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+
+import { useAppContext, useStores } from '@/AppProvider';
+import { LabelTextField } from '@/components/labels/LabelTextField';
+import { ProductIdentityFields } from '@/components/submissions/ProductIdentityFields';
+import { SubmissionFormNotices } from '@/components/submissions/SubmissionFormNotices';
+import { useBarcodeConflict } from '@/components/submissions/useBarcodeConflict';
+import { usePhotoSlot } from '@/components/submissions/usePhotoSlot';
+import { Button } from '@/components/ui/Button';
+import { Screen } from '@/components/ui/Screen';
+import { SectionHeader } from '@/components/ui/SectionHeader';
+import { Text } from '@/components/ui/Text';
+import { useErrorToast } from '@/components/ui/useErrorToast';
+import { useToast } from '@/components/ui/useToast';
+import { useUnsavedChangesGuard } from '@/components/ui/useUnsavedChangesGuard';
+import { productFieldsCopy, submissionsCopy, submitProductCopy as copy } from '@/copy/submissions';
+import type { RootScreenProps } from '@/navigation/routes';
+import { useIsAtPendingLimit, useUnpublishedSubmission } from '@/store/submissions';
+import { spacing } from '@/theme/layout';
+
+import {
+  getDefaultValues,
+  submissionFormSchema,
+  type SubmissionFormValues,
+} from './submissionForm';
+
+export function SubmitProductScreen({ navigation, route }: RootScreenProps<'SubmitProduct'>) {
+  const { generateId } = useAppContext().services;
+  const { saveSubmission } = useStores().submissions;
+  const showToast = useToast();
+  const showErrorToast = useErrorToast();
+  // A submission and its product share one id.
+  const [id] = useState(() => route.params?.submissionId ?? generateId());
+  const entry = useUnpublishedSubmission(id);
+  const isAtLimit = useIsAtPendingLimit(id);
+  const form = useForm<SubmissionFormValues>({
+    resolver: zodResolver(submissionFormSchema),
+    defaultValues: getDefaultValues(entry?.record, route.params),
+  });
+  const { control, formState, handleSubmit, setError } = form;
+  const { unsavedChangesSheet, allowLeaving } = useUnsavedChangesGuard(formState.isDirty);
+  const conflict = useBarcodeConflict(useWatch({ control, name: 'barcode' }), id);
+  const frontPhoto = usePhotoSlot(control, 'frontPhotoId', 'front');
+  const panelPhoto = usePhotoSlot(control, 'panelPhotoId', 'panel');
+
+  async function submitProduct({ barcode, name, brand, category, ...rest }: SubmissionFormValues) {
+    if (conflict) {
+      setError('barcode', { message: productFieldsCopy.barcodeTaken }, { shouldFocus: true });
+      return;
+    }
+    try {
+      const product = { id, barcode, name, brand, category, imageUrl: null };
+      await saveSubmission({ id, kind: 'product', product, ...rest });
+      allowLeaving();
+      navigation.popTo('MySubmissions');
+    } catch (error) {
+      showErrorToast(error);
+    }
+  }
+
+  /** An invalid text field takes the focus and so scrolls into view. The category chips cannot. */
+  function reportMissingCategory({ category, ...otherErrors }: FieldErrors<SubmissionFormValues>) {
+    if (category && Object.keys(otherErrors).length === 0) {
+      showToast({ variant: 'error', message: productFieldsCopy.categoryRequired });
+    }
+  }
+
+  return (
+    <Screen
+      {...(route.params?.submissionId ? copy.revise : copy.create)}
+      headerLabel={copy.headerLabel}
+      onClose={navigation.goBack}
+      footer={
+        <Button
+          label={isAtLimit ? submissionsCopy.saveForLater : copy.submit}
+          loading={formState.isSubmitting}
+          disabled={frontPhoto.isImporting || panelPhoto.isImporting}
+          onPress={handleSubmit(submitProduct, reportMissingCategory)}
+        />
+      }
+    >
+      <SubmissionFormNotices entry={entry} isAtLimit={isAtLimit} />
+      <View style={styles.photos}>
+        {frontPhoto.slot}
+        {panelPhoto.slot}
+      </View>
+      {frontPhoto.picker}
+      {panelPhoto.picker}
+      <Text variant="caption" color="secondary">
+        {copy.photoHint}
+      </Text>
+      <FormProvider {...form}>
+        <ProductIdentityFields conflict={conflict} />
+      </FormProvider>
+      <SectionHeader title={copy.ingredientsTitle} />
+      <LabelTextField control={control} name="labelText" photoId={panelPhoto.photoId} />
+      {unsavedChangesSheet}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  photos: { flexDirection: 'row', gap: spacing.sm },
+});
