@@ -25,8 +25,6 @@ export function useIngredientSearch(queryText: string) {
   });
 }
 
-export type IngredientSearch = ReturnType<typeof useIngredientSearch>;
-
 export function useUnknownNames() {
   const { api } = useAppContext();
   return useQuery({

@@ -40,8 +40,6 @@ export function useEditorQueue(kind: SubmissionKind) {
   });
 }
 
-export type EditorQueue = ReturnType<typeof useEditorQueue>;
-
 export function useEditorSubmission(submissionId: string) {
   const { api } = useAppContext();
   const params = { path: { submissionId } };

@@ -46,6 +46,6 @@ export function IngredientCard({ ingredient }: { ingredient: Ingredient }) {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 6, marginBottom: spacing.sm },
+  card: { gap: 6 },
   badges: { flexDirection: 'row', flexWrap: 'wrap', gap: 6, marginTop: spacing.xxs },
 });

@@ -6,11 +6,11 @@ import { StyleSheet, View } from 'react-native';
 
 import type { UnknownName } from '@/api/schema';
 import { UnknownNameSheet } from '@/components/dictionary/UnknownNameSheet';
-import { LoadingState } from '@/components/submissions/LoadingState';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { IconCircle } from '@/components/ui/IconCircle';
 import { ListCard } from '@/components/ui/ListCard';
 import { ListRow } from '@/components/ui/ListRow';
+import { LoadingState } from '@/components/ui/LoadingState';
 import { Text } from '@/components/ui/Text';
 import { useContentInsets } from '@/components/ui/useContentInsets';
 import { dictionaryCopy as copy } from '@/copy/dictionary';

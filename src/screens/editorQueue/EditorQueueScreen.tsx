@@ -1,7 +1,6 @@
 import { BookOpenTextIcon } from 'phosphor-react-native/src/icons/BookOpenText';
 import { useState } from 'react';
 
-import { useSyncRefreshControl } from '@/components/account/useSyncRefreshControl';
 import { ReportedReviewList } from '@/components/reviews/ReportedReviewList';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
@@ -16,14 +15,17 @@ import { SubmissionQueue } from './SubmissionQueue';
 
 export function EditorQueueScreen({ navigation }: RootScreenProps<'EditorQueue'>) {
   const [tab, setTab] = useState<QueueTab>('product');
-  const queues = { product: useEditorQueue('product'), correction: useEditorQueue('correction') };
-  const reportCount = useReportedReviewCount();
+  const counts = {
+    product: useEditorQueue('product').data?.totalCount,
+    correction: useEditorQueue('correction').data?.totalCount,
+    report: useReportedReviewCount(),
+  };
 
   return (
     <Screen
       onBack={navigation.goBack}
       title={copy.title}
-      refreshControl={useSyncRefreshControl()}
+      body="list"
       actions={
         <IconButton
           icon={BookOpenTextIcon}
@@ -32,20 +34,8 @@ export function EditorQueueScreen({ navigation }: RootScreenProps<'EditorQueue'>
         />
       }
     >
-      <QueueTabs
-        value={tab}
-        onChange={setTab}
-        counts={{
-          product: queues.product.data?.totalCount,
-          correction: queues.correction.data?.totalCount,
-          report: reportCount,
-        }}
-      />
-      {tab === 'report' ? (
-        <ReportedReviewList />
-      ) : (
-        <SubmissionQueue kind={tab} queue={queues[tab]} />
-      )}
+      <QueueTabs value={tab} onChange={setTab} counts={counts} />
+      {tab === 'report' ? <ReportedReviewList /> : <SubmissionQueue key={tab} kind={tab} />}
     </Screen>
   );
 }

@@ -62,7 +62,12 @@ export function QueueTabs({ value, counts, onChange }: QueueTabsProps) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.sm },
+  row: {
+    flexDirection: 'row',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.gutter,
+    paddingBottom: spacing.sm,
+  },
   cell: { flexGrow: 1, flexShrink: 1 },
   tile: {
     padding: spacing.md,

@@ -1,4 +1,4 @@
-import { LoadingState } from '@/components/submissions/LoadingState';
+import { LoadingState } from '@/components/ui/LoadingState';
 import { Screen } from '@/components/ui/Screen';
 import { editorCopy, submissionEditCopy as copy } from '@/copy/editor';
 import type { RootScreenProps } from '@/navigation/routes';

@@ -1,4 +1,4 @@
-import { LoadingState } from '@/components/submissions/LoadingState';
+import { LoadingState } from '@/components/ui/LoadingState';
 import { Screen } from '@/components/ui/Screen';
 import { labelCorrectionCopy as copy } from '@/copy/submissions';
 import type { RootScreenProps } from '@/navigation/routes';

@@ -2,30 +2,26 @@ import type { ReactNode } from 'react';
 
 import { NetworkError } from '@/api/errors';
 import { ErrorState } from '@/components/ui/ErrorState';
+import { LoadErrorState } from '@/components/ui/LoadErrorState';
 import { Skeleton, SkeletonGroup } from '@/components/ui/Skeleton';
-import { getErrorMessage } from '@/copy/errors';
 import { radii } from '@/theme/layout';
 
-interface LoadingStateProps {
+export interface LoadingStateProps {
   error: unknown;
   onRetry: () => unknown;
   /** Defaults to the shape of a detail screen or a form. */
   skeleton?: ReactNode;
+  /** Replaces the general wording of a network error. */
   offlineCopy?: { title: string; message: string };
 }
 
-/** Stands in for content that has not loaded: its skeleton, or its `error` with a retry button. */
+/** Replaces content that has not loaded: its skeleton, or its `error` with a retry button. */
 export function LoadingState({ error, onRetry, skeleton, offlineCopy }: LoadingStateProps) {
   if (!error) return skeleton ?? <DetailSkeleton />;
-  const isOffline = error instanceof NetworkError;
-  return (
-    <ErrorState
-      offline={isOffline}
-      message={getErrorMessage(error)}
-      {...(isOffline && offlineCopy)}
-      onRetry={() => void onRetry()}
-    />
-  );
+  if (offlineCopy && error instanceof NetworkError) {
+    return <ErrorState offline {...offlineCopy} onRetry={() => void onRetry()} />;
+  }
+  return <LoadErrorState error={error} onRetry={onRetry} />;
 }
 
 function DetailSkeleton() {
