@@ -36,7 +36,7 @@ function createStores(scope: AccountScope) {
     profile,
     products,
     scores: createScoresStore(profile, createScoringRulesStore(scope)),
-    recentScans: createRecentScansStore(scope, products),
+    recentScans: createRecentScansStore(scope, products, favorites),
     settings: createSettingsStore(scope),
     labelScans: createLabelScansStore(scope),
     favorites,

@@ -12,6 +12,8 @@ from dev.seed.favorites import seed_favorites
 from dev.seed.logins import seed_logins
 from dev.seed.progress import seed_progress
 from dev.seed.reviews import seed_reviews
+from dev.seed.routines import seed_routines
+from dev.seed.submissions import seed_submissions
 
 
 async def seed_database(session: AsyncSession) -> None:
@@ -23,5 +25,7 @@ async def seed_database(session: AsyncSession) -> None:
     await seed_sample_catalog(session)
     users = await seed_logins(session)
     await seed_progress(session, users.member)
+    await seed_routines(session, users.member)
     await seed_favorites(session, users.member)
     await seed_reviews(session, users.member)
+    await seed_submissions(session, users.member)
