@@ -32,7 +32,7 @@ export async function openFavorites(page: Page) {
   await page.getByRole('heading', { name: 'Favorites' }).waitFor();
 }
 
-export function getFavoriteCard(page: Page, { name, brand }: ProductSummary) {
+export function getFavoriteCard(page: Page, { name, brand }: { name: string; brand: string }) {
   return page.getByTestId('favorites-list').getByRole('button', { name: `${name}, ${brand}` });
 }
 

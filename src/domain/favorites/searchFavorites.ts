@@ -9,15 +9,21 @@ export function searchFavorites<TFavorite extends Favorite>(
   text: string,
 ): readonly TFavorite[] {
   // People type "and" for a printed "&", which is not a word.
-  const queryWords = extractWords(text).filter((word) => word !== 'and');
-  if (queryWords.length === 0) return favorites;
+  const queries = listSpellings(text).map((words) => words.filter((word) => word !== 'and'));
+  if (queries.flat().length === 0) return favorites;
 
   return favorites.filter(({ product, note }) => {
-    const fields = [product.name, product.brand, product.category, note].join(' ');
-    // Without punctuation too, so that "loreal" finds "L’Oréal".
-    const words = extractWords(`${fields} ${fields.replace(/\p{P}/gu, '')}`);
-    return queryWords.every((queryWord) => words.some((word) => word.startsWith(queryWord)));
+    const words = listSpellings(
+      [product.name, product.brand, product.category, note].join(' '),
+    ).flat();
+    const hasPrefix = (prefix: string) => words.some((word) => word.startsWith(prefix));
+    return queries.some((queryWords) => queryWords.every(hasPrefix));
   });
+}
+
+/** Returns the words split at punctuation and joined across it: "co", "wash" and "cowash". */
+function listSpellings(text: string): string[][] {
+  return [extractWords(text), extractWords(text.replace(/\p{P}/gu, ''))];
 }
 
 /** Returns the words of `text` in lower case and without accents. */
