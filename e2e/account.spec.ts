@@ -13,6 +13,7 @@ import {
 } from './support/accountSteps';
 import { expect, test } from './support/fixtures';
 import { listMailMessages } from './support/mail';
+import { createReview, getReviewCard, openReviews } from './support/reviews';
 
 async function deleteAccount(page: Page) {
   await openFromMe(page, 'Delete my account and data');
@@ -40,6 +41,16 @@ test('acceptance 12: deleting the account signs out and empties the profile', as
   await submitSignUp(page, { ...member, displayName: 'Amara' });
   await expect(page.getByText('Step 1 of 5')).toBeVisible();
   await expect(page.getByRole('radio', { checked: true })).toHaveCount(0);
+});
+
+test('acceptance 12: a deleted member’s review shows "Former member"', async ({ app, page }) => {
+  const { text } = await createReview(await app.openAsMember(), 'mayContain');
+
+  await deleteAccount(page);
+
+  await getButton(page, 'Continue as guest').tap();
+  await openReviews(page, 'mayContain');
+  await expect(getReviewCard(page, text)).toContainText('Former member');
 });
 
 test('a deletion whose response is lost still clears the device', async ({

@@ -50,6 +50,11 @@ export function createAuthStore(
 
   const reportError = (error: unknown) => reportSyncError(services.crashReporter, error);
 
+  async function saveState(changes: Partial<AuthState>) {
+    state.setState(changes);
+    await table.writeRecord(RECORD_KEY, state.getState()).catch(reportError);
+  }
+
   async function openGuestAccount(nextState: AuthState) {
     await table.writeRecord(RECORD_KEY, nextState).catch(reportError);
     await openAccount(null, () => state.setState(nextState));
@@ -115,16 +120,14 @@ export function createAuthStore(
     return runExclusive(async () => {
       const currentUser = state.getState().user;
       if (currentUser?.id !== user.id || shallow(currentUser, user)) return;
-      state.setState({ user });
-      await table.writeRecord(RECORD_KEY, state.getState()).catch(reportError);
+      await saveState({ user });
     });
   }
 
   function setIsDeletionPending(isDeletionPending: boolean) {
     return runExclusive(async () => {
       if (state.getState().isDeletionPending === isDeletionPending) return;
-      state.setState({ isDeletionPending });
-      await table.writeRecord(RECORD_KEY, state.getState()).catch(reportError);
+      await saveState({ isDeletionPending });
     });
   }
 

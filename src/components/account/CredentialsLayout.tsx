@@ -1,9 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import type { CurlPattern } from '@/api/schema';
 import { RequestNotice } from '@/components/account/RequestNotice';
 import { PatternCard } from '@/components/profile/PatternCard';
+import type { Action } from '@/components/ui/action';
 import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
 
@@ -12,6 +14,7 @@ interface CredentialsLayoutProps {
   copy: { title: string; emphasis: string; message: string; offline: string; submit: string };
   pattern: CurlPattern;
   headerAction?: ReactNode;
+  secondaryAction?: Action;
   children: ReactNode;
 }
 
@@ -21,6 +24,7 @@ export function CredentialsLayout({
   copy,
   pattern,
   headerAction,
+  secondaryAction,
   children,
 }: CredentialsLayoutProps) {
   const navigation = useNavigation();
@@ -38,6 +42,11 @@ export function CredentialsLayout({
       />
       <RequestNotice errorMessage={form.requestError} offlineMessage={copy.offline} />
       {children}
+      {secondaryAction && <Button {...secondaryAction} variant="link" style={styles.link} />}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  link: { marginTop: 'auto' },
+});

@@ -12,7 +12,6 @@ import { useRequestForm } from '@/components/account/useRequestForm';
 import { Button } from '@/components/ui/Button';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { signInCopy as copy } from '@/copy/auth';
-import { guestCopy } from '@/copy/guest';
 import type { RootScreenProps } from '@/navigation/routes';
 
 const signInSchema = z.object({ email: emailSchema, password: currentPasswordSchema });
@@ -23,9 +22,15 @@ export function SignInScreen({ navigation, route }: RootScreenProps<'SignIn'>) {
     defaultValues: { email: route.params?.email ?? '', password: '' },
     sendRequest: useAppContext().auth.signIn,
   });
+  const openSignUp = () => navigation.replace('SignUp', { email: form.getValues('email') });
 
   return (
-    <CredentialsLayout form={form} copy={copy} pattern="4A">
+    <CredentialsLayout
+      form={form}
+      copy={copy}
+      pattern="4A"
+      secondaryAction={{ label: copy.switchForm, onPress: openSignUp }}
+    >
       <FormTextField
         control={form.control}
         name="email"
@@ -44,17 +49,10 @@ export function SignInScreen({ navigation, route }: RootScreenProps<'SignIn'>) {
         style={styles.forgotPassword}
         onPress={() => navigation.navigate('ResetPassword', { email: form.getValues('email') })}
       />
-      <Button
-        label={copy.switchForm}
-        variant="link"
-        style={styles.switchForm}
-        onPress={() => navigation.replace('SignUp', { email: form.getValues('email') })}
-      />
     </CredentialsLayout>
   );
 }
 
 const styles = StyleSheet.create({
   forgotPassword: { alignSelf: 'flex-start' },
-  switchForm: { marginTop: 'auto' },
 });

@@ -76,3 +76,12 @@ test('ignores the return key while a request is in flight', async () => {
   await waitFor(() => expect(onNavigate).toHaveBeenCalled());
   expect(fakeApi.getRequests('POST /auth/signup')).toHaveLength(1);
 });
+
+test('passes the typed email to the sign-in form', async () => {
+  const { onNavigate } = await renderSignUp();
+  await fillFields({ Email: 'nia@example.com' });
+
+  await pressButton('Have an account? Sign in');
+
+  expect(onNavigate).toHaveBeenCalledWith('SignIn', { email: 'nia@example.com' });
+});

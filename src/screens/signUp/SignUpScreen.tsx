@@ -1,5 +1,4 @@
 import { ShieldCheckIcon } from 'phosphor-react-native/src/icons/ShieldCheck';
-import { StyleSheet } from 'react-native';
 import { z } from 'zod';
 
 import { useAppContext } from '@/AppProvider';
@@ -18,7 +17,6 @@ import { useRequestForm } from '@/components/account/useRequestForm';
 import { Button } from '@/components/ui/Button';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { credentialsCopy, signUpCopy as copy } from '@/copy/auth';
-import { guestCopy } from '@/copy/guest';
 import type { RootScreenProps } from '@/navigation/routes';
 
 const signUpSchema = z.object({
@@ -33,12 +31,14 @@ export function SignUpScreen({ navigation, route }: RootScreenProps<'SignUp'>) {
     defaultValues: { displayName: '', email: route.params?.email ?? '', password: '' },
     sendRequest: useAppContext().auth.signUp,
   });
+  const openSignIn = () => navigation.replace('SignIn', { email: form.getValues('email') });
 
   return (
     <CredentialsLayout
       form={form}
       copy={copy}
       pattern="3B"
+      secondaryAction={{ label: copy.switchForm, onPress: openSignIn }}
       headerAction={
         <Button
           label={copy.privacy}
@@ -67,16 +67,6 @@ export function SignUpScreen({ navigation, route }: RootScreenProps<'SignUp'>) {
         {...form.submitKeyProps}
         label={credentialsCopy.password}
       />
-      <Button
-        label={copy.switchForm}
-        variant="link"
-        style={styles.switchForm}
-        onPress={() => navigation.replace('SignIn', { email: form.getValues('email') })}
-      />
     </CredentialsLayout>
   );
 }
-
-const styles = StyleSheet.create({
-  switchForm: { marginTop: 'auto' },
-});
