@@ -1,3 +1,4 @@
+import { readData } from './support/accounts';
 import { expect, test } from './support/fixtures';
 import {
   chooseLabelPhoto,
@@ -18,16 +19,29 @@ test('label photo: an unknown barcode ends in a score and a submission', async (
 }) => {
   test.slow();
   const panel = await renderLabelPanel(LABEL_TEXT);
-  await app.openAsMember();
+  const barcode = '2990000008008';
+  const { api } = await app.openAsMember();
   await openScanner(page);
-  await camera.showBarcode('2990000008008');
+  await camera.showBarcode(barcode);
   await page.getByRole('button', { name: 'Score its ingredients', exact: true }).tap();
 
   await chooseLabelPhoto(page, panel);
   await page.getByRole('button', { name: 'See my score' }).tap({ timeout: OCR_TIMEOUT_MS });
 
   await expect(page.getByRole('img', { name: SCORE_NAME })).toBeVisible();
-  await expect(page.getByRole('button', { name: 'Submit this product' })).toBeVisible();
+
+  await page.getByRole('button', { name: 'Submit this product' }).tap();
+  await page.getByRole('textbox', { name: 'Product name' }).fill('Lantern Honey Balm');
+  await page.getByRole('textbox', { name: 'Brand' }).fill('Quayside');
+  await page.getByRole('radio', { name: 'Cream' }).tap();
+  const uploadPromise = page.waitForResponse('**/media');
+  await page.getByRole('button', { name: 'Submit for review' }).tap();
+
+  await expect(page.getByText('Awaiting review', { exact: true }).last()).toBeVisible();
+  const uploadedPhoto = await (await uploadPromise).json();
+  expect(await readData(api.GET('/submissions'))).toMatchObject([
+    { product: { barcode }, labelText: `${LABEL_TEXT}.`, panelPhotoId: uploadedPhoto.id },
+  ]);
 });
 
 test('label photo: one chosen offline is read after a restart and a reconnect', async ({
@@ -51,12 +65,26 @@ test('label photo: one chosen offline is read after a restart and a reconnect', 
   await expect(page.getByRole('textbox', { name: 'Ingredient list' })).toHaveValue(/Panthenol/);
 });
 
+test('label photo: a blurred one gets advice and leaves no recent scan', async ({ app, page }) => {
+  test.slow();
+  const panel = await renderLabelPanel(LABEL_TEXT, '--blur', '8');
+  await app.openAsMember();
+  await openScanner(page, 'Ingredients');
+
+  await chooseLabelPhoto(page, panel);
+  await expect(page.getByText('That photo is too blurry')).toBeVisible({ timeout: OCR_TIMEOUT_MS });
+  await page.getByRole('button', { name: 'Back', exact: true }).tap();
+  await page.getByRole('radio', { name: 'Barcode' }).tap();
+
+  await expect(page.getByRole('heading', { name: 'Scan your first bottle' })).toBeVisible();
+});
+
 test('scores a pasted list after a suggestion corrects it', async ({ app, page }) => {
   await app.openAsMember();
   await openScanner(page, 'Ingredients');
-  await enterLabelText(page, LABEL_TEXT.replace('Glycerin', 'Glicerim'));
+  await enterLabelText(page, LABEL_TEXT.replace('Panthenol', 'Panthen'));
 
-  await page.getByRole('button', { name: 'Replace Glicerim with Glycerin', exact: true }).tap();
+  await page.getByRole('button', { name: 'Replace Panthen with Panthenol', exact: true }).tap();
   await expect(page.getByText('We recognize every name')).toBeVisible();
   await page.getByRole('button', { name: 'See my score' }).tap();
 

@@ -32,7 +32,7 @@ test('acceptance 10: manual entry works when the camera is denied', async ({ app
   await app.openAsMember();
   await openScanner(page);
   await expect(page.getByRole('heading', { name: 'Camera access is off' })).toBeVisible();
-  await expect(page.getByRole('button', { name: 'Open settings' })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Open Settings' })).toBeVisible();
 
   await enterBarcode(page, CREAM.barcode);
 
@@ -74,6 +74,16 @@ test('opens an imported UPC-A product from the camera', async ({ app, page, came
   await camera.showBarcode(upcA);
 
   await expect(page.getByRole('heading', { name: 'Tidewater Rinse' })).toBeVisible();
+});
+
+test('releases the camera while a product is open', async ({ app, page }) => {
+  await app.openAsMember();
+  await openScanner(page);
+  await expect(page.locator('video')).toBeAttached();
+
+  await enterBarcode(page, CREAM.barcode);
+
+  await expect(page.locator('video')).not.toBeAttached();
 });
 
 test('skips the code that is still in view after going back', async ({ app, page, camera }) => {

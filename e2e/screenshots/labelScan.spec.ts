@@ -13,7 +13,7 @@ import { saveScreenshot } from '../support/screenshots';
 
 const LABEL_TEXT = getSampleProduct('siliconeConditioner').labelText;
 const MISSPELLED_TEXT =
-  'Water, Shea Butter, Glicerim, Cetearyl Alcohol, Coilsoft Complex, Panthenol, Phenoxyethanl';
+  'Water, Shea Butter, Glycerin, Cetearyl Alcohol, Coilsoft Complex, Panthen, Phenoxyethanl';
 
 test.slow();
 
@@ -56,7 +56,7 @@ test('label: blurred, without a list and partly read', async ({ app, page }) => 
   await retakeButton.tap();
 
   await chooseLabelPhoto(page, panelWithoutList);
-  await expect(page.getByText('No ingredient list')).toBeVisible({ timeout: OCR_TIMEOUT_MS });
+  await expect(page.getByText('No list in that photo')).toBeVisible({ timeout: OCR_TIMEOUT_MS });
   await saveScreenshot(page, 'label-no-list');
   await retakeButton.tap();
 

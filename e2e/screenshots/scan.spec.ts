@@ -49,9 +49,12 @@ test('scan: offline, server failure and manual entry', async ({ app, page, netwo
   await saveScreenshot(page, 'scan-offline');
   await page.getByRole('button', { name: 'Keep scanning' }).tap();
 
-  await enterBarcode(page, '2 990000 000018');
-  await expect(page.getByText('check digit')).toBeVisible();
+  await page.getByRole('button', { name: 'Enter barcode' }).tap();
   await saveScreenshot(page, 'scan-manual-entry');
+  await page.getByRole('textbox', { name: 'Barcode' }).fill('2 990000 000018');
+  await page.keyboard.press('Enter');
+  await expect(page.getByText('check digit')).toBeVisible();
+  await saveScreenshot(page, 'scan-manual-entry-error');
 });
 
 test('scan: permission not yet asked', async ({ app, page }) => {

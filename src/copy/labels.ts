@@ -3,7 +3,7 @@ import { formatCount, formatNumber } from '@/copy/common';
 export const labelFieldCopy = {
   label: 'Ingredient list',
   placeholder: 'Water, Shea Butter, Glycerin…',
-  hint: 'In the order printed, with commas between the names.',
+  hint: 'In the order printed, separated by commas.',
   required: 'Paste or type the ingredient list.',
   describeMaxLength: (maxLength: number) =>
     `That’s too long. The limit is ${formatNumber(maxLength)} characters.`,
@@ -41,7 +41,7 @@ export const photoOutcomeCopy = {
     message: 'We couldn’t make out the words. Take it again, holding still in good light.',
   },
   'no-list': {
-    title: 'No ingredient list in sight',
+    title: 'No list in that photo',
     message: 'Look for the word “Ingredients” on the back, and photograph that part.',
   },
 };

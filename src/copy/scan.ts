@@ -1,3 +1,5 @@
+import { photosCopy } from '@/copy/photos';
+
 export const scanCopy = {
   modeGroup: 'What to scan',
   modes: { barcode: 'Barcode', ingredients: 'Ingredients' },
@@ -19,7 +21,7 @@ export const scanCopy = {
   describeTargetRemoval: (name: string) => `For ${name}. Remove`,
   photoFailures: {
     captureFailed: 'The camera couldn’t take that photo. Try again.',
-    denied: 'Curlprint can’t open your photos.',
+    denied: photosCopy.denied.library,
     unreadable: 'We couldn’t open that photo. Try another one.',
     notSaved: 'Couldn’t save that photo on your phone. Free up some space and try again.',
   },
@@ -33,15 +35,15 @@ export const cameraAccessCopy = {
   denied: {
     title: 'Camera access is off',
     message:
-      'Curlprint needs your camera to read a bottle. Turn it on in settings, or go on below.',
+      'Curlprint needs your camera to read a bottle. Turn it on in Settings, or type instead.',
   },
   failed: {
     title: 'The camera didn’t start',
-    message: 'Another app may be using it. Close that app and try again, or go on below.',
+    message: 'Another app may be using it. Close that app and try again, or type instead.',
   },
   requestPermission: 'Continue',
   requestAgain: 'Ask again',
-  openSettings: 'Open settings',
+  openSettings: photosCopy.openSettings,
 };
 
 export const manualEntryCopy = {

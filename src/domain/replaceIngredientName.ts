@@ -29,6 +29,6 @@ export function replaceIngredientName(
 function buildNamePattern(name: string): RegExp {
   const body = (name.match(ALPHANUMERIC) ?? []).join(GAP_PATTERN);
   const start = name.startsWith('(') ? String.raw`[(\[]` : `(?<!${ALPHANUMERIC.source})`;
-  const end = name.endsWith(')') ? String.raw`\s*[)\]]` : `(?!${ALPHANUMERIC.source})`;
+  const end = name.endsWith(')') ? String.raw`[\s*]*[)\]]` : `(?!${ALPHANUMERIC.source})`;
   return new RegExp(start + body + end, 'gu');
 }

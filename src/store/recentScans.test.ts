@@ -1,4 +1,5 @@
 import { createTestContext, restartContext } from '@test/createTestContext';
+import { createFavorite, createFavoriteRoutes } from '@test/factories/favorites';
 import { createBarcode, createProduct } from '@test/factories/products';
 import { createErrorResponse } from '@test/fakeApi';
 import { waitUntil } from '@test/waitUntil';
@@ -17,6 +18,16 @@ test('finds a cached product with no request', async () => {
 
   expect(result).toEqual({ status: 'found', product });
   expect(fakeApi.getRequests(LOOKUP_ROUTE)).toHaveLength(1);
+});
+
+test('finds an uncached favorite while offline', async () => {
+  const favorite = createFavorite();
+  const context = await createTestContext({ routes: createFavoriteRoutes([favorite]) });
+  context.setOnline(false);
+
+  const result = await context.getStores().recentScans.lookUpBarcode(favorite.product.barcode!);
+
+  expect(result).toMatchObject({ status: 'found', product: { id: favorite.product.id } });
 });
 
 test('reports an unknown barcode as not found', async () => {

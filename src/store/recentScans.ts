@@ -3,11 +3,12 @@ import { useStore } from 'zustand';
 
 import { isRetryableError } from '@/api/errors';
 import { productSummarySchema } from '@/api/recordSchemas';
-import type { Product } from '@/api/schema';
+import type { ProductSummary } from '@/api/schema';
 import { useStores } from '@/AppProvider';
 import { ignoreStorageError } from '@/storage/namespace';
 import type { AccountScope } from '@/sync/accountScope';
 
+import type { FavoritesStore } from './favorites';
 import type { LabelScan } from './labelScanSchema';
 import type { ProductsStore } from './products';
 import { compareByRecency, createScanHistory } from './scanHistory';
@@ -24,11 +25,15 @@ export type BarcodeScan = z.infer<typeof barcodeScanSchema>;
 export type RecentScan = BarcodeScan | LabelScan;
 
 export type BarcodeLookupResult =
-  | { status: 'found'; product: Product }
+  | { status: 'found'; product: ProductSummary }
   | { status: 'notFound' }
   | { status: 'queued'; error: unknown };
 
-export function createRecentScansStore(scope: AccountScope, products: ProductsStore) {
+export function createRecentScansStore(
+  scope: AccountScope,
+  products: ProductsStore,
+  favorites: FavoritesStore,
+) {
   const { state, addScan, replaceScan, clearScans } = createScanHistory<BarcodeScan>(scope, {
     name: 'barcodeScans',
     version: 1,
@@ -37,8 +42,20 @@ export function createRecentScansStore(scope: AccountScope, products: ProductsSt
     isQueued: ({ status }) => status === 'queued',
   });
 
+  function findFavorite(barcode: string) {
+    const { records } = favorites.state.getState();
+    return records.find(
+      ({ product }) => product.barcode === barcode && product.status !== 'rejected',
+    );
+  }
+
+  /** If the server cannot answer, a favorite can: it outlives its entry in the product cache. */
   async function findProduct(barcode: string): Promise<BarcodeLookupResult> {
-    const product = await products.findByBarcode(barcode);
+    const product = await products.findByBarcode(barcode).catch((error: unknown) => {
+      const favorite = findFavorite(barcode);
+      if (favorite && isRetryableError(error)) return favorite.product;
+      throw error;
+    });
     return product ? { status: 'found', product } : { status: 'notFound' };
   }
 

@@ -1,24 +1,22 @@
 import { useNavigation } from '@react-navigation/native';
-import { Image } from 'expo-image';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
+import { Photo } from '@/components/photos/Photo';
 import { Pressable } from '@/components/ui/Pressable';
 import { labelScanCopy } from '@/copy/labelScan';
-import { usePhotoSource } from '@/store/photos';
 import { colors } from '@/theme/colors';
 import { radii } from '@/theme/layout';
 
 /** A scan's photo, as a thumbnail unless `style` sizes it. A tap opens it in the viewer. */
 export function LabelPhoto({ photoId, style }: { photoId: string; style?: StyleProp<ViewStyle> }) {
   const { navigate } = useNavigation();
-  const { source } = usePhotoSource(photoId);
   return (
     <Pressable
       aria-label={labelScanCopy.viewPhoto}
       onPress={() => navigate('PhotoViewer', { photoIds: [photoId], initialIndex: 0 })}
       style={[styles.frame, style]}
     >
-      <Image source={source} contentFit="cover" style={StyleSheet.absoluteFill} />
+      <Photo photoId={photoId} style={styles.photo} />
     </Pressable>
   );
 }
@@ -30,7 +28,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.field,
     borderWidth: 1,
     borderColor: colors.borderStrong,
-    backgroundColor: colors.recessed,
     overflow: 'hidden',
   },
+  photo: { flex: 1, borderRadius: 0 },
 });

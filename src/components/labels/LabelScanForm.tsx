@@ -5,6 +5,7 @@ import { z } from 'zod';
 
 import { INPUT_LIMITS } from '@/api/limits';
 import { useStores } from '@/AppProvider';
+import { createTextSchema } from '@/components/submissions/createTextSchema';
 import type { Action } from '@/components/ui/action';
 import { Button } from '@/components/ui/Button';
 import { FormTextField } from '@/components/ui/FormTextField';
@@ -14,7 +15,7 @@ import { Screen } from '@/components/ui/Screen';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { useErrorToast } from '@/components/ui/useErrorToast';
 import { useUnsavedChangesGuard } from '@/components/ui/useUnsavedChangesGuard';
-import { labelFieldCopy, photoOutcomeCopy } from '@/copy/labels';
+import { photoOutcomeCopy } from '@/copy/labels';
 import { labelFormCopy as copy } from '@/copy/labelScan';
 import type { ScanTarget } from '@/domain/scanTarget';
 import { useLabelScan } from '@/store/labelScans';
@@ -23,14 +24,9 @@ import { labelTextSchema } from './fieldSchemas';
 import { LabelPhoto } from './LabelPhoto';
 import { LabelTextField } from './LabelTextField';
 
-const MAX_NAME_LENGTH = INPUT_LIMITS.LabelAnalysisRequest.productName.maxLength;
-
 const formSchema = z.object({
   text: labelTextSchema,
-  productName: z
-    .string()
-    .trim()
-    .max(MAX_NAME_LENGTH, labelFieldCopy.describeMaxLength(MAX_NAME_LENGTH)),
+  productName: createTextSchema(INPUT_LIMITS.LabelAnalysisRequest.productName),
   isComplete: z.boolean(),
 });
 

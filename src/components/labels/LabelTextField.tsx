@@ -80,6 +80,7 @@ export function LabelTextField<Values extends FieldValues, Output>({
         onChangeText={onChange}
         onBlur={onBlur}
         multiline
+        inputStyle={styles.input}
         autoCorrect={false}
         spellCheck={false}
       />
@@ -94,4 +95,5 @@ export function LabelTextField<Values extends FieldValues, Output>({
 
 const styles = StyleSheet.create({
   container: { gap: spacing.md },
+  input: { minHeight: 164 },
 });

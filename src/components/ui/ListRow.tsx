@@ -12,6 +12,8 @@ import { spacing } from '@/theme/layout';
 
 interface ListRowProps extends Partial<Omit<PressableProps, 'children' | 'style'>> {
   title: string;
+  /** Truncates a longer title. */
+  maxTitleLineCount?: number;
   subtitle?: string;
   /** Short text at the end of the row, such as the current setting. */
   value?: string;
@@ -24,6 +26,7 @@ interface ListRowProps extends Partial<Omit<PressableProps, 'children' | 'style'
 
 export function ListRow({
   title,
+  maxTitleLineCount,
   subtitle,
   value,
   icon,
@@ -38,7 +41,11 @@ export function ListRow({
       {leading}
       {icon && <IconCircle icon={icon} tone={destructive ? 'red' : 'accent'} />}
       <View style={styles.text}>
-        <Text variant="heading" color={destructive ? 'red' : 'primary'}>
+        <Text
+          variant="heading"
+          color={destructive ? 'red' : 'primary'}
+          numberOfLines={maxTitleLineCount}
+        >
           {title}
         </Text>
         {Boolean(subtitle) && (

@@ -3,15 +3,12 @@ import { useEffect } from 'react';
 
 import { useStores } from '@/AppProvider';
 import { LabelScanForm } from '@/components/labels/LabelScanForm';
-import { ErrorState } from '@/components/ui/ErrorState';
-import { useErrorToast } from '@/components/ui/useErrorToast';
-import { getErrorCodeMessage } from '@/copy/errors';
 import { labelScanCopy as copy } from '@/copy/labelScan';
 import type { RootScreenProps } from '@/navigation/routes';
 import { ignoreStorageError } from '@/storage/namespace';
 import { getScanTarget, useLabelScan } from '@/store/labelScans';
 
-import { LabelScanLayout } from './LabelScanLayout';
+import { FailedScan } from './FailedScan';
 import { LabelScanResult } from './LabelScanResult';
 import { QueuedScan } from './QueuedScan';
 import { RetakeAdvice } from './RetakeAdvice';
@@ -19,7 +16,6 @@ import { RetakeAdvice } from './RetakeAdvice';
 /** Shows one label scan in whichever status it has. */
 export function LabelScanScreen({ navigation, route }: RootScreenProps<'LabelScan'>) {
   const { labelScans } = useStores();
-  const showErrorToast = useErrorToast();
   const scan = useLabelScan(route.params.scanId);
 
   // An unreadable photo stays in recent scans only until its advice has been seen.
@@ -42,10 +38,6 @@ export function LabelScanScreen({ navigation, route }: RootScreenProps<'LabelSca
     onPress: () => navigation.popTo('Scan', { mode: 'ingredients', ...target }),
   };
 
-  function retryPhoto(photoId: string) {
-    labelScans.addPhoto(target, photoId).catch(showErrorToast);
-  }
-
   switch (scan.status) {
     case 'photoQueued':
     case 'textQueued':
@@ -53,16 +45,7 @@ export function LabelScanScreen({ navigation, route }: RootScreenProps<'LabelSca
     case 'unreadable':
       return <RetakeAdvice scan={scan} retakeAction={retakeAction} editAction={editAction} />;
     case 'failed':
-      return (
-        <LabelScanLayout scanId={scan.id}>
-          <ErrorState
-            title={copy.failedTitle}
-            message={getErrorCodeMessage(scan.errorCode)}
-            onRetry={() => retryPhoto(scan.photoId)}
-            secondaryAction={editAction}
-          />
-        </LabelScanLayout>
-      );
+      return <FailedScan scan={scan} retakeAction={retakeAction} editAction={editAction} />;
     case 'draft':
       return <LabelScanForm target={target} retakeAction={retakeAction} />;
     case 'analyzed':

@@ -1,4 +1,5 @@
 import { KeyboardIcon } from 'phosphor-react-native/src/icons/Keyboard';
+import { useWindowDimensions } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { DividedList } from '@/components/ui/Divider';
@@ -14,7 +15,8 @@ import { useRecentScans, type RecentScan } from '@/store/recentScans';
 import { PanelHeading } from './PanelHeading';
 import { getScanKey, RecentScanRow, THUMBNAIL_SIZE } from './RecentScanRow';
 
-const VISIBLE_ROW_COUNT = 2;
+/** In a shorter window, relative to the text size, a second row would crowd the viewfinder. */
+const MIN_HEIGHT_FOR_TWO_ROWS = 740;
 
 interface BarcodeControlsProps {
   /** Without a camera, its explanation takes the room of the recent scans. */
@@ -35,6 +37,8 @@ export function BarcodeControls({
   onOpenScan,
 }: BarcodeControlsProps) {
   const scans = useRecentScans();
+  const { height, fontScale } = useWindowDimensions();
+  const rowCount = height / fontScale < MIN_HEIGHT_FOR_TWO_ROWS ? 1 : 2;
   const pendingRow = pendingBarcode !== null && (
     <PendingLookupRow barcode={pendingBarcode} onCancel={onCancelLookup} />
   );
@@ -68,7 +72,7 @@ export function BarcodeControls({
       />
       <DividedList>
         {pendingRow}
-        {scans.slice(0, VISIBLE_ROW_COUNT - (pendingRow ? 1 : 0)).map((scan) => (
+        {scans.slice(0, rowCount - (pendingRow ? 1 : 0)).map((scan) => (
           <RecentScanRow key={getScanKey(scan)} scan={scan} onPress={() => onOpenScan(scan)} />
         ))}
       </DividedList>

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { CameraView } from 'expo-camera';
 import { BarcodeIcon } from 'phosphor-react-native/src/icons/Barcode';
+import { CameraIcon } from 'phosphor-react-native/src/icons/Camera';
 import { ImagesIcon } from 'phosphor-react-native/src/icons/Images';
 import { KeyboardIcon } from 'phosphor-react-native/src/icons/Keyboard';
 import type { RefObject } from 'react';
@@ -67,7 +68,11 @@ export function IngredientsControls({
             style={styles.shutterRing}
           >
             <View style={styles.shutter}>
-              {isCapturing && <ActivityIndicator aria-hidden color={colors.onDark} />}
+              {isCapturing ? (
+                <ActivityIndicator aria-hidden color={colors.onDark} />
+              ) : (
+                <CameraIcon size={26} color={colors.onDark} />
+              )}
             </View>
           </Pressable>
         )}
@@ -95,7 +100,7 @@ function SideButton({ icon, label, ...props }: Required<Action> & { disabled: bo
 
 const styles = StyleSheet.create({
   target: { alignItems: 'center' },
-  controls: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingTop: spacing.xs },
+  controls: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingTop: spacing.sm },
   sideButton: { flex: 1, alignItems: 'center', gap: 6 },
   shutterRing: {
     padding: spacing.xs,
@@ -106,6 +111,7 @@ const styles = StyleSheet.create({
   shutter: {
     width: 64,
     height: 64,
+    alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.capsule,
     backgroundColor: colors.accentFill,

@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useEffect } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
@@ -7,6 +8,7 @@ import { Button } from '@/components/ui/Button';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { Sheet } from '@/components/ui/Sheet';
 import { manualEntryCopy as copy } from '@/copy/scan';
+import { motion } from '@/theme/motion';
 
 const formSchema = z.object({ barcode: barcodeSchema });
 
@@ -18,10 +20,17 @@ interface ManualEntrySheetProps {
 
 /** The form outlives the sheet, so closing it by accident keeps the typed digits. */
 export function ManualEntrySheet({ visible, onSubmit, onClose }: ManualEntrySheetProps) {
-  const { control, handleSubmit, reset } = useForm({
+  const { control, handleSubmit, reset, setFocus } = useForm({
     resolver: zodResolver(formSchema),
     defaultValues: { barcode: '' },
   });
+
+  // The field takes focus once the sheet has slid into view.
+  useEffect(() => {
+    if (!visible) return;
+    const timer = setTimeout(() => setFocus('barcode'), motion.transitionDurationMs);
+    return () => clearTimeout(timer);
+  }, [visible, setFocus]);
 
   const submitForm = handleSubmit(({ barcode }) => {
     onSubmit(barcode);
@@ -37,7 +46,6 @@ export function ManualEntrySheet({ visible, onSubmit, onClose }: ManualEntryShee
         placeholder={copy.placeholder}
         hint={copy.hint}
         inputMode="numeric"
-        autoFocus
         submitBehavior="submit"
         onSubmitEditing={() => submitForm()}
       />

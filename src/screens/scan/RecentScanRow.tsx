@@ -44,6 +44,7 @@ export function RecentScanRow({ scan, onPress }: { scan: RecentScan; onPress: ()
     <ListRow
       aria-label={joinLabels(title, subtitle, score?.matchLevel && describeScore(score))}
       title={title}
+      maxTitleLineCount={2}
       subtitle={subtitle}
       leading={
         scan.status === 'found' ? (

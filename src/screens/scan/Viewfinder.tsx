@@ -73,5 +73,10 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: radii.tile,
     borderColor: colors.viewfinder,
   },
-  hint: { paddingHorizontal: 14, paddingVertical: spacing.sm, borderRadius: radii.tile },
+  hint: {
+    paddingHorizontal: 14,
+    paddingVertical: spacing.sm,
+    borderRadius: radii.tile,
+    backgroundColor: colors.darkRaised,
+  },
 });
