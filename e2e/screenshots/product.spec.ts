@@ -44,6 +44,8 @@ test('a great match', async ({ app, page }) => {
   await tapButton(page, /Not recognized$/);
   await saveScreenshot(page, 'product-ingredient-unknown');
   await closeSheet(page);
+  await scrollToHeading(page, 'What members say');
+  await saveScreenshot(page, 'product-reviews');
 
   await tapButton(page, 'Back');
   await openProduct(page, getSampleProduct('longName'));
@@ -52,8 +54,11 @@ test('a great match', async ({ app, page }) => {
   await tapButton(page, 'Add to Compare');
   await expect(page.getByRole('button', { name: /^Compare 1/ })).toBeVisible();
   await saveScreenshot(page, 'product-saved');
-  await scrollToHeading(page, 'What members say');
-  await saveScreenshot(page, 'product-end');
+
+  await tapButton(page, /^Compare 1/);
+  await page.getByRole('button', { name: 'Add a second' }).first().tap();
+  await expect(page.getByRole('heading', { name: 'From the catalog' })).toBeVisible();
+  await saveScreenshot(page, 'product-picker');
 });
 
 test('an avoided product and the scoring rules', async ({ app, page }) => {
@@ -66,7 +71,6 @@ test('an avoided product and the scoring rules', async ({ app, page }) => {
 
   await tapButton(page, 'See 3 better matches');
   await expect(page.getByRole('heading', { name: 'Better matches for you' })).toBeInViewport();
-  await scrollToHeading(page, 'Better matches for you');
   await saveScreenshot(page, 'product-better-matches');
   await tapButton(page, /^Sodium Laureth Sulfate/);
   await saveScreenshot(page, 'product-ingredient-avoided');

@@ -24,7 +24,7 @@ export const scoreCopy = {
 
 export const unscoredMessages: Record<UnscoredReason, string> = {
   'ingredients-unknown': 'We don’t have this product’s ingredient list yet, and we never guess.',
-  'incomplete-label': 'We could read too little of this ingredient list to give it a fair score.',
+  'incomplete-label': 'We recognize too little of this ingredient list to give it a fair score.',
   'chemical-treatment':
     'Dyes, bleaches, perms and relaxers change hair in ways that a score can’t capture. Follow the directions on the box.',
 };

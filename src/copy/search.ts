@@ -28,8 +28,8 @@ export const searchCopy = {
   offline: {
     title: 'You’re offline',
     message: 'Search needs a connection. We’ll try again as soon as you’re back.',
-    openFavorites: 'Browse your favorites',
   },
+  openFavorites: 'Browse your favorites',
 };
 
 export const searchFiltersCopy = {

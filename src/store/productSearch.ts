@@ -1,6 +1,7 @@
 import { keepPreviousData, useInfiniteQuery, type InfiniteData } from '@tanstack/react-query';
 
 import { unwrapData } from '@/api/client';
+import { mergePageItems } from '@/api/pages';
 import type { ProductCategory, ProductPage } from '@/api/schema';
 import { useAppContext } from '@/AppProvider';
 
@@ -31,11 +32,9 @@ export function useProductSearch(queryText: string, filters: SearchFilters = {})
 
 export type ProductSearch = ReturnType<typeof useProductSearch>;
 
-/** A product that is published between two requests shifts the offsets, which repeats a row. */
 function mergePages({ pages }: InfiniteData<ProductPage>) {
-  const productsById = new Map(pages.flatMap(({ items }) => items).map((item) => [item.id, item]));
   return {
-    products: [...productsById.values()],
+    products: mergePageItems(pages),
     isFuzzyMatch: pages.some((page) => page.isFuzzyMatch),
     pageCount: pages.length,
   };

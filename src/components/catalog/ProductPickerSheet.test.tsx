@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createTestContext } from '@test/createTestContext';
+import { createFavorite, createFavoriteRoutes } from '@test/factories/favorites';
 import { createProductPage } from '@test/factories/productPages';
 import { createProduct } from '@test/factories/products';
 import { renderWithApp } from '@test/renderWithApp';
@@ -13,7 +14,7 @@ const GEL = createProduct({ name: 'Flaxseed Gel' });
 async function renderPicker({ isOnline = true, addedProductIds = [] as string[] } = {}) {
   const context = await createTestContext({
     routes: {
-      'GET /favorites': () => [{ product: FAVORITE, note: '', createdAt: FAVORITE.updatedAt }],
+      ...createFavoriteRoutes([createFavorite(FAVORITE)]),
       'GET /products': ({ query }) =>
         createProductPage(
           [FAVORITE, GEL].filter(({ name }) => name.includes(query.get('q') ?? '')),

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { NetworkError } from '@/api/errors';
+import type { Action } from '@/components/ui/action';
 import { ErrorState } from '@/components/ui/ErrorState';
 import { LoadErrorState } from '@/components/ui/LoadErrorState';
 import { Skeleton, SkeletonGroup } from '@/components/ui/Skeleton';
@@ -12,7 +13,7 @@ export interface LoadingStateProps {
   /** Defaults to the shape of a detail screen or a form. */
   skeleton?: ReactNode;
   /** Replaces the general wording of a network error. */
-  offlineCopy?: { title: string; message: string };
+  offlineCopy?: { title: string; message: string; secondaryAction?: Action };
 }
 
 /** Replaces content that has not loaded: its skeleton, or its `error` with a retry button. */

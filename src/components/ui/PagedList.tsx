@@ -1,13 +1,14 @@
-import { FlashList } from '@shopify/flash-list';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
-import type { ComponentType, ReactElement, ReactNode } from 'react';
+import type { ComponentType, ReactElement, ReactNode, Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { loadNextPage } from '@/api/pages';
 import { useSyncRefreshControl } from '@/components/account/useSyncRefreshControl';
 import { LoadingState, type LoadingStateProps } from '@/components/ui/LoadingState';
 import { RetryNotice } from '@/components/ui/RetryNotice';
+import { Text } from '@/components/ui/Text';
 import { useContentInsets } from '@/components/ui/useContentInsets';
+import { useNextPageLoader } from '@/components/ui/useNextPageLoader';
 import { spacing } from '@/theme/layout';
 
 interface PagedListProps<TItem> extends Pick<LoadingStateProps, 'offlineCopy'> {
@@ -18,6 +19,9 @@ interface PagedListProps<TItem> extends Pick<LoadingStateProps, 'offlineCopy'> {
   emptyState: ReactElement;
   nextPageErrorTitle: string;
   header?: ReactNode;
+  /** A line under the last page, such as the number of items. */
+  endText?: string;
+  ref?: Ref<FlashListRef<TItem>>;
   hasFooter?: boolean;
   testID?: string;
 }
@@ -32,11 +36,14 @@ export function PagedList<TItem extends { id: string }>({
   nextPageErrorTitle,
   offlineCopy,
   header,
+  endText,
+  ref,
   hasFooter,
   testID,
 }: PagedListProps<TItem>) {
   const contentInsets = useContentInsets({ hasFooter });
   const refreshControl = useSyncRefreshControl();
+  const loadNextPage = useNextPageLoader(query);
   const { error, refetch, fetchNextPage, isPlaceholderData } = query;
 
   function renderEmptyList() {
@@ -48,21 +55,32 @@ export function PagedList<TItem extends { id: string }>({
   }
 
   function renderFooter() {
-    if (query.isFetchNextPageError && !query.isFetching) {
-      return <RetryNotice title={nextPageErrorTitle} error={error} onRetry={fetchNextPage} />;
+    if (!items?.length) return null;
+    if (query.hasNextPage) {
+      return query.isError && !query.isFetching ? (
+        <RetryNotice title={nextPageErrorTitle} error={error} onRetry={fetchNextPage} />
+      ) : (
+        <Skeleton rowCount={1} />
+      );
     }
-    return query.hasNextPage ? <Skeleton rowCount={1} /> : null;
+    if (!endText || isPlaceholderData) return null;
+    return (
+      <Text variant="caption" color="secondary" align="center">
+        {endText}
+      </Text>
+    );
   }
 
   return (
     <FlashList
+      ref={ref}
       testID={testID}
       data={items}
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => (
         <View style={[styles.row, isPlaceholderData && styles.outdated]}>{renderItem(item)}</View>
       )}
-      onEndReached={() => loadNextPage(query)}
+      onEndReached={loadNextPage}
       onEndReachedThreshold={1}
       // By default the list follows a visible row to its position in the next query's results.
       maintainVisibleContentPosition={{ disabled: true }}
@@ -70,7 +88,13 @@ export function PagedList<TItem extends { id: string }>({
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={contentInsets}
       refreshControl={refreshControl}
-      ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : null}
+      ListHeaderComponent={
+        <View style={styles.header}>
+          {header}
+          {/* Adds a gap above the first row only when `header` renders something. */}
+          <View />
+        </View>
+      }
       ListEmptyComponent={renderEmptyList()}
       ListFooterComponent={renderFooter()}
     />
@@ -78,7 +102,7 @@ export function PagedList<TItem extends { id: string }>({
 }
 
 const styles = StyleSheet.create({
-  header: { gap: spacing.md, paddingBottom: spacing.md },
+  header: { gap: spacing.md },
   row: { paddingBottom: spacing.md },
   outdated: { opacity: 0.6 },
 });

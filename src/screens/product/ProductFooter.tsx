@@ -7,7 +7,7 @@ import { ScreenFooter } from '@/components/ui/ScreenFooter';
 import { spacing } from '@/theme/layout';
 
 /** The screen width that holds both labels on one line, at the default text size. */
-const MIN_LABELED_WIDTH = 350;
+const MIN_LABELED_WIDTH = 360;
 
 export function ProductFooter({ product }: { product: ProductSummary }) {
   const { width, fontScale } = useWindowDimensions();

@@ -6,10 +6,12 @@ import {
   restartContext,
   type TestContextOptions,
 } from '@test/createTestContext';
+import { createFavorite, createFavoriteRoutes } from '@test/factories/favorites';
 import { createIngredients, createLabel } from '@test/factories/labels';
 import { createProduct } from '@test/factories/products';
 import { createProfile } from '@test/factories/users';
 import { createErrorResponse } from '@test/fakeApi';
+import { createReviewRoutes } from '@test/fakeApi/reviews';
 import { renderScreen } from '@test/renderWithApp';
 
 import { ProductScreen } from './ProductScreen';
@@ -20,7 +22,7 @@ const ALTERNATIVES_ROUTE = 'GET /products/{productId}/alternatives';
 function createContext(product: Product, { routes, ...options }: TestContextOptions = {}) {
   return createTestContext({
     products: [product],
-    routes: { [ALTERNATIVES_ROUTE]: () => [], ...routes },
+    routes: { [ALTERNATIVES_ROUTE]: () => [], ...createReviewRoutes(), ...routes },
     ...options,
   });
 }
@@ -79,6 +81,15 @@ test('shows the share of reviewers who would buy again', async () => {
   await renderProduct(createProduct({ reviewCount: 3, ratingAvg: 4, rebuyCount: 2 }));
 
   expect(screen.getByText('· 67% would buy again')).toBeOnTheScreen();
+});
+
+test('opens the reviews from the rating', async () => {
+  const product = createProduct({ reviewCount: 3, ratingAvg: 4 });
+  const { onNavigate } = await renderProduct(product);
+
+  await fireEvent.press(screen.getByRole('button', { name: /^Rated 4.0 in 3 reviews/ }));
+
+  expect(onNavigate).toHaveBeenCalledWith('Reviews', { productId: product.id });
 });
 
 describe('"Score its ingredients"', () => {
@@ -164,7 +175,7 @@ describe('loading the product', () => {
   test('scores a favorite from its summary when it is offline and not cached', async () => {
     const product = createProduct();
     const context = await createContext(product, {
-      routes: { 'GET /favorites': () => [{ product, note: '', createdAt: product.updatedAt }] },
+      routes: createFavoriteRoutes([createFavorite(product)]),
     });
     context.setOnline(false);
 

@@ -1,10 +1,9 @@
 import { MagnifyingGlassIcon } from 'phosphor-react-native/src/icons/MagnifyingGlass';
 
-import { hasErrorCode, NetworkError } from '@/api/errors';
+import { hasErrorCode } from '@/api/errors';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { ErrorState } from '@/components/ui/ErrorState';
+import { LoadingState } from '@/components/ui/LoadingState';
 import { Screen } from '@/components/ui/Screen';
-import { getErrorMessage } from '@/copy/errors';
 import { productCopy as copy } from '@/copy/product';
 import type { RootScreenProps } from '@/navigation/routes';
 import { useProduct } from '@/store/products';
@@ -61,7 +60,5 @@ function ProductError({ error, onRetry, onSearch }: ProductErrorProps) {
       />
     );
   }
-  if (error instanceof NetworkError)
-    return <ErrorState offline {...copy.offline} onRetry={onRetry} />;
-  return <ErrorState message={getErrorMessage(error)} onRetry={onRetry} />;
+  return <LoadingState error={error} offlineCopy={copy.offline} onRetry={onRetry} />;
 }

@@ -5,40 +5,18 @@ import { FunnelIcon } from 'phosphor-react-native/src/icons/Funnel';
 import { PlusCircleIcon } from 'phosphor-react-native/src/icons/PlusCircle';
 import { StyleSheet } from 'react-native';
 
-import { hasErrorCode, NetworkError } from '@/api/errors';
 import { useMemberAction } from '@/components/account/useMemberAction';
-import { ProductListSkeleton } from '@/components/product/ProductCard';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { ErrorState } from '@/components/ui/ErrorState';
 import { FadeIn } from '@/components/ui/FadeIn';
 import { FeatureCard } from '@/components/ui/FeatureCard';
 import { ListCard } from '@/components/ui/ListCard';
 import { ListRow } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
-import { getErrorMessage } from '@/copy/errors';
 import { searchCopy as copy } from '@/copy/search';
 import { parseBarcode } from '@/domain/barcode';
-import { useAuth } from '@/store/auth';
-import type { ProductSearch } from '@/store/productSearch';
 import { spacing } from '@/theme/layout';
 
-interface EmptyResultsProps {
-  search: ProductSearch;
-  queryText: string;
-  hasFilters: boolean;
-  onResetFilters: () => void;
-}
-
-/** What the list shows without rows: loading, an error, or no match. */
-export function EmptyResults({ search, queryText, hasFilters, onResetFilters }: EmptyResultsProps) {
-  // A first profile can still be on its way to the server. The search restarts when it arrives.
-  const isAwaitingProfile = hasErrorCode(search.error, 'profile-required');
-  if (search.isPending || isAwaitingProfile) return <ProductListSkeleton rowCount={5} />;
-  if (search.isLoadingError) {
-    return <SearchError error={search.error} onRetry={() => void search.refetch()} />;
-  }
-  if (!hasFilters) return <NoMatch queryText={queryText} />;
-
+export function NoFilteredMatch({ onResetFilters }: { onResetFilters: () => void }) {
   const { title, message, reset } = copy.noFilteredMatch;
   return (
     <EmptyState
@@ -50,31 +28,8 @@ export function EmptyResults({ search, queryText, hasFilters, onResetFilters }: 
   );
 }
 
-function SearchError({ error, onRetry }: { error: Error; onRetry: () => void }) {
-  const { navigate } = useNavigation();
-  const isMember = useAuth().status === 'member';
-  if (!(error instanceof NetworkError)) {
-    return <ErrorState message={getErrorMessage(error)} onRetry={onRetry} />;
-  }
-
-  const { title, message, openFavorites } = copy.offline;
-  const favoritesAction = {
-    label: openFavorites,
-    onPress: () =>
-      navigate('Tabs', { screen: 'MeTab', params: { screen: 'Favorites', initial: false } }),
-  };
-  return (
-    <ErrorState
-      offline
-      title={title}
-      message={message}
-      onRetry={onRetry}
-      secondaryAction={isMember ? favoritesAction : undefined}
-    />
-  );
-}
-
-function NoMatch({ queryText }: { queryText: string }) {
+/** More compact than an EmptyState, so that its actions stay above an open keyboard. */
+export function NoMatch({ queryText }: { queryText: string }) {
   const { navigate } = useNavigation();
   const { overline, title, emphasis, message, scan, score, submit } = copy.noMatch;
   const parsedQuery = parseBarcode(queryText);
