@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto';
 
-import type { Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 
 import type { OwnReview, ReviewInput } from '@/api/schema';
 
 import { readData, type Account } from './accounts';
-import { getButton, getField, getSheetButton } from './accountSteps';
+import { getButton, getField, getSheetButton, openFromMe } from './accountSteps';
 import { openProduct } from './products';
 import { getSampleProduct } from './sampleData';
 
@@ -41,6 +41,11 @@ export async function openReviews(page: Page, productKey: string) {
   await page.getByRole('heading', { name: 'Reviews', exact: true }).waitFor();
 }
 
+export async function openReportedReviews(page: Page) {
+  await openFromMe(page, /^Editor queue/);
+  await page.getByText('Reports', { exact: true }).tap();
+}
+
 export function getReviewCard(page: Page, text: string) {
   return page.getByTestId('review').filter({ hasText: text, visible: true });
 }
@@ -59,4 +64,11 @@ export async function fillReviewForm(page: Page, text: string) {
   await page.getByRole('radio', { name: '4 stars' }).tap();
   await page.getByRole('radio', { name: 'Yes' }).tap();
   await getField(page, 'Your review').fill(text);
+}
+
+export async function scrollToTop(locator: Locator, topMargin: number) {
+  await locator.evaluate((element: HTMLElement, margin) => {
+    element.style.scrollMarginTop = `${margin}px`;
+    element.scrollIntoView();
+  }, topMargin);
 }

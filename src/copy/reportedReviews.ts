@@ -9,10 +9,18 @@ export const reportedReviewsCopy = {
   statusLabels: { visible: 'Still visible', hidden: 'Hidden until you decide' },
   hide: 'Hide review',
   dismiss: 'Dismiss',
-  hideSheet: {
-    title: 'Hide this review?',
-    message: 'Only its author will see it, and it won’t count in the rating. This can’t be undone.',
-    confirmLabel: 'Hide it',
+  confirmations: {
+    hide: {
+      title: 'Hide this review?',
+      message:
+        'Only its author will see it, and it won’t count in the rating. This can’t be undone.',
+      confirmLabel: 'Hide it',
+    },
+    dismiss: {
+      title: 'Dismiss the reports?',
+      message: 'Everyone will see this review, and the reports so far will stop counting.',
+      confirmLabel: 'Dismiss reports',
+    },
   },
   decisionMessages: { hide: 'Review hidden', dismiss: 'Reports dismissed. The review is visible.' },
   offline: 'You’re offline. Decisions need a connection.',

@@ -26,13 +26,13 @@ export const reviewFeedbackCopy = {
 
 export const blockedMembersCopy = {
   title: 'Blocked members',
-  subtitle: 'You don’t see their reviews, and they aren’t told.',
+  subtitle: 'Their reviews are hidden from you. They aren’t told that you blocked them.',
   unblock: 'Unblock',
   describeUnblock: (name: string) => `Unblock ${name}`,
   formatUnblocked: (name: string) => `Unblocked ${name}`,
   empty: {
     title: 'No one is blocked',
     emphasis: 'No one',
-    message: 'To stop seeing someone’s reviews, block them from the menu on any review of theirs.',
+    message: 'To hide someone’s reviews, block them from a review’s menu.',
   },
 };

@@ -23,9 +23,9 @@ export const reviewFormCopy = {
   photoHint: 'Show your results, if you like. Anyone can see review photos.',
   showHairType: 'Show my hair type',
   describeVisibility: (name: string) =>
-    `Your review is public, under the name ${name}. Keep it honest and kind.`,
+    `Your review is public, under the name ${name}.\nPlease keep it honest and kind.`,
   saved: 'Review saved. Thank you!',
-  queued: 'Review saved. It will post when you’re back online.',
+  queued: 'Saved. It will post once you’re online.',
   delete: 'Delete review',
   deleteSheet: {
     title: 'Delete your review?',

@@ -28,7 +28,7 @@ export const reviewsCopy = {
   loadFailed: 'Reviews didn’t load',
   nextPageFailed: 'More reviews didn’t load',
   offline: 'Reviews will load when you’re back online.',
-  cachedReviews: 'You’re offline. These are the reviews we last loaded.',
+  cachedReviews: 'You’re offline. Showing earlier reviews.',
   empty: {
     title: 'Be the first to review',
     emphasis: 'first',

@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 import { z } from 'zod';
 import { useStore } from 'zustand';
 
@@ -109,6 +109,14 @@ function findReview(entries: CollectionEntries<OwnReview>, productId: string) {
   return Array.from(entries.values()).find(
     (entry) => entry.record.product.id === productId && !isRefusedDuplicate(entry),
   )?.record;
+}
+
+/** Refreshes on mount: votes, reports and other devices change reviews while the app is open. */
+export function useOwnReviewsRefresh() {
+  const { refreshReviews } = useStores().ownReviews;
+  useEffect(() => {
+    void refreshReviews();
+  }, [refreshReviews]);
 }
 
 /** Returns the review that the member would edit for the product. */

@@ -1,13 +1,9 @@
-import {
-  keepPreviousData,
-  useInfiniteQuery,
-  useQuery,
-  type InfiniteData,
-} from '@tanstack/react-query';
+import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
 
 import { unwrapData } from '@/api/client';
+import { mergePageItems } from '@/api/pages';
 import type { CurlPattern, Porosity, Review, ReviewSort } from '@/api/schema';
 import { useAppContext, useStores } from '@/AppProvider';
 
@@ -44,16 +40,9 @@ export function useProductReviews(productId: string, options: ReviewListOptions)
     initialPageParam: 0,
     getNextPageParam: (lastPage) => lastPage.nextOffset,
     placeholderData: keepPreviousData,
-    select: mergeReviewPages,
+    select: ({ pages }) => mergePageItems(pages),
   });
   return { query, reviews: useFilteredReviews(query.data) };
-}
-
-/** A review that is posted between two requests shifts the offsets, which repeats a row. */
-export function mergeReviewPages<TReview extends { id: string }>({
-  pages,
-}: InfiniteData<{ items: TReview[] }>): TReview[] {
-  return [...new Map(pages.flatMap(({ items }) => items).map((item) => [item.id, item])).values()];
 }
 
 /** Omits what the member wrote, reported or blocked, whether or not the server has it yet. */

@@ -1,11 +1,12 @@
 import { useInfiniteQuery, useMutation } from '@tanstack/react-query';
 
 import { unwrapData } from '@/api/client';
+import { mergePageItems } from '@/api/pages';
 import { restartQueries } from '@/api/queryClient';
 import type { ReportedReview } from '@/api/schema';
 import { useAppContext } from '@/AppProvider';
 
-import { getReviewsQueryKey, mergeReviewPages } from './productReviews';
+import { getReviewsQueryKey } from './productReviews';
 import { getProductQueryKey } from './products';
 
 const QUERY_KEY = ['editor', 'reviews'];
@@ -23,7 +24,7 @@ export function useReportedReviews() {
       unwrapData(api.GET('/editor/reviews', { params: { query: { offset } }, signal })),
     initialPageParam: 0,
     getNextPageParam: (lastPage) => lastPage.nextOffset,
-    select: (data) => ({ reviews: mergeReviewPages(data), totalCount: data.pages[0]?.totalCount }),
+    select: ({ pages }) => ({ reviews: mergePageItems(pages), totalCount: pages[0]?.totalCount }),
   });
 }
 

@@ -1,10 +1,8 @@
 """Adds sample reviews, helpful votes and reports to the sample catalog."""
 
-import secrets
 from collections.abc import Sequence
 from random import Random
 
-from passlib.hash import bcrypt_sha256
 from sqlalchemy import insert, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -24,11 +22,14 @@ from dev.seed.review_generator import (
     generate_review,
     generate_reviewer,
 )
+from dev.seed.review_photos import seed_review_photos
 
 RANDOM_SEED = 7
 REVIEWER_COUNT = 80
 MEMBER_REVIEW_COUNT = 3
 REVIEW_COUNT_CHOICES = (0, 1, 1, 2, 2, 2, 3, 3, 4, 9)
+VOTE_RATE = 1 / 12
+"""A review's mean vote count, as a fraction of its product's review count."""
 MIN_VOTED_REVIEW_COUNT = 9
 """Only products with this many reviews get votes, which keeps the seed quick."""
 
@@ -57,16 +58,17 @@ REPORT_REASONS_BY_TEXT = {
 async def seed_reviews(session: AsyncSession, member: UserRow) -> None:
     random = Random(RANDOM_SEED)
     reviewers = [generate_reviewer(random, number) for number in range(1, REVIEWER_COUNT + 1)]
-    await insert_reviewers(session, reviewers)
+    await insert_reviewers(session, reviewers, member.password_hash)
     products = await _plan_product_ratings(session, random)
 
     reviews: list[ColumnValues] = []
     votes: list[ColumnValues] = []
     for product in products:
+        mean_vote_count = product.review_count * VOTE_RATE
         for author in random.sample(reviewers, product.review_count):
             reviews.append(generate_review(random, product, author))
             if product.review_count >= MIN_VOTED_REVIEW_COUNT:
-                votes += _generate_votes(random, reviews[-1], reviewers, product.review_count / 12)
+                votes += _generate_votes(random, reviews[-1], reviewers, mean_vote_count)
 
     member_author = Reviewer(
         member.id, member.display_name, SAMPLE_PROFILE.curl_pattern, SAMPLE_PROFILE.porosity
@@ -80,11 +82,12 @@ async def seed_reviews(session: AsyncSession, member: UserRow) -> None:
     await insert_rows(session, HelpfulVoteRow, votes)
     await update_helpful_counts(session, {vote["review_id"] for vote in votes})
     await update_product_ratings(session, {review["product_id"] for review in reviews})
+    await seed_review_photos(session)
 
 
-async def insert_reviewers(session: AsyncSession, reviewers: Sequence[Reviewer]) -> None:
-    # The password is discarded, so no one can sign in as a reviewer.
-    password_hash = bcrypt_sha256.using(rounds=4).hash(secrets.token_urlsafe())
+async def insert_reviewers(
+    session: AsyncSession, reviewers: Sequence[Reviewer], password_hash: str
+) -> None:
     users = [
         {
             "id": reviewer.id,

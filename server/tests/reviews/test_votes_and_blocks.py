@@ -2,7 +2,9 @@ from uuid import uuid4
 
 import pytest
 
+from tests.factories.accounts import delete_account
 from tests.factories.reviews import (
+    create_review,
     get_own_review,
     get_product_rating,
     list_reviews,
@@ -72,6 +74,13 @@ async def test_feedback_on_an_absent_review_is_not_found(member_client, send_fee
 
 async def test_block_hides_the_authors_reviews(blocking_client, product):
     assert await list_reviews(blocking_client, product) == []
+
+
+async def test_block_keeps_the_reviews_of_former_members(blocking_client, editor_client, product):
+    await create_review(editor_client, product)
+    await delete_account(editor_client, delete_reviews=False)
+
+    assert [review["author"] for review in await list_reviews(blocking_client, product)] == [None]
 
 
 async def test_block_does_not_affect_other_readers(blocking_client, editor_client, product):

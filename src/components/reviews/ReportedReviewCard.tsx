@@ -22,23 +22,13 @@ import { ReviewedProductRow } from './ReviewedProductRow';
 interface ReportedReviewCardProps {
   review: ReportedReview;
   today: CalendarDate;
-  /** The decision in flight, on this review or another. */
-  pendingDecision: ReviewDecision | undefined;
-  onDismiss: () => void;
-  onHide: () => void;
+  onDecide: (decision: ReviewDecision) => void;
 }
 
-export function ReportedReviewCard({
-  review,
-  today,
-  pendingDecision,
-  onDismiss,
-  onHide,
-}: ReportedReviewCardProps) {
+export function ReportedReviewCard({ review, today, onDecide }: ReportedReviewCardProps) {
   const openProduct = useOpenProduct();
   const { product, reasons, status } = review;
   const reportCount = reasons.reduce((total, reason) => total + reason.reportCount, 0);
-  const pendingAction = pendingDecision?.review.id === review.id && pendingDecision.action;
 
   return (
     <Card testID="reported-review">
@@ -66,17 +56,9 @@ export function ReportedReviewCard({
           compact
           variant="secondary"
           label={copy.dismiss}
-          disabled={pendingDecision !== undefined}
-          loading={pendingAction === 'dismiss'}
-          onPress={onDismiss}
+          onPress={() => onDecide({ review, action: 'dismiss' })}
         />
-        <Button
-          compact
-          label={copy.hide}
-          disabled={pendingDecision !== undefined}
-          loading={pendingAction === 'hide'}
-          onPress={onHide}
-        />
+        <Button compact label={copy.hide} onPress={() => onDecide({ review, action: 'hide' })} />
       </ButtonRow>
     </Card>
   );

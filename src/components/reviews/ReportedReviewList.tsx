@@ -1,14 +1,16 @@
+import { EyeIcon } from 'phosphor-react-native/src/icons/Eye';
 import { EyeSlashIcon } from 'phosphor-react-native/src/icons/EyeSlash';
 import { FlagIcon } from 'phosphor-react-native/src/icons/Flag';
 import { useState } from 'react';
 
-import type { ReportedReview } from '@/api/schema';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Notice } from '@/components/ui/Notice';
+import { PagedList } from '@/components/ui/PagedList';
 import { useErrorToast } from '@/components/ui/useErrorToast';
 import { useToast } from '@/components/ui/useToast';
 import { reportedReviewsCopy as copy } from '@/copy/reportedReviews';
+import { reviewsCopy } from '@/copy/reviews';
 import {
   useReportedReviews,
   useReviewDecision,
@@ -17,8 +19,8 @@ import {
 import { useIsOnline } from '@/store/syncStatus';
 import { useToday } from '@/store/today';
 
-import { PagedReviewList } from './PagedReviewList';
 import { ReportedReviewCard } from './ReportedReviewCard';
+import { ReviewListSkeleton } from './ReviewSkeletons';
 
 /** The editor queue's reported reviews. It fills a Screen whose body is `list`. */
 export function ReportedReviewList() {
@@ -27,43 +29,41 @@ export function ReportedReviewList() {
   const showToast = useToast();
   const showError = useErrorToast();
   const query = useReportedReviews();
-  const decision = useReviewDecision();
-  const [reviewToHide, setReviewToHide] = useState<ReportedReview | null>(null);
+  const { mutate, isPending } = useReviewDecision();
+  const [decision, setDecision] = useState<ReviewDecision | null>(null);
+  const closeSheet = () => setDecision(null);
 
-  function sendDecision(review: ReportedReview, action: ReviewDecision['action']) {
-    const message = copy.decisionMessages[action];
-    setReviewToHide(null);
-    decision.mutate(
-      { review, action },
-      { onSuccess: () => showToast({ variant: 'success', message }), onError: showError },
-    );
+  function sendDecision(confirmedDecision: ReviewDecision) {
+    const message = copy.decisionMessages[confirmedDecision.action];
+    mutate(confirmedDecision, {
+      onSuccess: () => showToast({ variant: 'success', message }),
+      onError: showError,
+      onSettled: closeSheet,
+    });
   }
 
   return (
     <>
-      <PagedReviewList
+      <PagedList
         query={query}
-        reviews={query.data?.reviews ?? []}
+        items={query.data?.reviews}
         header={!isOnline && query.data && <Notice variant="offline" message={copy.offline} />}
         emptyState={<EmptyState {...copy.empty} icon={FlagIcon} />}
-        renderReview={(review) => (
-          <ReportedReviewCard
-            review={review}
-            today={today}
-            pendingDecision={decision.isPending ? decision.variables : undefined}
-            onDismiss={() => sendDecision(review, 'dismiss')}
-            onHide={() => setReviewToHide(review)}
-          />
+        Skeleton={ReviewListSkeleton}
+        nextPageErrorTitle={reviewsCopy.nextPageFailed}
+        renderItem={(review) => (
+          <ReportedReviewCard review={review} today={today} onDecide={setDecision} />
         )}
       />
-      {reviewToHide && (
+      {decision && (
         <ConfirmSheet
-          {...copy.hideSheet}
+          {...copy.confirmations[decision.action]}
           visible
-          destructive
-          icon={EyeSlashIcon}
-          onConfirm={() => sendDecision(reviewToHide, 'hide')}
-          onClose={() => setReviewToHide(null)}
+          destructive={decision.action === 'hide'}
+          icon={decision.action === 'hide' ? EyeSlashIcon : EyeIcon}
+          loading={isPending}
+          onConfirm={() => sendDecision(decision)}
+          onClose={closeSheet}
         />
       )}
     </>

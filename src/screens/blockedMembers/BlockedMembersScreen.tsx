@@ -8,7 +8,7 @@ import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ListCard } from '@/components/ui/ListCard';
 import { ListRow } from '@/components/ui/ListRow';
-import { LoadErrorState } from '@/components/ui/LoadErrorState';
+import { LoadingState } from '@/components/ui/LoadingState';
 import { Screen } from '@/components/ui/Screen';
 import { Skeleton, SkeletonGroup } from '@/components/ui/Skeleton';
 import { useErrorToast } from '@/components/ui/useErrorToast';
@@ -35,12 +35,12 @@ export function BlockedMembersScreen({ navigation }: RootScreenProps<'BlockedMem
 
   function renderFallback() {
     if (isLoaded) return <EmptyState {...copy.empty} icon={ProhibitIcon} />;
-    if (fetchError) return <LoadErrorState error={fetchError} onRetry={refreshRecords} />;
-    return (
+    const skeleton = (
       <SkeletonGroup>
         <Skeleton height={140} radius={radii.card} />
       </SkeletonGroup>
     );
+    return <LoadingState error={fetchError} onRetry={refreshRecords} skeleton={skeleton} />;
   }
 
   return (

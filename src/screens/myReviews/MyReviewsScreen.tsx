@@ -1,14 +1,14 @@
 import { StarIcon } from 'phosphor-react-native/src/icons/Star';
-import { useEffect } from 'react';
 import { useStore } from 'zustand';
 
 import { useStores } from '@/AppProvider';
 import { ReviewListSkeleton } from '@/components/reviews/ReviewSkeletons';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { LoadErrorState } from '@/components/ui/LoadErrorState';
+import { LoadingState } from '@/components/ui/LoadingState';
 import { Screen } from '@/components/ui/Screen';
 import { myReviewsCopy as copy } from '@/copy/ownReviews';
 import type { RootScreenProps } from '@/navigation/routes';
+import { useOwnReviewsRefresh } from '@/store/ownReviews';
 
 import { OwnReviewList } from './OwnReviewList';
 
@@ -16,11 +16,7 @@ export function MyReviewsScreen({ navigation }: RootScreenProps<'MyReviews'>) {
   const { state, refreshReviews } = useStores().ownReviews;
   const { records, isLoaded, fetchError } = useStore(state);
   const hasReviews = records.length > 0;
-
-  // Other members' votes and reports change the reviews while the app is open.
-  useEffect(() => {
-    void refreshReviews();
-  }, [refreshReviews]);
+  useOwnReviewsRefresh();
 
   function renderContent() {
     if (hasReviews) return <OwnReviewList />;
@@ -29,8 +25,8 @@ export function MyReviewsScreen({ navigation }: RootScreenProps<'MyReviews'>) {
       const action = { label: copy.findProduct, onPress };
       return <EmptyState {...copy.empty} icon={StarIcon} action={action} />;
     }
-    if (fetchError) return <LoadErrorState error={fetchError} onRetry={refreshReviews} />;
-    return <ReviewListSkeleton rowCount={3} />;
+    const skeleton = <ReviewListSkeleton rowCount={3} />;
+    return <LoadingState error={fetchError} onRetry={refreshReviews} skeleton={skeleton} />;
   }
 
   return (

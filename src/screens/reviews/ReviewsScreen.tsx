@@ -3,19 +3,19 @@ import { useState } from 'react';
 
 import type { ReviewSort } from '@/api/schema';
 import { OwnReviewCard } from '@/components/reviews/OwnReviewCard';
-import { PagedReviewList } from '@/components/reviews/PagedReviewList';
 import { RatingSummaryCard } from '@/components/reviews/RatingSummaryCard';
 import { ReviewCard } from '@/components/reviews/ReviewCard';
-import { RatingSummarySkeleton } from '@/components/reviews/ReviewSkeletons';
+import { RatingSummarySkeleton, ReviewListSkeleton } from '@/components/reviews/ReviewSkeletons';
 import { useReviewActions } from '@/components/reviews/useReviewActions';
 import { WriteReviewButton } from '@/components/reviews/WriteReviewButton';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Notice } from '@/components/ui/Notice';
+import { PagedList } from '@/components/ui/PagedList';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenTitle } from '@/components/ui/ScreenTitle';
 import { reviewsCopy as copy } from '@/copy/reviews';
 import type { RootScreenProps } from '@/navigation/routes';
-import { useOwnReviewEntries } from '@/store/ownReviews';
+import { useOwnReviewEntries, useOwnReviewsRefresh } from '@/store/ownReviews';
 import { useProductReviews, useReviewSummary } from '@/store/productReviews';
 import { useProduct } from '@/store/products';
 import { useIsOnline } from '@/store/syncStatus';
@@ -36,6 +36,7 @@ export function ReviewsScreen({ navigation, route }: RootScreenProps<'Reviews'>)
   const summary = useReviewSummary(productId);
   const { query, reviews } = useProductReviews(productId, { sort, ...hairFilter.filter });
   const isUnreviewed = summary.data?.reviewCount === 0 && ownEntries.length === 0;
+  useOwnReviewsRefresh();
 
   function renderEmptyState() {
     if (isUnreviewed) return <EmptyState {...copy.empty} icon={StarIcon} />;
@@ -66,13 +67,15 @@ export function ReviewsScreen({ navigation, route }: RootScreenProps<'Reviews'>)
       headerTitle={product?.name}
       footer={<WriteReviewButton productId={productId} variant="primary" />}
     >
-      <PagedReviewList
+      <PagedList
         hasFooter
         query={query}
-        reviews={reviews}
+        items={reviews}
         header={header}
         emptyState={renderEmptyState()}
-        renderReview={(review) => <ReviewCard review={review} today={today} actions={actions} />}
+        Skeleton={ReviewListSkeleton}
+        nextPageErrorTitle={copy.nextPageFailed}
+        renderItem={(review) => <ReviewCard review={review} today={today} actions={actions} />}
       />
       {actions.sheets}
     </Screen>

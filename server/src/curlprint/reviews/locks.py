@@ -1,7 +1,7 @@
 """The row locks that serialize review writes.
 
-Every transaction locks in the order member, product, review, and rows of one table by id, so
-none can deadlock. `key_share=True` is FOR NO KEY UPDATE, which lets other rows reference the row.
+Every transaction locks in the order member, product, review, and rows of one table by id, to
+avoid deadlocks. `key_share=True` is FOR NO KEY UPDATE, which lets other rows reference the row.
 """
 
 from uuid import UUID
