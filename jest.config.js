@@ -32,6 +32,8 @@ const commonOptions = {
 
 const nativeOptions = {
   ...commonOptions,
+  // d3 ships .mjs files, which the presets' transforms do not match.
+  transform: { '\\.mjs$': 'babel-jest' },
   resolver: 'react-native-reanimated/jest/resolver',
   testEnvironment: '<rootDir>/test/setup/skiaEnvironment.js',
   setupFiles: [
@@ -50,6 +52,7 @@ module.exports = {
     {
       ...commonOptions,
       displayName: 'node',
+      transform: { '\\.(mjs|[jt]sx?)$': 'babel-jest' },
       testMatch: ['**/*.test.ts'],
       testPathIgnorePatterns: ['<rootDir>/src/services/'],
     },

@@ -1,18 +1,28 @@
 import { formatCount } from '@/copy/common';
 import { formatDate, formatDatePattern } from '@/copy/dates';
 import { formatLength } from '@/copy/length';
-import { getMonthStart, getYearStart, type CalendarDate } from '@/domain/calendarDate';
+import {
+  countDaysBetween,
+  getMonthStart,
+  getYearStart,
+  type CalendarDate,
+} from '@/domain/calendarDate';
 import { MIN_PRODUCT_ENTRY_COUNT } from '@/domain/progress/bestDays';
 import type { Growth } from '@/domain/progress/growth';
 import { convertLength, type LengthUnit } from '@/domain/progress/length';
 
+const YEAR_DAY_COUNT = 365;
 const UNIT_NAMES: Record<LengthUnit, string> = { cm: 'cm', in: 'inches' };
 
 export const progressCopy = {
   title: 'Progress',
   addEntry: 'Add entry',
-  formatEntryCount: (count: number) => formatCount(count, 'entry', 'entries'),
+  formatEntryCount,
   offline: 'You’re offline. New entries are kept on this phone and sync later.',
+  describePending: (count: number) =>
+    `You’re offline. ${formatEntryCount(count)} will finish syncing once you’re back.`,
+  describeFailed: (count: number) => `${formatEntryCount(count)} couldn’t finish syncing.`,
+  viewEntry: 'View entry',
   partlyLoaded: 'We couldn’t load your earlier entries yet.',
   loadErrorTitle: 'Your progress didn’t load',
   empty: {
@@ -53,9 +63,9 @@ export const progressCopy = {
     },
     previousEntry: 'Previous entry',
     nextEntry: 'Next entry',
-    viewEntry: 'View entry',
     clear: 'Clear',
   },
+  noGrowth: { title: 'Your growth', subtitle: 'Measure again in a few weeks to see it charted.' },
   bestDays: {
     title: 'On your best days',
     headline: 'These keep showing up.',
@@ -70,19 +80,25 @@ export const progressCopy = {
   },
 };
 
-export function describeGrowth(growth: Growth | null, unit: LengthUnit, today: CalendarDate) {
-  if (!growth) return 'Measure again in a few weeks to see your growth.';
+export function describeGrowth(growth: Growth, unit: LengthUnit, today: CalendarDate) {
   const startDate = formatDate(growth.startDate, today);
   const magnitudeCm = Math.abs(growth.totalCm);
-  if (convertLength(magnitudeCm, unit) === 0) return `Your length is the same as on ${startDate}.`;
+  if (convertLength(magnitudeCm, unit) === 0) return `The same length as on ${startDate}.`;
   const comparative = growth.totalCm > 0 ? 'longer' : 'shorter';
-  return `Your hair is ${formatLength(magnitudeCm, unit)} ${comparative} than on ${startDate}.`;
+  return `${formatLength(magnitudeCm, unit)} ${comparative} than on ${startDate}.`;
 }
 
 /** Formats one of `tickDates` with just enough detail to tell them apart. */
 export function formatTickDate(date: CalendarDate, tickDates: readonly CalendarDate[]): string {
-  if (tickDates.length === 1 || tickDates.some((tick) => tick !== getMonthStart(tick))) {
-    return formatDatePattern(date, 'MMM d');
+  const dayCount = countDaysBetween(tickDates[0] ?? date, tickDates.at(-1) ?? date);
+  if (dayCount >= YEAR_DAY_COUNT) {
+    const areYears = tickDates.every((tick) => tick === getYearStart(tick));
+    return formatDatePattern(date, areYears ? 'yyyy' : 'MMM ’yy');
   }
-  return formatDatePattern(date, date === getYearStart(date) ? 'yyyy' : 'MMM');
+  const areMonths = dayCount > 0 && tickDates.every((tick) => tick === getMonthStart(tick));
+  return formatDatePattern(date, areMonths ? 'MMM' : 'MMM d');
+}
+
+function formatEntryCount(count: number): string {
+  return formatCount(count, 'entry', 'entries');
 }

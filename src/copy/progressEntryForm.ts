@@ -15,7 +15,7 @@ export const progressEntryFormCopy = {
   notePlaceholder: 'What did you try? How did it hold?',
   describeNoteLimit: (limit: number) => `Shorten your note to ${formatNumber(limit)} characters.`,
   addProduct: 'Add a product',
-  addProductHint: 'Optional. Shows what works on your best days',
+  addProductHint: 'Optional. Learn what works for you',
   repeatProducts: 'Same as last time',
   describeProductRemoval: (name: string) => `Remove ${name}`,
   describeProductLimit: (limit: number) =>

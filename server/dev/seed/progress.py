@@ -10,14 +10,11 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from curlprint.auth.models import UserRow
 from curlprint.catalog.models import IS_PUBLISHED, ProductRow
 from curlprint.catalog.schemas import ProductCategory
-from curlprint.media.attachments import reserve_media
 from curlprint.media.schemas import MediaPurpose
-from curlprint.media.service import complete_upload
 from curlprint.progress.schemas import ProgressEntryInput
 from curlprint.progress.service import save_entry
-from dev.config import DevSettings
-from dev.media_storage import DirectoryMediaStorage
 from dev.seed.hair_photo import HairAppearance, draw_hair_photo
+from dev.seed.photos import store_photo
 
 PHOTO_ZOOMS = (1, 2.2, 1.4)
 GEL_ROUTINE = (ProductCategory.CONDITIONER, ProductCategory.GEL)
@@ -58,7 +55,10 @@ async def seed_progress(session: AsyncSession, member: UserRow) -> None:
         entry = ProgressEntryInput(
             id=uuid4(),
             date=today - timedelta(days=sample.days_ago),
-            photo_ids=[await _store_photo(session, member, jpeg) for jpeg in _draw_photos(sample)],
+            photo_ids=[
+                await store_photo(session, member, MediaPurpose.PROGRESS, jpeg)
+                for jpeg in _draw_photos(sample)
+            ],
             moisture=moisture,
             definition=definition,
             frizz=frizz,
@@ -89,12 +89,3 @@ def _draw_photos(sample: SampleEntry) -> list[bytes]:
         draw_hair_photo(appearance, seed=sample.days_ago, zoom=zoom)
         for zoom in PHOTO_ZOOMS[: sample.photo_count]
     ]
-
-
-async def _store_photo(session: AsyncSession, member: UserRow, jpeg: bytes) -> UUID:
-    settings = DevSettings()
-    storage = DirectoryMediaStorage(settings.media_directory, settings.token_secret)
-    media = await reserve_media(session, uuid4(), member.id, MediaPurpose.PROGRESS)
-    await storage.write_file(media.storage_key, jpeg)
-    await complete_upload(session, media)
-    return media.id

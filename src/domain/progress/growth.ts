@@ -11,7 +11,7 @@ export interface Growth {
   startDate: CalendarDate;
   /** The net change, which a trim can make negative. */
   totalCm: number;
-  /** Null until the measurements are MIN_RATE_DAY_COUNT days apart. */
+  /** Null for a net loss, or for measurements under MIN_RATE_DAY_COUNT days apart. */
   monthlyCm: number | null;
 }
 
@@ -28,6 +28,7 @@ export function calculateGrowth(entries: readonly ProgressEntry[]): Growth | nul
 
   const totalCm = lastEntry.lengthCm - firstEntry.lengthCm;
   const dayCount = countDaysBetween(firstEntry.date, lastEntry.date);
-  const monthlyCm = dayCount < MIN_RATE_DAY_COUNT ? null : (totalCm / dayCount) * DAYS_PER_MONTH;
+  const hasRate = totalCm >= 0 && dayCount >= MIN_RATE_DAY_COUNT;
+  const monthlyCm = hasRate ? (totalCm / dayCount) * DAYS_PER_MONTH : null;
   return { startDate: firstEntry.date, totalCm, monthlyCm };
 }

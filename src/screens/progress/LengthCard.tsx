@@ -1,6 +1,9 @@
+import { RulerIcon } from 'phosphor-react-native/src/icons/Ruler';
 import { useMemo } from 'react';
 
 import type { ProgressEntry } from '@/api/schema';
+import { ListCard } from '@/components/ui/ListCard';
+import { ListRow } from '@/components/ui/ListRow';
 import { formatLength } from '@/copy/length';
 import { describeGrowth, progressCopy } from '@/copy/progress';
 import type { CalendarDate } from '@/domain/calendarDate';
@@ -26,12 +29,20 @@ export function LengthCard({ entries, today }: LengthCardProps) {
     () => buildChartData(listMeasuredEntries(entries), lengthUnit),
     [entries, lengthUnit],
   );
+  const growth = calculateGrowth(entries);
   if (data.entries.length === 0) return null;
+  if (!growth) {
+    return (
+      <ListCard>
+        <ListRow {...progressCopy.noGrowth} icon={RulerIcon} />
+      </ListCard>
+    );
+  }
 
   return (
     <ChartCard
       aria-label={progressCopy.chart.lengthLabel}
-      title={describeGrowth(calculateGrowth(entries), lengthUnit, today)}
+      title={describeGrowth(growth, lengthUnit, today)}
       data={data}
       today={today}
     />

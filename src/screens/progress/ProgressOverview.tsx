@@ -4,10 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import type { ProgressEntry } from '@/api/schema';
 import { PromptCard } from '@/components/account/PromptCard';
 import { Button } from '@/components/ui/Button';
-import { Notice } from '@/components/ui/Notice';
 import { ScreenTitle } from '@/components/ui/ScreenTitle';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
-import { commonCopy } from '@/copy/common';
 import { progressCopy as copy } from '@/copy/progress';
 import type { CalendarDate } from '@/domain/calendarDate';
 import {
@@ -16,13 +14,12 @@ import {
   TIME_RANGES,
   type TimeRange,
 } from '@/domain/progress/ranges';
-import { useProgressFetchState } from '@/store/progress';
-import { useIsOnline } from '@/store/syncStatus';
 import { spacing } from '@/theme/layout';
 
 import { BestDaysSection } from './BestDaysSection';
 import { ComparisonCard } from './ComparisonCard';
 import { LengthCard } from './LengthCard';
+import { ProgressSyncNotice } from './ProgressSyncNotice';
 import { RatingsCard } from './RatingsCard';
 import { StatisticsRow } from './StatisticsRow';
 
@@ -62,7 +59,7 @@ export const ProgressOverview = memo(function ProgressOverview({
           />
         }
       />
-      <ConnectionNotice />
+      <ProgressSyncNotice />
       {rangeEntries.length > 0 ? (
         <>
           <ComparisonCard entries={entries} rangeEntries={rangeEntries} />
@@ -87,16 +84,6 @@ export const ProgressOverview = memo(function ProgressOverview({
     </View>
   );
 });
-
-function ConnectionNotice() {
-  const isOnline = useIsOnline();
-  const { isLoaded, fetchError, retryFetch } = useProgressFetchState();
-  if (!isLoaded && fetchError) {
-    const action = { label: commonCopy.retry, onPress: retryFetch };
-    return <Notice variant="warning" message={copy.partlyLoaded} action={action} />;
-  }
-  return isOnline ? null : <Notice variant="offline" message={copy.offline} />;
-}
 
 const styles = StyleSheet.create({
   overview: { gap: spacing.md },

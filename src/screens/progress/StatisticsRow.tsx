@@ -13,10 +13,11 @@ import { spacing } from '@/theme/layout';
 
 const copy = progressCopy.stats;
 
-/** Until growth and its rate are known, the latest length and the photo count take their tiles. */
+/** Shows the latest length when the rate is unknown, and the photo count when the growth is. */
 export function StatisticsRow({ entries }: { entries: readonly ProgressEntry[] }) {
   const { lengthUnit } = useSettings();
   const growth = calculateGrowth(entries);
+  const monthlyCm = growth?.monthlyCm ?? null;
   const latestMeasurement = listMeasuredEntries(entries).at(-1);
   const photoCount = listEntryPhotos(entries).length;
 
@@ -28,18 +29,19 @@ export function StatisticsRow({ entries }: { entries: readonly ProgressEntry[] }
           label={copy.formatGrowthLabel(lengthUnit, growth.totalCm)}
         />
       )}
-      {!growth && latestMeasurement && (
+      {monthlyCm !== null && (
+        <StatTile
+          value={formatNumber(convertLength(monthlyCm, lengthUnit))}
+          label={copy.formatRateLabel(lengthUnit)}
+        />
+      )}
+      {monthlyCm === null && latestMeasurement && (
         <StatTile
           value={formatNumber(convertLength(latestMeasurement.lengthCm, lengthUnit))}
           label={copy.formatLengthLabel(lengthUnit)}
         />
       )}
-      {growth && growth.monthlyCm !== null ? (
-        <StatTile
-          value={formatLengthDelta(growth.monthlyCm, lengthUnit)}
-          label={copy.formatRateLabel(lengthUnit)}
-        />
-      ) : (
+      {!growth && (
         <StatTile value={formatNumber(photoCount)} label={copy.formatPhotoLabel(photoCount)} />
       )}
       <StatTile

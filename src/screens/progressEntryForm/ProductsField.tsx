@@ -1,5 +1,5 @@
 import { ClockCounterClockwiseIcon } from 'phosphor-react-native/src/icons/ClockCounterClockwise';
-import { PlusIcon } from 'phosphor-react-native/src/icons/Plus';
+import { MagnifyingGlassIcon } from 'phosphor-react-native/src/icons/MagnifyingGlass';
 import { XIcon } from 'phosphor-react-native/src/icons/X';
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
@@ -58,7 +58,7 @@ export function ProductsField({ control, previousProducts }: ProductsFieldProps)
           />
         )}
         <ListRow
-          icon={PlusIcon}
+          icon={MagnifyingGlassIcon}
           title={copy.addProduct}
           subtitle={isFull ? copy.describeProductLimit(MAX_PRODUCT_COUNT) : copy.addProductHint}
           disabled={isFull}

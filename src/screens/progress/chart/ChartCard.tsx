@@ -88,7 +88,7 @@ export function ChartCard<TEntry extends ProgressEntry>({
           <View style={[styles.footerCenter, styles.actions]}>
             <Button
               variant="link"
-              label={copy.viewEntry}
+              label={progressCopy.viewEntry}
               accessibilityHint={describeSelection()}
               onPress={() => navigate('ProgressEntry', { entryId: selectedEntry.id })}
             />

@@ -54,5 +54,5 @@ const styles = StyleSheet.create({
   },
   row: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   swatch: { width: 7, height: 7, borderRadius: radii.capsule },
-  label: { flexGrow: 1 },
+  label: { flexGrow: 1, paddingRight: spacing.xs },
 });

@@ -10,8 +10,8 @@ import type { ChartData, ChartSeries } from './chartData';
 export const CHART_HEIGHT = 160;
 /** The left and bottom insets hold the axis labels. */
 export const PLOT_INSETS = { top: 14, right: 12, bottom: 32, left: 40 };
-const VALUE_TICK_COUNT = 4;
-const MIN_DATE_TICK_SPACING = 56;
+const TICK_COUNT = 4;
+const MIN_DATE_TICK_SPACING = 50;
 
 type Scale = (value: number) => number;
 
@@ -21,21 +21,20 @@ export function buildChartLayout<TEntry extends ProgressEntry>(
   width: number,
 ) {
   const epochDays = entries.map(({ date }) => toEpochDay(date));
-  const plotWidth = width - PLOT_INSETS.left - PLOT_INSETS.right;
   const scaleX = scaleLinear()
     .domain([Math.min(...epochDays), Math.max(...epochDays)])
-    .range([PLOT_INSETS.left, PLOT_INSETS.left + plotWidth]);
+    .range([PLOT_INSETS.left, width - PLOT_INSETS.right]);
   const scaleY = scaleLinear()
     .domain(valueDomain)
     .range([CHART_HEIGHT - PLOT_INSETS.bottom, PLOT_INSETS.top])
-    .nice(VALUE_TICK_COUNT);
+    .nice(TICK_COUNT);
 
   return {
     width,
     scaleX,
     scaleY,
-    tickValues: scaleY.ticks(VALUE_TICK_COUNT),
-    tickDates: listTickDates(entries, Math.ceil(plotWidth / MIN_DATE_TICK_SPACING)),
+    tickValues: scaleY.ticks(TICK_COUNT),
+    tickDates: listTickDates(entries, scaleX),
     shapes: series.map((item) => buildSeriesShape(entries, item, scaleX, scaleY)),
   };
 }
@@ -74,14 +73,17 @@ function buildSeriesShape<TEntry extends ProgressEntry>(
   };
 }
 
-/** Returns at most `maxCount` evenly spaced calendar boundaries within the dates of `entries`. */
-function listTickDates(entries: readonly ProgressEntry[], maxCount: number): CalendarDate[] {
-  const times = entries.map(({ date }) => Date.parse(date));
-  const ticks = scaleUtc()
-    .domain([Math.min(...times), Math.max(...times)])
-    .ticks(maxCount);
-  // Over a few days the ticks are hours apart, so several share a date.
-  const dates = [...new Set(ticks.map((tick) => tick.toISOString().slice(0, 10)))];
-  const step = Math.ceil(dates.length / maxCount);
-  return dates.filter((_, index) => index % step === 0);
+/** Returns calendar boundaries whose labels do not overlap, or else the first and last dates. */
+function listTickDates(entries: readonly ProgressEntry[], scaleX: Scale): CalendarDate[] {
+  const endDates = [...entries.slice(0, 1), ...entries.slice(-1)].map(({ date }) => date);
+  const tickDates: CalendarDate[] = [];
+  let previousX = -Infinity;
+  for (const tick of scaleUtc().domain(endDates.map(Date.parse)).ticks(TICK_COUNT)) {
+    const date = tick.toISOString().slice(0, 10);
+    const x = scaleX(toEpochDay(date));
+    if (x - previousX < MIN_DATE_TICK_SPACING) continue;
+    tickDates.push(date);
+    previousX = x;
+  }
+  return tickDates.length > 1 ? tickDates : [...new Set(endDates)];
 }
