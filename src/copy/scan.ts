@@ -50,7 +50,7 @@ export const manualEntryCopy = {
   title: 'Enter the barcode',
   label: 'Barcode',
   placeholder: '8, 12 or 13 digits',
-  hint: 'Every digit under the bars, including the small ones at each end.',
+  hint: 'Include the small digits at each end.',
   submit: 'Look it up',
 };
 

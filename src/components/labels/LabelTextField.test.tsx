@@ -45,7 +45,7 @@ test('replaces a name with the tapped suggestion', async () => {
 
   await pressButton('Replace Panthen with Panthenol');
 
-  expect(screen.getByLabelText('Ingredient list')).toHaveDisplayValue('Water, Panthenol');
+  expect(await screen.findByDisplayValue('Water, Panthenol')).toBeOnTheScreen();
 });
 
 test('says how a misspelled name was read', async () => {
@@ -87,7 +87,7 @@ test('restores the typed text when filling is undone', async () => {
   await pressButton('Fill from photo');
   await pressButton('Undo');
 
-  expect(screen.getByLabelText('Ingredient list')).toHaveDisplayValue('Honey');
+  expect(await screen.findByDisplayValue('Honey')).toBeOnTheScreen();
 });
 
 test('keeps the typed text when the photo is blurred', async () => {
@@ -97,5 +97,5 @@ test('keeps the typed text when the photo is blurred', async () => {
   await pressButton('Fill from photo');
 
   expect(await screen.findByText('That photo is too blurry')).toBeOnTheScreen();
-  expect(screen.getByLabelText('Ingredient list')).toHaveDisplayValue('Honey');
+  expect(await screen.findByDisplayValue('Honey')).toBeOnTheScreen();
 });
