@@ -117,6 +117,7 @@ test('editor: the dictionary', async ({ app, page }) => {
   await getField(page, 'Aliases').fill('Glycerol');
   await getButton(page, 'Save ingredient').tap();
   await expect(page.getByText('already belongs to another ingredient')).toBeVisible();
+  await scrollToHeading(page, 'How it’s found');
   await saveScreenshot(page, 'dictionary-duplicate-alias');
   await getButton(page, 'Close').tap();
   await getSheetButton(page, 'Discard changes').tap();

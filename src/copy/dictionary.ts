@@ -13,7 +13,7 @@ export const dictionaryCopy = {
     title: 'Not in the dictionary',
     message: 'Try another spelling, or add it so that labels with it can be read.',
   },
-  unknownIntro: 'Names on labels that we can’t read yet, commonest first.',
+  unknownIntro: 'Names we can’t read yet, commonest first.',
   formatProductCount: (count: number) => `In ${formatCount(count, 'product')}`,
   noUnknownNames: {
     title: 'Every name is known',
@@ -51,12 +51,12 @@ export const ingredientFormCopy = {
   namesTitle: 'How it’s found',
   aliases: {
     label: 'Aliases',
-    placeholder: 'Another name or spelling',
+    placeholder: 'Another name',
     hint: 'A label with any of these is read as this ingredient.',
   },
   keywords: {
     label: 'Avoid-list keywords',
-    placeholder: 'paraben',
+    placeholder: 'Such as paraben',
     hint: 'Members who avoid one of these words get a warning.',
   },
   describeNewAlias: (name: string) => `Save to add “${name}” to its aliases.`,

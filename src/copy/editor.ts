@@ -82,7 +82,7 @@ export const approvalCopy = {
   publishPhotoHint: 'It becomes the product’s public picture',
   product: {
     title: 'Publish this product?',
-    message: 'Everyone will be able to find it, scan it and get a score.',
+    message: 'Everyone can then find it and scan it.',
   },
   correction: {
     title: 'Replace our list?',
@@ -119,13 +119,11 @@ export const rejectionCopy = {
 
 export const submissionEditCopy = {
   headerLabel: 'Edit submission',
-  title: 'Get it right',
-  emphasis: 'right',
   packTitle: 'On the pack',
   priceTiers: ['Budget', 'Mid-range', 'Premium'],
   claims: {
     label: 'Claims',
-    placeholder: 'Moisturizing',
+    placeholder: 'Add a claim',
     hint: 'One at a time, as the brand words them. We check each against the list.',
   },
   save: 'Save changes',

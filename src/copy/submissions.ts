@@ -117,10 +117,10 @@ export const mySubmissionsCopy = {
     describeFixCount: (count: number) =>
       `${count === 1 ? 'One needs' : `${count} need`} another look from you.`,
     describePublishedCount: (count: number) =>
-      `You’ve made ${formatCount(count, 'product')} easier to choose.`,
+      `You’ve made ${count === 1 ? 'one product' : `${count} products`} easier to choose.`,
     noneDecided: 'Thank you. Our editors take it from here.',
     describePendingCount: (count: number) =>
-      `${count} with our editors. You can have ${MAX_PENDING_SUBMISSION_COUNT} at a time.`,
+      `${count || 'None'} with our editors. You can have ${MAX_PENDING_SUBMISSION_COUNT} at a time.`,
   },
   sentText: 'Your ingredient list',
   describeOptions: (name: string) => `Options for ${name}`,

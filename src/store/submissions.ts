@@ -18,7 +18,7 @@ import type { AccountScope } from '@/sync/accountScope';
 import type { CollectionEntry } from '@/sync/collectionEntries';
 import { subscribeToLiveEvents } from '@/sync/liveEvents';
 
-import { getProductQueryKey } from './products';
+import { getProductQueryKey, type ProductsStore } from './products';
 
 const submissionSchema = z.object({
   id: z.string(),
@@ -37,7 +37,7 @@ export type SubmissionEntry = CollectionEntry<Submission>;
 type SubmissionDraft = Omit<Submission, 'revisionId' | 'status' | 'rejectReason' | 'submittedAt'>;
 
 /** The member's new products and label corrections, kept current by the server's live events. */
-export function createSubmissionsStore(scope: AccountScope) {
+export function createSubmissionsStore(scope: AccountScope, products: ProductsStore) {
   const { api, queryClient, services } = scope;
   const collection = scope.addCollection<Submission>({
     name: 'submissions',
@@ -47,18 +47,25 @@ export function createSubmissionsStore(scope: AccountScope) {
     describeRecord: submissionsCopy.describeChange,
     fetchRecords: () => unwrapData(api.GET('/submissions')),
     sendSave: (submission) => sendSubmission(api, submission),
-    sendDelete: ({ id }) =>
-      api.DELETE('/submissions/{submissionId}', { params: { path: { submissionId: id } } }),
+    async sendDelete({ id, product }) {
+      await api.DELETE('/submissions/{submissionId}', { params: { path: { submissionId: id } } });
+      void refetchProduct(product.id);
+    },
     photos: { purpose: 'submission', getIds: getPhotoIds },
-    getAffectedQueryKeys: ({ product }) => [getProductQueryKey(product.id)],
   });
 
-  // An editor's edit or decision also changes the submission's product.
+  /** Also fetches a product that no screen shows, so that a scan finds no outdated cached copy. */
+  async function refetchProduct(productId: string) {
+    await restartQueries(queryClient, getProductQueryKey(productId));
+    await queryClient.prefetchQuery(products.getQueryOptions(productId));
+  }
+
+  // An accepted save, and an editor's edit or decision, also change the submission's product.
   collection.state.subscribe(({ entries }, previousState) => {
     for (const [id, { record, status }] of entries) {
       const previousRecord = previousState.entries.get(id)?.record ?? record;
       if (status !== 'synced' || record === previousRecord) continue;
-      void restartQueries(queryClient, getProductQueryKey(record.product.id));
+      void refetchProduct(record.product.id);
       if (record.status === 'published') void restartQueries(queryClient, ['productSearch']);
     }
   });

@@ -64,3 +64,10 @@ async def test_preview_needs_every_whole_word(guest_client, session, term):
     await create_ingredient(session, "Sodium Benzoate")
 
     assert await preview_term(guest_client, term) == {"matchCount": 0, "exampleNames": []}
+
+
+async def test_search_ranks_a_common_name_above_its_derivatives(session, guest_client):
+    await create_ingredient(session, "PEG-50 Shea Butter")
+    await create_ingredient(session, "Butyrospermum Parkii Butter", common_name="Shea butter")
+
+    assert (await search_names(guest_client, q="shea"))[0] == "Butyrospermum Parkii Butter"

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { PlusIcon } from 'phosphor-react-native/src/icons/Plus';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { DividedList } from '@/components/ui/Divider';
@@ -17,8 +17,6 @@ import { formatFunctions, getPrintedName } from '@/copy/ingredientNames';
 import { useIngredientSearch } from '@/store/dictionary';
 import { useDebouncedValue } from '@/store/useDebouncedValue';
 import { spacing } from '@/theme/layout';
-
-const MAX_RESULT_COUNT = 4;
 
 /** Leads from an unrecognized label name to a new dictionary entry, or to an alias of one. */
 export function UnknownNameSheet({ name, onClose }: { name: string; onClose: () => void }) {
@@ -44,9 +42,11 @@ interface PickerProps {
 function IngredientPicker({ onSelect }: PickerProps) {
   const [text, setText] = useState('');
   const queryText = useDebouncedValue(text.trim());
+  // The sheet is as tall as its content, so fewer results would move the field during typing.
+  const minHeight = useWindowDimensions().height * 0.7;
 
   return (
-    <View style={styles.picker}>
+    <View style={[styles.picker, { minHeight }]}>
       <SectionHeader variant="overline" title={copy.aliasTitle} />
       <SearchField
         aria-label={dictionaryCopy.search}
@@ -78,11 +78,11 @@ function SearchResults({ queryText, onSelect }: PickerProps & { queryText: strin
   if (ingredients.length === 0) return <Hint message={copy.noMatch} />;
   return (
     <DividedList>
-      {ingredients.slice(0, MAX_RESULT_COUNT).map(({ id, inciName, functions }) => (
+      {ingredients.map(({ id, inciName, commonName, functions }) => (
         <ListRow
           key={id}
           title={inciName}
-          subtitle={formatFunctions(functions)}
+          subtitle={commonName ?? formatFunctions(functions)}
           onPress={() => onSelect(id)}
         />
       ))}
@@ -99,6 +99,5 @@ function Hint({ message }: { message: string }) {
 }
 
 const styles = StyleSheet.create({
-  // The sheet is as tall as its content, so fewer results would move the field during typing.
-  picker: { minHeight: 320, gap: spacing.sm, marginTop: spacing.sm },
+  picker: { gap: spacing.sm, marginTop: spacing.sm },
 });

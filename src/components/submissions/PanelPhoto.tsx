@@ -10,7 +10,7 @@ import { editorSubmissionCopy as copy } from '@/copy/editor';
 import { photoSlotCopy } from '@/copy/submissions';
 import { spacing } from '@/theme/layout';
 
-/** A submission's ingredient photo, uncropped and at full width for the editor to read. */
+/** A submission's ingredient photo, at full width for the editor to read. */
 export function PanelPhoto({ photoId }: { photoId: string | null }) {
   const { navigate } = useNavigation();
   if (photoId === null) return <Notice variant="warning" message={copy.noPanelPhoto} />;
@@ -21,7 +21,7 @@ export function PanelPhoto({ photoId }: { photoId: string | null }) {
       onPress={() => navigate('PhotoViewer', { photoIds: [photoId], initialIndex: 0 })}
       style={styles.frame}
     >
-      <Photo isLarge photoId={photoId} contentFit="contain" style={StyleSheet.absoluteFill} />
+      <Photo isLarge photoId={photoId} style={StyleSheet.absoluteFill} />
       <Badge tone="onDark" icon={MagnifyingGlassPlusIcon} label={copy.zoom} />
     </Pressable>
   );
@@ -29,7 +29,7 @@ export function PanelPhoto({ photoId }: { photoId: string | null }) {
 
 const styles = StyleSheet.create({
   frame: {
-    aspectRatio: 5 / 4,
+    aspectRatio: 1,
     alignItems: 'flex-end',
     justifyContent: 'flex-end',
     padding: spacing.sm,

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { CameraIcon } from 'phosphor-react-native/src/icons/Camera';
-import { ListMagnifyingGlassIcon } from 'phosphor-react-native/src/icons/ListMagnifyingGlass';
 import { XIcon } from 'phosphor-react-native/src/icons/X';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
@@ -14,9 +13,7 @@ import { photoSlotCopy as copy } from '@/copy/submissions';
 import { colors } from '@/theme/colors';
 import { radii, spacing } from '@/theme/layout';
 
-const ICONS = { front: CameraIcon, panel: ListMagnifyingGlassIcon };
-
-export type PhotoSubject = keyof typeof ICONS;
+export type PhotoSubject = 'front' | 'panel';
 
 interface PhotoSlotProps {
   subject: PhotoSubject;
@@ -29,7 +26,6 @@ interface PhotoSlotProps {
 export function PhotoSlot({ subject, photoId, isImporting, onAdd, onRemove }: PhotoSlotProps) {
   const { navigate } = useNavigation();
   const { label, hint, name } = copy[subject];
-  const Icon = ICONS[subject];
 
   if (photoId === null) {
     return (
@@ -43,7 +39,7 @@ export function PhotoSlot({ subject, photoId, isImporting, onAdd, onRemove }: Ph
           {isImporting ? (
             <ActivityIndicator aria-hidden color={colors.link} />
           ) : (
-            <Icon size={30} color={colors.link} weight="duotone" />
+            <CameraIcon size={30} color={colors.link} weight="duotone" />
           )}
           <Text variant="heading" color="link">
             {label}

@@ -27,7 +27,7 @@ export function IngredientCard({ ingredient }: { ingredient: Ingredient }) {
       <View>
         <Text variant="heading">{inciName}</Text>
         {otherNames.length > 0 && (
-          <Text variant="caption" color="link" numberOfLines={1}>
+          <Text variant="caption" color="accent" numberOfLines={1}>
             {otherNames.join(' · ')}
           </Text>
         )}

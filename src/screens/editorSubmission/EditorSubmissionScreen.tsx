@@ -4,6 +4,7 @@ import { PencilSimpleIcon } from 'phosphor-react-native/src/icons/PencilSimple';
 import { hasErrorCode } from '@/api/errors';
 import { useSyncRefreshControl } from '@/components/account/useSyncRefreshControl';
 import { ClaimsSection } from '@/components/analysis/ClaimsSection';
+import { SubmissionHeading } from '@/components/submissions/SubmissionHeading';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
 import { LoadingState } from '@/components/ui/LoadingState';
@@ -19,7 +20,6 @@ import { DecisionButtons } from './DecisionButtons';
 import { DetailsCard } from './DetailsCard';
 import { LabelChangesSection } from './LabelChangesSection';
 import { ParsedLabelSection } from './ParsedLabelSection';
-import { SubmissionHeading } from './SubmissionHeading';
 import { UnknownNamesSection } from './UnknownNamesSection';
 
 export function EditorSubmissionScreen({ navigation, route }: RootScreenProps<'EditorSubmission'>) {

@@ -7,6 +7,7 @@ import type { EditorSubmission } from '@/api/schema';
 import { RequestNotice } from '@/components/account/RequestNotice';
 import { LabelTextField } from '@/components/labels/LabelTextField';
 import { PanelPhoto } from '@/components/submissions/PanelPhoto';
+import { SubmissionHeading } from '@/components/submissions/SubmissionHeading';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
@@ -46,8 +47,6 @@ export function SubmissionEditForm({ submission, product }: Omit<EditorSubmissio
   return (
     <Screen
       headerLabel={copy.headerLabel}
-      title={copy.title}
-      emphasis={copy.emphasis}
       onClose={navigation.goBack}
       footer={
         <>
@@ -57,6 +56,7 @@ export function SubmissionEditForm({ submission, product }: Omit<EditorSubmissio
         </>
       }
     >
+      <SubmissionHeading submission={submission} />
       {kind === 'product' && (
         <FormProvider {...form}>
           <ProductDetailsFields productId={product.id} />

@@ -8,6 +8,7 @@ import type { Ingredient, IngredientInput } from '@/api/schema';
 import { useAppContext } from '@/AppProvider';
 import { RequestNotice } from '@/components/account/RequestNotice';
 import { TagField } from '@/components/submissions/TagField';
+import { useChipErrorToast } from '@/components/submissions/useChipErrorToast';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { FormTextField } from '@/components/ui/FormTextField';
@@ -34,6 +35,7 @@ export function IngredientForm({ ingredient, newName }: IngredientFormProps) {
   const navigation = useNavigation();
   const { generateId } = useAppContext().services;
   const showToast = useToast();
+  const reportMissingFunctions = useChipErrorToast('functions', copy.functionsRequired);
   const [id] = useState(() => ingredient?.id ?? generateId());
   const { mutateAsync: saveIngredient } = useSaveIngredient(id);
   const { control, formState, handleSubmit, setError } = useForm({
@@ -70,7 +72,7 @@ export function IngredientForm({ ingredient, newName }: IngredientFormProps) {
           <Button
             label={copy.save}
             loading={isSubmitting}
-            onPress={handleSubmit(submitIngredient)}
+            onPress={handleSubmit(submitIngredient, reportMissingFunctions)}
           />
         </>
       }

@@ -1,5 +1,4 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { CopyIcon } from 'phosphor-react-native/src/icons/Copy';
 import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
@@ -21,6 +20,7 @@ import { useUnsavedChangesGuard } from '@/components/ui/useUnsavedChangesGuard';
 import { labelCorrectionCopy as copy, submissionsCopy } from '@/copy/submissions';
 import { formatLabelText } from '@/domain/labelChanges';
 import { useIsAtPendingLimit, useUnpublishedSubmission } from '@/store/submissions';
+import { spacing } from '@/theme/layout';
 
 function createFormSchema(currentText: string) {
   return z.object({
@@ -89,25 +89,27 @@ export function CorrectionForm({ product, scannedValues, onClose }: CorrectionFo
         <SubmittedProductRow
           product={product}
           caption={copy.describeCurrentList(product.label.ingredients.length)}
-        />
+        >
+          {isTextEmpty && currentText !== '' && (
+            <Button
+              variant="link"
+              label={copy.copyCurrentList}
+              onPress={() => setValue('labelText', currentText)}
+              style={styles.copyButton}
+            />
+          )}
+        </SubmittedProductRow>
       </Card>
       <View style={styles.photoRow}>{panelPhoto.slot}</View>
       {panelPhoto.picker}
       <LabelTextField control={control} name="labelText" photoId={panelPhoto.photoId} />
-      {isTextEmpty && currentText !== '' && (
-        <Button
-          compact
-          variant="secondary"
-          icon={CopyIcon}
-          label={copy.copyCurrentList}
-          onPress={() => setValue('labelText', currentText)}
-        />
-      )}
       {unsavedChangesSheet}
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
+  // The touch target overhangs, so that the card keeps its height when the button goes.
+  copyButton: { marginVertical: -spacing.md },
   photoRow: { flexDirection: 'row' },
 });

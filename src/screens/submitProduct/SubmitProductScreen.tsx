@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
-import { FormProvider, useForm, useWatch, type FieldErrors } from 'react-hook-form';
+import { FormProvider, useForm, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
 import { useAppContext, useStores } from '@/AppProvider';
@@ -8,13 +8,13 @@ import { LabelTextField } from '@/components/labels/LabelTextField';
 import { ProductIdentityFields } from '@/components/submissions/ProductIdentityFields';
 import { SubmissionFormNotices } from '@/components/submissions/SubmissionFormNotices';
 import { useBarcodeConflict } from '@/components/submissions/useBarcodeConflict';
+import { useChipErrorToast } from '@/components/submissions/useChipErrorToast';
 import { usePhotoSlot } from '@/components/submissions/usePhotoSlot';
 import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { Text } from '@/components/ui/Text';
 import { useErrorToast } from '@/components/ui/useErrorToast';
-import { useToast } from '@/components/ui/useToast';
 import { useUnsavedChangesGuard } from '@/components/ui/useUnsavedChangesGuard';
 import { productFieldsCopy, submissionsCopy, submitProductCopy as copy } from '@/copy/submissions';
 import type { RootScreenProps } from '@/navigation/routes';
@@ -30,7 +30,7 @@ import {
 export function SubmitProductScreen({ navigation, route }: RootScreenProps<'SubmitProduct'>) {
   const { generateId } = useAppContext().services;
   const { saveSubmission } = useStores().submissions;
-  const showToast = useToast();
+  const reportMissingCategory = useChipErrorToast('category', productFieldsCopy.categoryRequired);
   const showErrorToast = useErrorToast();
   // A submission and its product share one id.
   const [id] = useState(() => route.params?.submissionId ?? generateId());
@@ -58,13 +58,6 @@ export function SubmitProductScreen({ navigation, route }: RootScreenProps<'Subm
       navigation.popTo('MySubmissions');
     } catch (error) {
       showErrorToast(error);
-    }
-  }
-
-  /** An invalid text field takes the focus and so scrolls into view. The category chips cannot. */
-  function reportMissingCategory({ category, ...otherErrors }: FieldErrors<SubmissionFormValues>) {
-    if (category && Object.keys(otherErrors).length === 0) {
-      showToast({ variant: 'error', message: productFieldsCopy.categoryRequired });
     }
   }
 

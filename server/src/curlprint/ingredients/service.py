@@ -27,7 +27,9 @@ async def search_ingredients(session: AsyncSession, query: IngredientSearchQuery
             *(build_word_condition(IngredientRow.search_text, word) for word in words)
         ).order_by(
             build_relevance_rank(IngredientRow.search_text, words),
-            func.length(IngredientRow.inci_name),
+            func.least(
+                func.length(IngredientRow.inci_name), func.length(IngredientRow.common_name)
+            ),
         )
     rows = (await session.scalars(statement.order_by(func.lower(IngredientRow.inci_name)))).all()
     return IngredientPage(
