@@ -47,7 +47,7 @@ function createStores(scope: AccountScope) {
     ownReviews: createOwnReviewsStore(scope),
     reviewFeedback: createReviewFeedbackStore(scope),
     progress: createProgressStore(scope),
-    submissions: createSubmissionsStore(scope),
+    submissions: createSubmissionsStore(scope, products),
   };
 }
 
