@@ -5,7 +5,7 @@ import type { InstructionId, TemplateId } from '@/domain/routines/templates';
 export const templateCopy: Record<TemplateId, { title: string; hint: string; name: string }> = {
   washDay: { title: 'Wash day', hint: 'Cleanse to style', name: 'Wash day' },
   refresh: { title: 'Daily refresh', hint: 'Between washes', name: 'Daily refresh' },
-  night: { title: 'Night', hint: 'Protect as you sleep', name: 'Night' },
+  night: { title: 'Night', hint: 'Before you sleep', name: 'Night' },
   blank: { title: 'From scratch', hint: 'Your own steps', name: '' },
 };
 

@@ -22,6 +22,8 @@ export const remindersCopy = {
     weekday: 'Check-in day',
     time: 'Check in at',
   },
+  example: { overline: 'For example', title: 'One less thing to remember', emphasis: 'remember' },
+  exampleBody: 'Today: Wash day and Night.',
   nextReminder: 'Your next reminder',
   formatArrival(time: Date, today: CalendarDate) {
     const emphasis = formatTime(time);

@@ -6,7 +6,7 @@ import { formatDate, formatDatePattern } from './dates';
 import { joinWords } from './ingredientNames';
 
 const REFERENCE_SUNDAY = '2023-01-01';
-const WEEKDAY_PATTERNS = { long: 'EEEE', short: 'EEE', narrow: 'EEEEE' };
+const WEEKDAY_PATTERNS = { long: 'EEEE', abbreviated: 'EEE', short: 'EEEEEE', narrow: 'EEEEE' };
 const EVERY_DAY = 'Every day';
 
 export const frequencyLabels: Record<StepFrequency, string> = {
@@ -80,12 +80,18 @@ export function describeWashSchedule({ weekdays, everyNDays }: WashScheduleInput
 export function describeRecurrence({ frequency, weekday, everyNDays }: StepRecurrence): string {
   if (frequency === 'weekly' && weekday !== null) return describeWeekdays([weekday]);
   if (frequency === 'custom' && everyNDays !== null) return describeInterval(everyNDays);
-  return frequency === 'wash-day' ? 'On wash days' : EVERY_DAY;
+  return frequency === 'wash-day' ? scheduleCopy.washDays : EVERY_DAY;
+}
+
+/** Returns undefined unless all of `steps` have the same description. */
+export function describeCommonRecurrence(steps: readonly StepRecurrence[]): string | undefined {
+  const [description, ...otherDescriptions] = new Set(steps.map(describeRecurrence));
+  return otherDescriptions.length === 0 ? description : undefined;
 }
 
 function describeWeekdays(weekdays: readonly number[]): string {
   if (weekdays.length === WEEK_LENGTH) return EVERY_DAY;
-  const width = weekdays.length === 1 ? 'long' : 'short';
+  const width = weekdays.length === 1 ? 'long' : 'abbreviated';
   const sortedWeekdays = WEEKDAYS.filter((weekday) => weekdays.includes(weekday));
   return `Every ${joinWords(sortedWeekdays.map((weekday) => formatWeekday(weekday, width)))}`;
 }

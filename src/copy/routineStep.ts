@@ -15,7 +15,7 @@ export const routineStepCopy = {
   formatTextTooLong: (limit: number) => `Keep this to ${limit} characters or fewer.`,
   frequency: 'How often',
   weekday: 'Day of the week',
-  historyHint: 'Changes start today. Past days stay as they were.',
+  historyHint: 'Past days stay as they were.',
   save: 'Save step',
   delete: 'Delete step',
   deleted: 'Step deleted',

@@ -50,7 +50,8 @@ export const routinesCopy = {
   formatStreak: (dayCount: number) => `${formatNumber(dayCount)}-day streak`,
   formatStepCount: (stepCount: number) => formatCount(stepCount, 'step'),
   formatProgress,
-  formatTodayProgress: (dueSteps: readonly DueStep[]) => `Today · ${formatProgress(dueSteps)}`,
+  formatLabeledProgress: (label: string, dueSteps: readonly DueStep[]) =>
+    `${label} · ${formatProgress(dueSteps)}`,
   formatNextDue: (date: CalendarDate | undefined, today: CalendarDate) =>
     date ? `Next due ${formatUpcomingDate(date, today)}` : 'Nothing coming up',
   washDay: 'Wash day',
@@ -123,8 +124,9 @@ export const routinesCopy = {
   },
 };
 
+/** No-break spaces keep the count on one line when its heading wraps. */
 function formatProgress(dueSteps: readonly DueStep[]): string {
-  return `${countCompletedSteps(dueSteps)} of ${dueSteps.length} done`;
+  return [countCompletedSteps(dueSteps), 'of', dueSteps.length, 'done'].join('\u00A0');
 }
 
 export function describeStreak({ current, best }: Streak): string {

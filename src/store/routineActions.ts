@@ -1,4 +1,4 @@
-// Each action reads the records that the previous one wrote, so they run under a mutex.
+// An action that reads records before it writes runs under a mutex, so that no edit is lost.
 
 import type { Routine, WashScheduleInput } from '@/api/schema';
 import { getLaterDate, toCalendarDate, toEpochDay, type CalendarDate } from '@/domain/calendarDate';

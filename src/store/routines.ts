@@ -100,7 +100,7 @@ export function useRoutineProductIds(): ReadonlySet<string> {
   return useMemo(() => new Set(productIds), [productIds]);
 }
 
-/** Is empty, which recommendations read as every category, if no routine exists or none lacks one. */
+/** Is empty without a routine, which recommendations read as every category. */
 export function useMissingCategories(): readonly ProductCategory[] {
   return useTimelineSelector(({ routines }) => listMissingCategories(routines));
 }

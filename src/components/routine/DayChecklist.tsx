@@ -4,12 +4,13 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { CheckIndicator } from '@/components/ui/Checkbox';
 import { DividedList } from '@/components/ui/Divider';
+import { Pressable } from '@/components/ui/Pressable';
 import { Text } from '@/components/ui/Text';
 import { routinesCopy } from '@/copy/routines';
 import type { RoutineDay } from '@/domain/routines/routineDay';
 import { spacing } from '@/theme/layout';
 
-import { StepRow } from './StepRow';
+import { describeStep, StepRow } from './StepRow';
 import { useToggleCompletion } from './useToggleCompletion';
 
 interface DayChecklistProps {
@@ -36,14 +37,18 @@ export function DayChecklist({ day, initialRowCount = Infinity }: DayChecklistPr
               {dueStep.routineName}
             </Text>
           )}
-          <StepRow
-            step={dueStep.step}
+          <Pressable
             role="checkbox"
+            aria-label={describeStep(dueStep.step)}
             aria-checked={dueStep.isCompleted}
-            trailing={<CheckIndicator checked={dueStep.isCompleted} />}
             haptic={getToggleHaptic(dueStep)}
             onPress={() => toggleCompletion(dueStep)}
-          />
+          >
+            <StepRow
+              step={dueStep.step}
+              trailing={<CheckIndicator checked={dueStep.isCompleted} />}
+            />
+          </Pressable>
         </View>
       ))}
       {isTruncated && (

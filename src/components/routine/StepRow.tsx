@@ -1,36 +1,60 @@
-import type { ComponentProps } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ProductImage } from '@/components/product/ProductImage';
 import { joinLabels } from '@/components/ui/joinLabels';
-import { ListRow } from '@/components/ui/ListRow';
+import { Text } from '@/components/ui/Text';
 import { actionLabels, routinesCopy } from '@/copy/routines';
 import type { StepDraft } from '@/domain/routines/stepChanges';
 import { colors } from '@/theme/colors';
+import { spacing } from '@/theme/layout';
 
 import { ACTION_ICONS } from './actionIcons';
 
 export const STEP_IMAGE_SIZE = 46;
 
-interface StepRowProps extends Omit<ComponentProps<typeof ListRow>, 'title' | 'subtitle'> {
+interface StepRowProps {
   step: StepDraft;
   /** A further line under the product and the text. */
   detail?: string;
+  trailing?: ReactNode;
 }
 
-export function StepRow({ step, detail, ...props }: StepRowProps) {
-  const title = actionLabels[step.action];
-  const productName = step.productId && (step.product?.name ?? routinesCopy.unavailableProduct);
-  const lines = [productName, step.text, detail].filter(Boolean);
+/** To make it a control, wrap it in a Pressable whose label is `describeStep(step)`. */
+export function StepRow({ step, detail, trailing }: StepRowProps) {
+  const productName = getProductName(step);
   return (
-    <ListRow
-      {...props}
-      aria-label={joinLabels(title, ...lines)}
-      title={title}
-      subtitle={lines.join('\n')}
-      leading={<StepImage step={step} />}
-    />
+    <View style={styles.row}>
+      <StepImage step={step} />
+      <View style={styles.lines}>
+        <Text variant="heading">{actionLabels[step.action]}</Text>
+        {productName !== null && (
+          <Text variant="caption" color={step.text ? 'primary' : 'secondary'} numberOfLines={2}>
+            {productName}
+          </Text>
+        )}
+        {step.text !== '' && (
+          <Text variant="caption" color="secondary">
+            {step.text}
+          </Text>
+        )}
+        {detail !== undefined && (
+          <Text variant="caption" color="link">
+            {detail}
+          </Text>
+        )}
+      </View>
+      {trailing}
+    </View>
   );
+}
+
+export function describeStep(step: StepDraft): string {
+  return joinLabels(actionLabels[step.action], getProductName(step), step.text);
+}
+
+function getProductName({ productId, product }: StepDraft): string | null {
+  return productId === null ? null : (product?.name ?? routinesCopy.unavailableProduct);
 }
 
 function StepImage({ step }: { step: StepDraft }) {
@@ -45,6 +69,8 @@ function StepImage({ step }: { step: StepDraft }) {
 }
 
 const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: 10 },
+  lines: { flex: 1, gap: 1 },
   iconTile: {
     width: STEP_IMAGE_SIZE,
     height: STEP_IMAGE_SIZE,

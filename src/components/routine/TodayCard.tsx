@@ -23,7 +23,7 @@ import { RoutinesFallback } from './RoutinesFallback';
 import { ScheduleNotice } from './ScheduleNotice';
 import { StepsCard } from './StepsCard';
 
-const INITIAL_ROW_COUNT = 4;
+const INITIAL_ROW_COUNT = 5;
 
 /** Today's steps on Home, as direct children of `Screen`. Renders nothing for a guest. */
 export function TodayCard() {
@@ -66,7 +66,10 @@ function TodaySteps({ day }: { day: RoutineDay }) {
     );
   }
   return (
-    <StepsCard heading={copy.formatTodayProgress(day.dueSteps)} accessory={streakBadge}>
+    <StepsCard
+      heading={copy.formatLabeledProgress(copy.day.today, day.dueSteps)}
+      accessory={streakBadge}
+    >
       <DayChecklist day={day} initialRowCount={INITIAL_ROW_COUNT} />
     </StepsCard>
   );

@@ -33,7 +33,7 @@ export function WeekdayPicker({ role, selectedWeekdays, onPress, ...props }: Wee
           >
             <View style={[styles.tile, isSelected && styles.selected]}>
               <Text
-                variant="captionStrong"
+                variant="smallStrong"
                 color={isSelected ? 'onDark' : 'primary'}
                 maxFontSizeMultiplier={maxFontScales.fixedLayout}
               >
@@ -51,7 +51,7 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', marginHorizontal: -spacing.xxs },
   touchTarget: { flex: 1, paddingHorizontal: spacing.xxs },
   tile: {
-    height: sizes.field,
+    height: sizes.touchTarget,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.field,

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ComponentRef, ReactNode, Ref } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/theme/layout';
@@ -7,14 +7,16 @@ interface ChipRowProps {
   children: ReactNode;
   /** Wraps onto more lines instead of scrolling. Use it inside cards and sheets. */
   wrap?: boolean;
+  scrollRef?: Ref<ComponentRef<typeof ScrollView>>;
 }
 
 /** A row of chips that scrolls through the parent's gutter to the screen edges. */
-export function ChipRow({ children, wrap = false }: ChipRowProps) {
+export function ChipRow({ children, wrap = false, scrollRef }: ChipRowProps) {
   if (wrap) return <View style={styles.wrapped}>{children}</View>;
 
   return (
     <ScrollView
+      ref={scrollRef}
       horizontal
       keyboardShouldPersistTaps="handled"
       showsHorizontalScrollIndicator={false}

@@ -49,6 +49,11 @@ export function insertStep(steps: readonly StepDraft[], step: StepDraft, index: 
   return [...otherSteps.slice(0, index), step, ...otherSteps.slice(index)];
 }
 
+export function moveStep(steps: readonly StepDraft[], stepId: string, index: number): StepDraft[] {
+  const step = steps.find(({ id }) => id === stepId);
+  return step ? insertStep(steps, step, index) : [...steps];
+}
+
 /** Replaces the step that has the id of `step`, or appends `step`. */
 export function upsertStep(steps: readonly StepDraft[], step: StepDraft): StepDraft[] {
   const index = steps.findIndex(({ id }) => id === step.id);

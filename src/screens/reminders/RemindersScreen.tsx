@@ -18,7 +18,7 @@ import { isAnyReminderEnabled, type ReminderSettings } from '@/store/reminderPla
 import { useReminderSettings } from '@/store/reminders';
 import { spacing } from '@/theme/layout';
 
-import { NextReminderCard } from './NextReminderCard';
+import { ReminderPreview } from './ReminderPreview';
 
 export function RemindersScreen({ navigation }: RootScreenProps<'Reminders'>) {
   const { openSystemSettings } = useAppContext().services;
@@ -27,7 +27,7 @@ export function RemindersScreen({ navigation }: RootScreenProps<'Reminders'>) {
   const isPermitted = useStore(reminders.permission) === 'granted';
   const showError = useErrorToast();
   const [wasRequestDenied, setWasRequestDenied] = useState(false);
-  const isAnyEnabled = isAnyReminderEnabled(settings);
+  const isBlocked = !isPermitted && (wasRequestDenied || isAnyReminderEnabled(settings));
 
   const updateSettings = (changes: Partial<ReminderSettings>) =>
     reminders.updateSettings(changes).catch(showError);
@@ -45,7 +45,7 @@ export function RemindersScreen({ navigation }: RootScreenProps<'Reminders'>) {
       emphasis={copy.emphasis}
       subtitle={copy.subtitle}
     >
-      {!isPermitted && (isAnyEnabled || wasRequestDenied) && (
+      {isBlocked && (
         <Notice
           variant="warning"
           title={copy.denied.title}
@@ -96,7 +96,7 @@ export function RemindersScreen({ navigation }: RootScreenProps<'Reminders'>) {
           </View>
         )}
       </ListCard>
-      {isPermitted && isAnyEnabled && <NextReminderCard />}
+      {!isBlocked && <ReminderPreview settings={settings} />}
     </Screen>
   );
 }

@@ -1,5 +1,4 @@
 import { DropIcon } from 'phosphor-react-native/src/icons/Drop';
-import { PauseIcon } from 'phosphor-react-native/src/icons/Pause';
 import { StyleSheet, View } from 'react-native';
 
 import { joinLabels } from '@/components/ui/joinLabels';
@@ -78,11 +77,6 @@ export function CalendarCell({ day, today, isSelected, onPress }: CalendarCellPr
             <DropIcon size={11} weight="fill" color={colors.accentFill} />
           </View>
         )}
-        {status === 'paused' && (
-          <View style={styles.badge}>
-            <PauseIcon size={9} weight="fill" color={colors.controlBorder} />
-          </View>
-        )}
       </DayMarker>
       <View style={[styles.selectionBar, isSelected && styles.selected]} />
     </Pressable>
@@ -91,10 +85,11 @@ export function CalendarCell({ day, today, isSelected, onPress }: CalendarCellPr
 
 const styles = StyleSheet.create({
   cell: { minHeight: sizes.touchTarget, alignItems: 'center', justifyContent: 'flex-end', gap: 3 },
+  // On the left, because the progress arc starts on the right.
   badge: {
     position: 'absolute',
-    top: -3,
-    right: -3,
+    top: -4,
+    left: -1,
     padding: spacing.xxs,
     borderRadius: radii.capsule,
     backgroundColor: colors.card,

@@ -24,6 +24,9 @@ export function CalendarLegend() {
       <LegendItem label={dayStatusLabels.missed}>
         <DayMarker status="missed" size={SYMBOL_SIZE} />
       </LegendItem>
+      <LegendItem label={dayStatusLabels.paused}>
+        <DayMarker status="paused" size={SYMBOL_SIZE} />
+      </LegendItem>
       <LegendItem label={routinesCopy.washDay}>
         <DropIcon size={SYMBOL_SIZE} weight="fill" color={colors.accentFill} />
       </LegendItem>

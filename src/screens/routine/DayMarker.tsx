@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Circle } from 'react-native-svg';
+import Svg, { Circle, Rect } from 'react-native-svg';
 
 import type { DayStatus } from '@/domain/routines/routineDay';
 import { colors } from '@/theme/colors';
@@ -22,7 +22,7 @@ interface DayMarkerProps {
   children?: ReactNode;
 }
 
-/** Each status has its own shape: a disc (done), an arc (partial), a dashed ring (missed) or none. */
+/** A shape for each status: disc (done), arc (partial), dashed ring (missed) or bar (paused). */
 export function DayMarker({
   status,
   size,
@@ -35,6 +35,9 @@ export function DayMarker({
     <View aria-hidden style={{ width: size, height: size }}>
       <Svg width={size} height={size} viewBox={`0 0 ${VIEW_BOX_SIZE} ${VIEW_BOX_SIZE}`}>
         {status === 'done' && <Circle cx={CENTER} cy={CENTER} r={CENTER} fill={discColor} />}
+        {status === 'paused' && (
+          <Rect y={CENTER / 2} width={VIEW_BOX_SIZE} height={CENTER} rx={6} fill={colors.border} />
+        )}
         {status === 'missed' && (
           <Circle
             {...RING_PROPS}

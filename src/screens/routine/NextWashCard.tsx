@@ -1,9 +1,11 @@
+import { StyleSheet, View } from 'react-native';
+
 import { Button } from '@/components/ui/Button';
-import { ButtonRow } from '@/components/ui/ButtonRow';
 import { FeatureCard } from '@/components/ui/FeatureCard';
 import { scheduleCopy as copy } from '@/copy/routineSchedule';
 import { findNextDate, isWashCompleted, type RoutineDay } from '@/domain/routines/routineDay';
 import { useTimeline } from '@/store/routines';
+import { spacing } from '@/theme/layout';
 
 import { useSetWashDay } from './useSetWashDay';
 
@@ -19,7 +21,7 @@ export function NextWashCard({ day }: { day: RoutineDay }) {
 
   return (
     <FeatureCard overline={copy.nextWash} {...copy.formatNextWash(nextDate, today)}>
-      <ButtonRow>
+      <View style={styles.buttons}>
         {!day.isWashDay && (
           <Button
             compact
@@ -36,7 +38,11 @@ export function NextWashCard({ day }: { day: RoutineDay }) {
             onPress={() => setWashDay(nextDate, false)}
           />
         )}
-      </ButtonRow>
+      </View>
     </FeatureCard>
   );
 }
+
+const styles = StyleSheet.create({
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+});

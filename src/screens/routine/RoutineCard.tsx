@@ -9,13 +9,14 @@ import { StepsCard } from '@/components/routine/StepsCard';
 import { Button } from '@/components/ui/Button';
 import { triggerHaptic } from '@/components/ui/haptics';
 import { Text } from '@/components/ui/Text';
+import { useBottomInset } from '@/components/ui/useContentInsets';
 import { useErrorToast } from '@/components/ui/useErrorToast';
 import { useToast } from '@/components/ui/useToast';
-import { routinesCopy as copy } from '@/copy/routines';
-import { describeRecurrence } from '@/copy/routineSchedule';
+import { dayStatusLabels, routinesCopy as copy } from '@/copy/routines';
+import { describeCommonRecurrence, describeRecurrence } from '@/copy/routineSchedule';
 import { MAX_STEP_COUNT } from '@/domain/routines/limits';
 import { findNextDate, listRoutineSteps, type RoutineDay } from '@/domain/routines/routineDay';
-import { insertStep } from '@/domain/routines/stepChanges';
+import { moveStep } from '@/domain/routines/stepChanges';
 import type { Timeline } from '@/domain/routines/timeline';
 import { useTimeline } from '@/store/routines';
 import { spacing } from '@/theme/layout';
@@ -23,11 +24,13 @@ import { spacing } from '@/theme/layout';
 import { RoutineMenu } from './RoutineMenu';
 import { SortableStepRow } from './SortableStepRow';
 
+/** A dragged step scrolls the screen within this distance of its top edge or of the tab bar. */
+const AUTO_SCROLL_MARGIN = 60;
+
 export interface RoutineCardProps {
   routine: Routine;
   /** Today. */
   day: RoutineDay;
-  /** Scrolls when a step is dragged to the edge of the screen. */
   scrollRef: SortableGridProps<RoutineStep>['scrollableRef'];
 }
 
@@ -37,14 +40,12 @@ export function RoutineCard({ routine, day, scrollRef }: RoutineCardProps) {
   const timeline = useTimeline();
   const showToast = useToast();
   const showError = useErrorToast();
+  const bottomInset = useBottomInset();
   const { id: routineId, steps } = routine;
-  const hasMixedRecurrences = new Set(steps.map(describeRecurrence)).size > 1;
+  const commonRecurrence = describeCommonRecurrence(steps);
 
-  function moveStep(step: RoutineStep | undefined, toIndex: number) {
-    if (!step) return;
-    updateSteps(routineId, (latestSteps) => insertStep(latestSteps, step, toIndex)).catch(
-      showError,
-    );
+  function saveStepIndex(stepId: string, index: number) {
+    updateSteps(routineId, (latestSteps) => moveStep(latestSteps, stepId, index)).catch(showError);
   }
 
   function addStep() {
@@ -68,6 +69,7 @@ export function RoutineCard({ routine, day, scrollRef }: RoutineCardProps) {
         data={steps}
         keyExtractor={({ id }) => id}
         scrollableRef={scrollRef}
+        autoScrollActivationOffset={[AUTO_SCROLL_MARGIN, AUTO_SCROLL_MARGIN + bottomInset]}
         overDrag="vertical"
         activeItemScale={1.03}
         dragActivationDelay={100}
@@ -76,8 +78,8 @@ export function RoutineCard({ routine, day, scrollRef }: RoutineCardProps) {
         itemExiting={null}
         onDragStart={() => triggerHaptic('light')}
         onOrderChange={() => triggerHaptic('selection')}
-        onDragEnd={({ fromIndex, toIndex }) => {
-          if (fromIndex !== toIndex) moveStep(steps[fromIndex], toIndex);
+        onDragEnd={({ key, fromIndex, toIndex }) => {
+          if (fromIndex !== toIndex) saveStepIndex(key, toIndex);
         }}
         renderItem={({ item: step, index }) => (
           <SortableStepRow
@@ -85,8 +87,8 @@ export function RoutineCard({ routine, day, scrollRef }: RoutineCardProps) {
             index={index}
             stepCount={steps.length}
             day={day}
-            detail={hasMixedRecurrences ? describeRecurrence(step) : undefined}
-            onMove={(toIndex) => moveStep(step, toIndex)}
+            detail={commonRecurrence ? undefined : describeRecurrence(step)}
+            onMove={(toIndex) => saveStepIndex(step.id, toIndex)}
             onEdit={() => navigate('RoutineStep', { routineId, stepId: step.id })}
           />
         )}
@@ -105,7 +107,10 @@ export function RoutineCard({ routine, day, scrollRef }: RoutineCardProps) {
 function getHeading(timeline: Timeline, { id, steps }: Routine, day: RoutineDay): string {
   if (steps.length === 0) return copy.noSteps;
   const dueSteps = listRoutineSteps(day, id);
-  if (dueSteps.length > 0) return copy.formatTodayProgress(dueSteps);
+  if (dueSteps.length > 0) {
+    return copy.formatLabeledProgress(describeCommonRecurrence(steps) ?? copy.day.today, dueSteps);
+  }
+  if (day.isPaused) return dayStatusLabels.paused;
   const hasDueStep = (laterDay: RoutineDay) => listRoutineSteps(laterDay, id).length > 0;
   return copy.formatNextDue(findNextDate(timeline, day.date, hasDueStep), day.date);
 }

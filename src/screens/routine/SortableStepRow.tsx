@@ -1,13 +1,15 @@
+import { CaretRightIcon } from 'phosphor-react-native/src/icons/CaretRight';
 import { DotsSixVerticalIcon } from 'phosphor-react-native/src/icons/DotsSixVertical';
 import { AccessibilityInfo, StyleSheet, View, type AccessibilityActionEvent } from 'react-native';
 import Sortable from 'react-native-sortables';
 
 import type { RoutineStep } from '@/api/schema';
-import { StepRow } from '@/components/routine/StepRow';
+import { describeStep, StepRow } from '@/components/routine/StepRow';
 import { useToggleCompletion } from '@/components/routine/useToggleCompletion';
 import { Checkbox } from '@/components/ui/Checkbox';
 import { joinLabels } from '@/components/ui/joinLabels';
-import { actionLabels, routinesCopy as copy } from '@/copy/routines';
+import { Pressable } from '@/components/ui/Pressable';
+import { routinesCopy as copy } from '@/copy/routines';
 import type { RoutineDay } from '@/domain/routines/routineDay';
 import { colors } from '@/theme/colors';
 import { sizes, spacing } from '@/theme/layout';
@@ -51,21 +53,24 @@ export function SortableStepRow(props: SortableStepRowProps) {
           <DotsSixVerticalIcon size={20} weight="bold" color={colors.controlBorder} />
         </View>
       </Sortable.Handle>
-      <View style={styles.content}>
+      <Pressable
+        aria-label={joinLabels(describeStep(step), detail)}
+        accessibilityHint={copy.editStepHint}
+        accessibilityActions={moveActions.map(({ name, label }) => ({ name, label }))}
+        onAccessibilityAction={handleAccessibilityAction}
+        onPress={onEdit}
+        style={styles.content}
+      >
         <StepRow
           step={step}
           detail={detail}
-          trailing={dueStep ? null : undefined}
-          accessibilityHint={copy.editStepHint}
-          accessibilityActions={moveActions.map(({ name, label }) => ({ name, label }))}
-          onAccessibilityAction={handleAccessibilityAction}
-          onPress={onEdit}
+          trailing={!dueStep && <CaretRightIcon size={16} color={colors.controlBorder} />}
         />
-      </View>
+      </Pressable>
       {dueStep && (
         <View style={styles.checkbox}>
           <Checkbox
-            aria-label={joinLabels(actionLabels[step.action], step.product?.name, step.text)}
+            aria-label={describeStep(step)}
             checked={dueStep.isCompleted}
             haptic={getToggleHaptic(dueStep)}
             onChange={() => toggleCompletion(dueStep)}

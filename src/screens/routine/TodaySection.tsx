@@ -1,21 +1,12 @@
-import { CheckCircleIcon } from 'phosphor-react-native/src/icons/CheckCircle';
-import { DropIcon } from 'phosphor-react-native/src/icons/Drop';
-
-import type { Routine } from '@/api/schema';
 import { SyncNotice } from '@/components/account/SyncNotice';
 import { ProgressOffer } from '@/components/routine/ProgressOffer';
 import { ScheduleNotice } from '@/components/routine/ScheduleNotice';
-import { Chip } from '@/components/ui/Chip';
-import { ChipRow } from '@/components/ui/ChipRow';
-import { joinLabels } from '@/components/ui/joinLabels';
-import { routinesCopy } from '@/copy/routines';
 import { findSuggestionTarget } from '@/domain/routines/productSteps';
-import { areStepsCompleted, listRoutineSteps, type RoutineDay } from '@/domain/routines/routineDay';
-import { hasWashDayStep } from '@/domain/routines/washDays';
 import { useTimeline } from '@/store/routines';
 
 import { FirstRoutineSection } from './FirstRoutineSection';
 import { RoutineCard, type RoutineCardProps } from './RoutineCard';
+import { RoutineChips } from './RoutineChips';
 import { ScheduleSection } from './ScheduleSection';
 import { StepSuggestion } from './StepSuggestion';
 
@@ -37,17 +28,12 @@ export function TodaySection({ selectedRoutineId, onSelectRoutine, ...props }: T
   return (
     <>
       <ScheduleNotice />
-      <ChipRow>
-        {routines.map((routine) => (
-          <Chip
-            key={routine.id}
-            {...describeChip(routine, day)}
-            role="radio"
-            selected={routine === selectedRoutine}
-            onPress={() => onSelectRoutine(routine.id)}
-          />
-        ))}
-      </ChipRow>
+      <RoutineChips
+        routines={routines}
+        selectedId={selectedRoutine.id}
+        day={day}
+        onSelect={onSelectRoutine}
+      />
       <RoutineCard key={selectedRoutine.id} {...props} routine={selectedRoutine} />
       {/* Below the steps, so that they do not move when an offline completion adds it. */}
       <SyncNotice />
@@ -56,14 +42,4 @@ export function TodaySection({ selectedRoutineId, onSelectRoutine, ...props }: T
       <ScheduleSection day={day} />
     </>
   );
-}
-
-function describeChip({ id, name, steps }: Routine, day: RoutineDay) {
-  const dueSteps = listRoutineSteps(day, id);
-  const washIcon = hasWashDayStep(steps) ? DropIcon : undefined;
-  return {
-    label: name,
-    icon: areStepsCompleted(dueSteps) ? CheckCircleIcon : washIcon,
-    'aria-label': joinLabels(name, dueSteps.length > 0 && routinesCopy.formatProgress(dueSteps)),
-  };
 }

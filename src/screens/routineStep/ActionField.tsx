@@ -1,5 +1,5 @@
 import { useController, useFormContext } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { stepActionValues, type StepAction } from '@/api/schema';
 import { ACTION_ICONS } from '@/components/routine/actionIcons';
@@ -10,7 +10,12 @@ import { spacing } from '@/theme/layout';
 
 import type { StepFormValues } from './stepForm';
 
+/** Above it, the longest label no longer fits a third of a narrow screen. */
+const MAX_THREE_COLUMN_FONT_SCALE = 1.15;
+
 export function ActionField() {
+  const { fontScale } = useWindowDimensions();
+  const minWidth = fontScale > MAX_THREE_COLUMN_FONT_SCALE ? '40%' : '30%';
   const { control } = useFormContext<StepFormValues>();
   const { field } = useController({ control, name: 'action' });
 
@@ -30,7 +35,7 @@ export function ActionField() {
           title={actionLabels[action]}
           selected={action === field.value}
           onPress={() => selectAction(action)}
-          style={styles.tile}
+          style={[styles.tile, { minWidth }]}
         />
       ))}
     </View>
@@ -39,5 +44,5 @@ export function ActionField() {
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  tile: { minWidth: '30%', gap: spacing.xs, paddingHorizontal: 0, paddingVertical: spacing.sm },
+  tile: { gap: spacing.xs, paddingHorizontal: 0, paddingVertical: spacing.sm },
 });

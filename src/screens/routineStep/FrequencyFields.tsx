@@ -4,17 +4,13 @@ import { stepFrequencyValues } from '@/api/schema';
 import { IntervalField } from '@/components/routine/IntervalField';
 import { WashScheduleRow } from '@/components/routine/WashScheduleRow';
 import { WeekdayPicker } from '@/components/routine/WeekdayPicker';
+import { Chip } from '@/components/ui/Chip';
+import { ChipRow } from '@/components/ui/ChipRow';
 import { ListCard } from '@/components/ui/ListCard';
-import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { frequencyLabels } from '@/copy/routineSchedule';
 import { routineStepCopy as copy } from '@/copy/routineStep';
 
 import type { StepFormValues } from './stepForm';
-
-const FREQUENCY_OPTIONS = stepFrequencyValues.map((value) => ({
-  value,
-  label: frequencyLabels[value],
-}));
 
 export function FrequencyFields() {
   const { control } = useFormContext<StepFormValues>();
@@ -23,12 +19,17 @@ export function FrequencyFields() {
 
   return (
     <>
-      <SegmentedControl
-        aria-label={copy.frequency}
-        options={FREQUENCY_OPTIONS}
-        value={frequency.value}
-        onChange={frequency.onChange}
-      />
+      <ChipRow wrap>
+        {stepFrequencyValues.map((value) => (
+          <Chip
+            key={value}
+            role="radio"
+            label={frequencyLabels[value]}
+            selected={value === frequency.value}
+            onPress={() => frequency.onChange(value)}
+          />
+        ))}
+      </ChipRow>
       {frequency.value === 'wash-day' && (
         <ListCard>
           <WashScheduleRow />

@@ -22,7 +22,11 @@ import type { StepFormValues } from './stepForm';
 /** In a new step, the product's category also sets the action, unless the member chose one. */
 export function ProductField({ isNewStep }: { isNewStep: boolean }) {
   const { control, getFieldState, setValue } = useFormContext<StepFormValues>();
-  const { value: product, onChange } = useController({ control, name: 'product' }).field;
+  const { value: product, onChange } = useController({
+    control,
+    name: 'product',
+    rules: { deps: 'text' },
+  }).field;
   const openProduct = useOpenProduct();
   const [isPickerVisible, setIsPickerVisible] = useState(false);
   const openPicker = () => setIsPickerVisible(true);

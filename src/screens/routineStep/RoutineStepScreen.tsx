@@ -78,7 +78,7 @@ function StepEditor({ routine, stepId, onClose }: StepEditorProps) {
   return (
     <Screen
       onClose={onClose}
-      headerLabel={routine.name}
+      headerTitle={routine.name}
       actions={
         stepIndex !== -1 && (
           <IconButton

@@ -30,7 +30,11 @@ export function UpcomingWashDays({ recurrence, today }: UpcomingWashDaysProps) {
             key={date}
             // The date is its own reference, which omits the year.
             value={formatDate(date, date)}
-            label={date === today ? routinesCopy.day.today : formatWeekday(getWeekday(date))}
+            label={
+              date === today
+                ? routinesCopy.day.today
+                : formatWeekday(getWeekday(date), 'abbreviated')
+            }
           />
         ))}
       </View>

@@ -1,0 +1,39 @@
+import { randomUUID } from 'node:crypto';
+
+import type { Page } from '@playwright/test';
+
+import type { RoutineStep, WashSchedule } from '@/api/schema';
+import { addDays, toCalendarDate } from '@/domain/calendarDate';
+import { createStep, createWashSchedule } from '@test/factories/routines';
+
+import { readData, type Account } from './accounts';
+
+export function getRelativeDate(dayOffset: number) {
+  return addDays(toCalendarDate(new Date()), dayOffset);
+}
+
+/** Steps are daily and valid from today by default. Returns their ids. */
+export async function createRoutine(
+  { api }: Account,
+  { name = 'Wash day', steps = [{}] }: { name?: string; steps?: Partial<RoutineStep>[] } = {},
+): Promise<string[]> {
+  const validFrom = getRelativeDate(0);
+  const body = { name, steps: steps.map((step) => createStep({ validFrom, ...step })) };
+  await api.PUT('/routines/{routineId}', { params: { path: { routineId: randomUUID() } }, body });
+  return body.steps.map(({ id }) => id);
+}
+
+/** By default, today and every seventh day after it are wash days. */
+export async function saveWashSchedule({ api }: Account, overrides: Partial<WashSchedule> = {}) {
+  const validFrom = getRelativeDate(0);
+  const body = createWashSchedule({ everyNDays: 7, startDate: validFrom, ...overrides });
+  await api.PUT('/wash-schedules/{validFrom}', { params: { path: { validFrom } }, body });
+}
+
+export async function fetchRoutines({ api }: Account) {
+  return (await readData(api.GET('/routines'))).items;
+}
+
+export function getRoutineTab(page: Page) {
+  return page.getByRole('tab', { name: 'Routine' });
+}
