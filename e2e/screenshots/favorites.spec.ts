@@ -82,6 +82,12 @@ test('offline, pending and failed changes', async ({ app, page, network }) => {
   await saveScreenshot(page, 'favorites-failed');
   await getButton(page, `Remove ${shampoo.name} from favorites`).tap();
   await saveScreenshot(page, 'favorites-undo');
+
+  await getFavoriteCard(page, cream).hover({ position: { x: 200, y: 20 } });
+  const cardBounds = await getFavoriteCard(page, cream).boundingBox();
+  await page.mouse.down();
+  await page.mouse.move(90, (cardBounds?.y ?? 0) + 20, { steps: 10 });
+  await saveScreenshot(page, 'favorites-swipe');
 });
 
 test('loading, error and empty', async ({ app, page, network }) => {

@@ -16,7 +16,7 @@ export const compareCopy = {
   added: 'Added',
   addedToCompare: 'Added to Compare',
   removeHint: 'Removes it from Compare',
-  formatAdded: (count: number) => `Added to Compare · ${count} of ${MAX_COMPARE_COUNT}`,
+  formatAdded: (count: number) => `${count} of ${MAX_COMPARE_COUNT} in Compare`,
   limitReached: `You can compare up to ${MAX_COMPARE_COUNT} products. Remove one to add another.`,
   removed: 'Removed from Compare',
   view: 'View',
@@ -27,7 +27,7 @@ export const compareCopy = {
   fullCount: `${MAX_COMPARE_COUNT} of ${MAX_COMPARE_COUNT}`,
   describeRemove: (name: string) => `Remove ${name} from Compare`,
   clear: 'Clear all',
-  cleared: 'Compare is cleared',
+  cleared: 'Compare cleared',
   offline: 'You’re offline. Showing saved copies.',
   emptySlot: 'Pick another',
   empty: {

@@ -18,8 +18,8 @@ export const recommendationsCopy = {
   failed: 'Your picks didn’t load',
   empty: {
     title: 'No picks yet',
-    message: 'Nothing here suits your profile so far. Scan a product you own to see how it scores.',
-    action: 'Scan a product',
+    message: 'We have nothing new that suits your hair. Know a product we’re missing?',
+    action: 'Submit a product',
   },
 };
 

@@ -32,7 +32,7 @@ export function RecommendationsFallback({ result, skeleton }: RecommendationsFal
         compact
         variant="secondary"
         label={copy.empty.action}
-        onPress={() => navigate('Scan')}
+        onPress={() => navigate('SubmitProduct')}
       />
     </PromptCard>
   );

@@ -63,7 +63,14 @@ export function ComparisonTable({
     <IsNarrowContext value={isNarrow}>
       <Card
         testID="comparison-table"
-        style={[styles.card, { marginHorizontal: margin - spacing.gutter, padding }]}
+        style={[
+          styles.card,
+          {
+            marginHorizontal: margin - spacing.gutter,
+            paddingTop: padding,
+            paddingHorizontal: padding,
+          },
+        ]}
       >
         <View style={[styles.columns, { columnGap }]}>
           {products.map((product) => (

@@ -2,11 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import { ColumnsIcon } from 'phosphor-react-native/src/icons/Columns';
 import { MagnifyingGlassIcon } from 'phosphor-react-native/src/icons/MagnifyingGlass';
 import { useCallback, useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import type { ScreenHeaderProps } from '@/components/ui/ScreenHeader';
 import { favoritesCopy as copy } from '@/copy/favorites';
+import { spacing } from '@/theme/layout';
 
 import { SelectionFooter } from './CompareSelection';
 import { FavoritesList } from './FavoritesList';
@@ -45,7 +47,7 @@ export function FavoritesOverview() {
     onBack: navigation.goBack,
     headerTitle: isScrolledPastTitle || searchText !== null ? copy.title : undefined,
     actions: (
-      <>
+      <View style={styles.actions}>
         {searchButton}
         <SortButton />
         <IconButton
@@ -53,7 +55,7 @@ export function FavoritesOverview() {
           aria-label={copy.selection.start}
           onPress={() => setIsSelecting(true)}
         />
-      </>
+      </View>
     ),
   };
 
@@ -86,3 +88,8 @@ export function FavoritesOverview() {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  // The header's own gap would truncate its title on a 320-point screen.
+  actions: { flexDirection: 'row', gap: spacing.xs },
+});

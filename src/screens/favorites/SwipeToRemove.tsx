@@ -41,6 +41,7 @@ export function SwipeToRemove({ onRemove, children }: SwipeToRemoveProps) {
       onSwipeableWillOpen={() => triggerHaptic('warning')}
       onSwipeableOpen={removeRow}
       containerStyle={styles.container}
+      childrenContainerStyle={styles.foreground}
     >
       {children}
     </Swipeable>
@@ -64,6 +65,8 @@ function RemovalBackground({ translation }: { translation: SharedValue<number> }
 const styles = StyleSheet.create({
   // By default the container clips the card's shadow.
   container: { overflow: 'visible' },
+  // A pressed card is translucent, and would show the background through it.
+  foreground: { borderRadius: radii.card, backgroundColor: colors.page },
   background: {
     flex: 1,
     flexDirection: 'row',

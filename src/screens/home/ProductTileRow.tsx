@@ -37,7 +37,7 @@ export function ProductTileRowSkeleton() {
     <SkeletonGroup style={styles.row}>
       {Array.from({ length: TILE_COUNT }, (_, index) => (
         <View key={index} style={[styles.tile, styles.skeletonTile]}>
-          <Skeleton height={124} />
+          <Skeleton style={styles.skeletonImage} />
           <Skeleton width="55%" height={11} />
           <Skeleton width="90%" height={13} />
           <Skeleton width="70%" height={13} />
@@ -50,5 +50,6 @@ export function ProductTileRowSkeleton() {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: 10, paddingBottom: spacing.xs },
   tile: { flex: 1, maxWidth: `${100 / TILE_COUNT}%` },
-  skeletonTile: { gap: 7 },
+  skeletonTile: { gap: spacing.sm },
+  skeletonImage: { height: 'auto', aspectRatio: 0.88 },
 });
