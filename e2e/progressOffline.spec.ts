@@ -2,22 +2,24 @@ import type { Page } from '@playwright/test';
 
 import { readData, type Account } from './support/accounts';
 import { getButton } from './support/accountSteps';
-import { expect, test } from './support/fixtures';
+import { expect, test as baseTest } from './support/fixtures';
 import { createHairPhoto } from './support/photos';
 import { addPhotos, getEntryCards, openProgress, selectRatings } from './support/progress';
 
-async function openEmptyProgress(page: Page) {
-  await openProgress(page);
-  await expect(getButton(page, 'Add your first entry')).toBeVisible();
-}
-
-async function addPendingEntry(page: Page) {
-  await getButton(page, 'Add entry').tap();
-  await addPhotos(page, [await createHairPhoto(page)]);
-  await selectRatings(page);
-  await getButton(page, 'Save entry').tap();
-  await expectPendingEntry(page);
-}
+const test = baseTest.extend<{ offlineMember: Account }>({
+  /** Has added an entry with a photo, and is still offline. */
+  async offlineMember({ app, page, network }, use) {
+    const member = await app.openAsMember();
+    await openProgress(page);
+    await getButton(page, 'Add your first entry').tap();
+    await network.goOffline();
+    await addPhotos(page, [await createHairPhoto(page)]);
+    await selectRatings(page);
+    await getButton(page, 'Save entry').tap();
+    await expectPendingEntry(page);
+    await use(member);
+  },
+});
 
 async function expectPendingEntry(page: Page) {
   await expect(getEntryCards(page)).toHaveAccessibleName(
@@ -37,53 +39,39 @@ async function expectSyncedEntry(page: Page, { api }: Account) {
 }
 
 test('acceptance 9: an entry with a photo that is added offline syncs on reconnection', async ({
-  app,
+  offlineMember,
   page,
   network,
 }) => {
-  const member = await app.openAsMember();
-  await openEmptyProgress(page);
-  await network.goOffline();
-  await addPendingEntry(page);
-
   await network.goOnline();
 
-  await expectSyncedEntry(page, member);
+  await expectSyncedEntry(page, offlineMember);
 });
 
 test('acceptance 9: the entry and its photo survive a restart while offline', async ({
+  offlineMember,
   app,
   page,
   network,
 }) => {
-  const member = await app.openAsMember();
-  await openEmptyProgress(page);
-  await network.goOffline();
-  await addPendingEntry(page);
-
   await app.restart();
   await openProgress(page);
   await expectPendingEntry(page);
   await expect(getEntryCards(page).locator('img')).toHaveJSProperty('naturalWidth', 900);
   await network.goOnline();
 
-  await expectSyncedEntry(page, member);
+  await expectSyncedEntry(page, offlineMember);
 });
 
 test('acceptance 9: lost responses leave one entry with one photo', async ({
-  app,
+  offlineMember,
   page,
   network,
 }) => {
-  const member = await app.openAsMember();
-  await openEmptyProgress(page);
-  await network.goOffline();
-  await addPendingEntry(page);
-
   const entryResponse = await network.dropNextResponse('POST /progress');
   const photoResponse = await network.dropNextResponse('POST /media');
   await network.goOnline();
 
-  await expectSyncedEntry(page, member);
+  await expectSyncedEntry(page, offlineMember);
   expect([entryResponse.isDropped(), photoResponse.isDropped()]).toEqual([true, true]);
 });

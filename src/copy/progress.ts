@@ -46,7 +46,7 @@ export const progressCopy = {
   },
   stats: {
     formatGrowthLabel: (unit: LengthUnit, totalCm: number) =>
-      `${UNIT_NAMES[unit]} ${totalCm < 0 ? 'in length' : 'grown'}`,
+      `${UNIT_NAMES[unit]} ${totalCm < 0 ? 'overall' : 'grown'}`,
     formatRateLabel: (unit: LengthUnit) => `${UNIT_NAMES[unit]} a month`,
     formatLengthLabel: (unit: LengthUnit) => `${UNIT_NAMES[unit]} long`,
     formatPhotoLabel: (count: number) => (count === 1 ? 'photo' : 'photos'),

@@ -18,7 +18,7 @@ export const progressEntryCopy = {
   onlyYou: 'Only you',
   compare: 'Compare with another photo',
   ratingsTitle: 'How it felt',
-  describeBaseline: (dateText: string) => `Since ${dateText}`,
+  describeBaseline: (dateText: string) => `vs. ${dateText}`,
   length: 'Length, stretched',
   describeLengthChange: (deltaText: string, dateText: string) => `${deltaText} since ${dateText}`,
   firstLength: 'Your first measurement',

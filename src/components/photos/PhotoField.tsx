@@ -117,14 +117,16 @@ const styles = StyleSheet.create({
     backgroundColor: colors.accentTint,
   },
   hint: { flex: 1, paddingHorizontal: spacing.sm },
+  // The touch target overhangs the corner, so that a tap on the photo's center opens the photo.
   removeButton: {
     position: 'absolute',
-    top: -spacing.xs,
-    right: 0,
+    top: -spacing.md,
+    right: -spacing.xs,
     width: sizes.touchTarget,
     height: sizes.touchTarget,
     alignItems: 'flex-end',
-    padding: spacing.sm,
+    paddingTop: spacing.lg,
+    paddingRight: spacing.md,
   },
   removeIcon: { padding: 5, borderRadius: radii.capsule, backgroundColor: colors.darkControl },
 });

@@ -71,7 +71,7 @@ export function BeforeAfterSlider({
   }
 
   return (
-    <GestureDetector gesture={gesture} touchAction="pan-y">
+    <GestureDetector gesture={gesture}>
       <View
         {...getAdjustableProps(stepDivider)}
         aria-label={joinLabels(copy.title, beforeDate, afterDate)}

@@ -7,7 +7,7 @@ const MAX_POINT_COUNT = 32;
 /** Exceeds the distance between any two dates of consecutive months. */
 const LONG_GAP_DAY_COUNT = 62;
 
-export type AveragingPeriod = 'day' | 'week' | 'month';
+type AveragingPeriod = 'day' | 'week' | 'month';
 
 export interface TimePoint {
   /** Is fractional for an average of several dates. */

@@ -61,7 +61,6 @@ export function usePager({
   });
 
   return {
-    pageIndex,
     gesture: useCompetingGestures(pageSwipe, dismissSwipe),
     style: useAnimatedStyle(() => ({
       transform: [

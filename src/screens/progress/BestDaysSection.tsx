@@ -52,7 +52,7 @@ function UsageRow({ usage, bestEntryCount }: { usage: ProductUsage; bestEntryCou
     >
       <ProductImage product={product} size={52} />
       <View style={styles.fill}>
-        <Text variant="heading" color="onDark" numberOfLines={2}>
+        <Text variant="smallStrong" color="onDark" numberOfLines={3}>
           {product.name}
         </Text>
         <Text variant="caption" color="onDarkSecondary" numberOfLines={1}>

@@ -55,7 +55,7 @@ export function ChartPlot<TEntry extends ProgressEntry>({
       : null;
 
   return (
-    <GestureDetector gesture={gesture} touchAction="pan-y">
+    <GestureDetector gesture={gesture}>
       <View style={styles.plot} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
         {layout && <ChartCanvas layout={layout} selection={selection} />}
         {layout && <AxisLabels layout={layout} />}
