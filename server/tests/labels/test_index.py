@@ -33,3 +33,19 @@ def test_mixed_words_must_include_one_whole_name():
     entry = build_entry("Cocos Nucifera Oil", common_name="Coconut oil")
 
     assert IngredientIndex([entry]).find_entry_by_mixed_names(["cocos", "coconut"]) is None
+
+
+@pytest.mark.parametrize(
+    "name",
+    [
+        "COCOS NUCIFERA (COCONUT) OIL",
+        "Coconut Oil (Cocos Nucifera Oil)",
+        "Cocos Nucifera Oil / Coconut Oil",
+    ],
+)
+def test_finds_the_inci_and_common_names_printed_together(name):
+    entry = build_entry("Cocos Nucifera Oil", common_name="Coconut oil")
+
+    item = IngredientIndex([entry]).find_item_by_spelling(name)
+
+    assert (item.name, item.match.entry) == (name, entry)

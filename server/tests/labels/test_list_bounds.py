@@ -7,6 +7,12 @@ import pytest
         ". Enriched with shea butter, coconut oil, and silk protein to nourish your curls.",
         ". Unlike shampoos with sodium lauryl sulfate, ours is gentle.",
         ". Keratin strengthens your hair.",
+        ". Shea butter, keratin and honey nourish your hair.",
+        "\n\nShea Butter, Coconut Oil, Keratin, Honey and Biotin deeply condition dry curls.",
+        ". Keratin: strengthens. Lavender Oil - an oil that calms.",
+        ". Dimethicone, sodium lauryl sulfate and fragrance are never used.",
+        ". Keratin, collagen and biotin transform dull hair overnight!",
+        "\nShow less",
         "\nDirections: Mix with coconut oil, honey, keratin and rinse",
         " Made in the USA",
         " for best results use daily",
@@ -24,6 +30,8 @@ def test_drops_text_after_the_list(suffix, parse_names):
         "Keratin Smooth Shampoo\n",
         "Shea Butter & Keratin Ingredients: ",
         "A rich mask with silk protein for dry hair. ",
+        "Keratin, collagen and argan oil work together. ",
+        "Keratin, collagen, honey and argan oil restore shine. Ingredients: ",
     ],
 )
 def test_drops_text_before_the_list(prefix, parse_names):
@@ -62,3 +70,13 @@ def test_keeps_a_list_that_precedes_a_heading(parse_names):
     text = "Water, Dimethicone. Other ingredients: Mica, Talc"
 
     assert parse_names(text) == ["Water", "Dimethicone", "Mica", "Talc"]
+
+
+def test_keeps_the_names_between_a_stray_period_and_marketing(parse_names):
+    text = "Water, Mica, Glycerin. Dimethicone, Keratin This cream nourishes hair"
+
+    assert parse_names(text)[3:] == ["Dimethicone", "Keratin"]
+
+
+def test_keeps_a_list_that_describes_every_name(parse_names):
+    assert "Dimethicone" in parse_names("Water - hydrates. Dimethicone - smooths. Honey - softens.")

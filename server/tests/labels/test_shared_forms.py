@@ -18,6 +18,8 @@ from curlprint.labels.shared_forms import distribute_shared_forms, expand_vitami
         ),
         (["Herbal Extracts: Sage", "Mica"], ["Sage Extract", "Mica"]),
         (["Cetyl and Stearyl Alcohol"], ["Cetyl Alcohol", "Stearyl Alcohol"]),
+        (["Lanolin and Cetyl Alcohol"], ["Lanolin", "Cetyl Alcohol"]),
+        (["Sodium Lauryl and Laureth Sulfate"], ["Sodium Lauryl Sulfate", "Laureth Sulfate"]),
         (["Honey and Argan Oil"], ["Honey and Argan Oil"]),
     ],
 )

@@ -24,8 +24,9 @@ def test_many_doubtful_names_make_a_list_partial(read_lines):
     assert read_lines(FIRST_LINE, MIDDLE_LINE, "Prfm, Lmnne, Linalool.").outcome == "partial"
 
 
-def test_a_misspelling_that_the_parser_would_not_mark_makes_a_list_partial(read_lines):
-    assert read_lines(FIRST_LINE, MIDDLE_LINE, "Hydrolyzed Whea Protein.").outcome == "partial"
+@pytest.mark.parametrize("name", ["Hydrolyzed Whea Protein", "Laureth-9O"])
+def test_a_misread_name_that_a_family_rule_accepts_makes_a_list_partial(read_lines, name):
+    assert read_lines(FIRST_LINE, MIDDLE_LINE, f"{name}.").outcome == "partial"
 
 
 def test_several_lost_commas_make_a_list_partial(read_lines):

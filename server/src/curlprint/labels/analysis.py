@@ -8,7 +8,7 @@ from curlprint.labels.errors import LabelLimitError
 from curlprint.labels.index import IngredientIndex
 from curlprint.labels.keywords import infer_keywords
 from curlprint.labels.match_words import extract_match_words
-from curlprint.labels.matching.items import ParsedItem
+from curlprint.labels.matching.items import Match, ParsedItem
 from curlprint.labels.parser import ParsedLabel, parse_label
 from curlprint.labels.schemas import (
     MAX_INGREDIENT_COUNT,
@@ -20,7 +20,7 @@ from curlprint.labels.schemas import (
 )
 from curlprint.labels.unscored import determine_unscored_reason
 
-PARSER_VERSION = 1
+PARSER_VERSION = 2
 """Increment when the same text and dictionary give a different analysis."""
 
 
@@ -61,17 +61,26 @@ def _parse_within_limits(text: str, index: IngredientIndex) -> ParsedLabel:
 
 def _build_label_item(item: ParsedItem, index: IngredientIndex) -> LabelItem:
     match = item.match
-    entry = match.entry if match else None
-    if entry:
-        match_words = index.get_item_match_words(item.name, entry)
-    else:
-        match_words = sorted({*extract_match_words(item.name), *infer_keywords(item.name)})
+    if match is None or match.entry is None:
+        return _build_item_without_entry(item.name, match)
     return LabelItem(
         name=item.name,
+        functions=list(match.functions),
+        match_words=list(item.match_words or index.build_item_match_words(item.name, match.entry)),
+        inci_name=match.entry.inci_name,
+        common_name=match.entry.common_name,
+        explanation=match.explanation,
+        match_kind=match.kind,
+    )
+
+
+def _build_item_without_entry(name: str, match: Match | None) -> LabelItem:
+    return LabelItem(
+        name=name,
         functions=list(match.functions) if match else [],
-        match_words=match_words,
-        inci_name=entry.inci_name if entry else None,
-        common_name=entry.common_name if entry else None,
+        match_words=sorted({*extract_match_words(name), *infer_keywords(name)}),
+        inci_name=None,
+        common_name=None,
         explanation=match.explanation if match else None,
         match_kind=match.kind if match else MatchKind.UNKNOWN,
     )

@@ -4,11 +4,12 @@ import re
 
 from curlprint.labels.index import IngredientIndex
 from curlprint.labels.match_words import extract_words
-from curlprint.labels.matching.items import Match, ParsedItem, count_recognized
-from curlprint.labels.matching.names import match_dictionary_name, match_name
+from curlprint.labels.matching.items import Match, ParsedItem, count_recognized, flatten_fragments
+from curlprint.labels.matching.names import match_dictionary_name, match_unlisted_name
 from curlprint.labels.matching.parentheticals import expand_parenthetical, is_note
 from curlprint.labels.matching.segmentation import segment_names
-from curlprint.labels.matching.synonyms import merge_synonyms, select_shared_match
+from curlprint.labels.matching.slashes import match_slash_parts
+from curlprint.labels.matching.synonyms import merge_synonyms
 from curlprint.labels.text.names import clean_name, extract_name_words, is_code
 from curlprint.labels.text.prose import is_prose
 from curlprint.labels.text.splitting import (
@@ -22,15 +23,15 @@ _CONJUNCTION = re.compile(
 )
 _COLON = re.compile(":")
 _SLASH = re.compile("/")
-_MAX_SYNONYM_COUNT = 5
+_LEADING_PREPOSITION = re.compile(r"^(?:with|in)\s", re.IGNORECASE)
 # In a name with one of these words, slashes join the components of one ingredient.
 _COMPOUND_NAME = re.compile(r"polymer|ferment|esters?\b|glycerides?\b", re.IGNORECASE)
 
 
 def read_fragment(text: str, index: IngredientIndex) -> list[ParsedItem]:
     """Return the items in `text`: none if it has only digits, punctuation or qualifiers."""
-    if entry := index.find_entry_by_spelling(text):
-        return [ParsedItem(text, Match.from_entry(entry))]
+    if item := index.find_item_by_spelling(text.strip("* ")):
+        return [item]
     name = clean_name(text)
     if match := match_dictionary_name(extract_words(name), index):
         return [ParsedItem(name, match)]
@@ -51,12 +52,14 @@ def _read_names(name: str, index: IngredientIndex) -> list[ParsedItem]:
         return _read_titled_names(parts, index)
     if len(parts := _split_name(name, _CONJUNCTION)) > 1:
         return [item for part in parts for item in _read_names(part, index)]
-    if match := _match_slash_alternatives(name, index) or match_name(words, index):
+    if match := _match_slash_alternatives(name, index) or match_unlisted_name(words, index):
         return [ParsedItem(name, match)]
     return _read_slash_synonyms(name, index) or _read_unseparated_names(name, index)
 
 
 def _split_name(name: str, separator: re.Pattern[str]) -> list[str]:
+    if not separator.search(name):
+        return [name]
     return [clean_name(part) for part in split_outside_parentheses(name, separator)]
 
 
@@ -82,15 +85,10 @@ def _read_slash_synonyms(name: str, index: IngredientIndex) -> list[ParsedItem]:
     parts = _split_name(name, _SLASH)
     if len(parts) == 1 or _COMPOUND_NAME.search(name):
         return []
-    items = [item for part in parts for item in _read_names(part, index)]
-    # An unknown part is taken for a translation unless it is chemical, as in "Laurate/Sebacate".
-    has_unknown_chemical = any(
-        item.match is None and index.plants.contains_chemical_word(extract_words(item.name))
-        for item in items
-    )
-    can_be_synonyms = len(items) <= len(parts) <= _MAX_SYNONYM_COUNT and not has_unknown_chemical
-    if can_be_synonyms and (match := select_shared_match(items)):
+    part_items = [_read_names(part, index) for part in parts]
+    if match := match_slash_parts(part_items, index):
         return [ParsedItem(name, match)]
+    items = flatten_fragments(part_items)
     # An unknown part may be half of a name that has a slash, which segmentation finds.
     return merge_synonyms(items, " / ") if count_recognized(items) == len(items) else []
 
@@ -131,7 +129,7 @@ def _apply_parenthetical(
 def _read_parenthetical(parenthetical: str, index: IngredientIndex) -> list[ParsedItem]:
     return [
         item
-        for fragments in split_sentences(parenthetical[1:-1])
+        for fragments in split_sentences(_LEADING_PREPOSITION.sub("", parenthetical[1:-1]))
         for fragment in fragments
         for item in read_fragment(fragment, index)
     ]

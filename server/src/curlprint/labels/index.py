@@ -2,24 +2,18 @@
 
 from collections import defaultdict
 from collections.abc import Iterable, Sequence
-from dataclasses import dataclass
 
 from rapidfuzz import process
 from rapidfuzz.distance import OSA
 
 from curlprint.ingredients.dictionary import IngredientEntry
 from curlprint.labels.match_words import extract_match_words, extract_words
+from curlprint.labels.matching.items import Match, ParsedItem
 from curlprint.labels.matching.plants import PlantVocabulary, get_plant_words
-from curlprint.labels.text.splitting import PARENTHETICAL
+from curlprint.labels.matching.spellings import IndexedName, list_combined_spellings, list_names
 
-
-@dataclass(frozen=True, slots=True)
-class IndexedName:
-    """One of an entry's names: its INCI name, its common name or an alias."""
-
-    text: str
-    words: list[str]
-    entry: IngredientEntry
+# Characters that text recognition confuses, as in "PEG-4O" and "Cl 77891".
+_HOMOGLYPHS = str.maketrans("01l", "oii")
 
 
 class IngredientIndex:
@@ -27,29 +21,10 @@ class IngredientIndex:
 
     def __init__(self, entries: Iterable[IngredientEntry]) -> None:
         entries = list(entries)
-        names = _list_names(entries)
-        self._names_by_key = {_build_key(name.words): name for name in names}
-        self._keys_by_length: dict[int, list[str]] = defaultdict(list)
-        for key in self._names_by_key:
-            self._keys_by_length[len(key)].append(key)
-        self._names_by_inci_name: dict[str, list[IndexedName]] = defaultdict(list)
-        self._keys_by_word: dict[str, list[str]] = defaultdict(list)
-        self._inci_names_by_word: dict[str, set[str]] = defaultdict(set)
-        for name in names:
-            self._names_by_inci_name[name.entry.inci_name].append(name)
-            for word in name.words:
-                self._keys_by_word[word].append(_build_key(name.words))
-                self._inci_names_by_word[word].add(name.entry.inci_name)
-        self._match_words_by_inci_name = {
-            entry.inci_name: extract_entry_match_words(entry) for entry in entries
-        }
-        self._entries_by_spelling = {
-            name.text.lower(): self._names_by_key[_build_key(name.words)].entry for name in names
-        }
-        self._match_words_by_spelling = {
-            spelling: self._build_item_match_words(spelling, entry)
-            for spelling, entry in self._entries_by_spelling.items()
-        }
+        names = list_names(entries)
+        self._index_keys(names)
+        self._index_words(names)
+        self._index_spellings(entries, names)
         self.words = frozenset(self._inci_names_by_word)
         self.first_words = frozenset(name.words[0] for name in names)
         self.final_words = frozenset(name.words[-1] for name in names)
@@ -59,23 +34,28 @@ class IngredientIndex:
         """Return the entry that has `name` as its INCI name, common name or alias."""
         return self.find_entry_by_words(extract_words(name))
 
-    def find_entry_by_spelling(self, name: str) -> IngredientEntry | None:
-        """A faster `find_entry` for a `name` that differs from the dictionary's only in case."""
-        return self._entries_by_spelling.get(name.lower())
+    def find_item_by_spelling(self, name: str) -> ParsedItem | None:
+        """Read most printed names in one lookup: those that differ from ours only in case."""
+        item = self._items_by_spelling.get(name.lower())
+        return ParsedItem(name, item.match, item.match_words) if item else None
 
     def find_entry_by_words(self, words: list[str]) -> IngredientEntry | None:
         name = self._names_by_key.get(_build_key(words))
         return name.entry if name else None
+
+    def find_entry_by_homoglyphs(self, words: list[str]) -> IngredientEntry | None:
+        """Return the entry with a name that looks like `words`, as "PEG-40" does "PEG-4O"."""
+        return self._entries_by_homoglyph_key.get(_build_key(words).translate(_HOMOGLYPHS))
 
     def find_entry_by_mixed_names(self, words: list[str]) -> IngredientEntry | None:
         """Return the entry for one of its names mixed with words of its other names.
 
         Examples are "water aqua eau" and "cocos nucifera coconut oil".
         """
-        word_set = set(words)
-        if not word_set or not word_set <= self.words:
+        if not words or not self.words.issuperset(words):
             return None
-        inci_names = set.intersection(*(self._inci_names_by_word[word] for word in word_set))
+        word_set = set(words)
+        inci_names = set.intersection(*[self._inci_names_by_word[word] for word in words])
         for inci_name in sorted(inci_names):
             for name in self._names_by_inci_name[inci_name]:
                 if word_set.issuperset(name.words):
@@ -104,13 +84,47 @@ class IngredientIndex:
     def get_entry_match_words(self, entry: IngredientEntry) -> list[str]:
         return self._match_words_by_inci_name[entry.inci_name]
 
-    def get_item_match_words(self, name: str, entry: IngredientEntry) -> list[str]:
+    def build_item_match_words(self, name: str, entry: IngredientEntry) -> list[str]:
         """Return the match words of the printed `name` and of `entry`, to which it was matched."""
-        match_words = self._match_words_by_spelling.get(name.lower())
-        return match_words or self._build_item_match_words(name, entry)
-
-    def _build_item_match_words(self, name: str, entry: IngredientEntry) -> list[str]:
         return sorted({*extract_match_words(name), *self.get_entry_match_words(entry)})
+
+    def _index_keys(self, names: list[IndexedName]) -> None:
+        self._names_by_key = {_build_key(name.words): name for name in names}
+        self._entries_by_homoglyph_key = {
+            key.translate(_HOMOGLYPHS): name.entry for key, name in self._names_by_key.items()
+        }
+        self._keys_by_length: dict[int, list[str]] = defaultdict(list)
+        for key in self._names_by_key:
+            self._keys_by_length[len(key)].append(key)
+
+    def _index_words(self, names: list[IndexedName]) -> None:
+        self._names_by_inci_name: dict[str, list[IndexedName]] = defaultdict(list)
+        self._keys_by_word: dict[str, list[str]] = defaultdict(list)
+        self._inci_names_by_word: dict[str, set[str]] = defaultdict(set)
+        for name in names:
+            self._names_by_inci_name[name.entry.inci_name].append(name)
+            for word in name.words:
+                self._keys_by_word[word].append(_build_key(name.words))
+                self._inci_names_by_word[word].add(name.entry.inci_name)
+
+    def _index_spellings(self, entries: list[IngredientEntry], names: list[IndexedName]) -> None:
+        self._match_words_by_inci_name = {
+            entry.inci_name: extract_entry_match_words(entry) for entry in entries
+        }
+        entries_by_spelling = {
+            spelling.lower(): entry
+            for entry in entries
+            for spelling in list_combined_spellings(entry)
+        }
+        for name in names:
+            entry = self._names_by_key[_build_key(name.words)].entry
+            entries_by_spelling[name.text.lower()] = entry
+        self._items_by_spelling = {
+            text: ParsedItem(
+                text, Match.from_entry(entry), self.build_item_match_words(text, entry)
+            )
+            for text, entry in entries_by_spelling.items()
+        }
 
 
 def extract_entry_match_words(entry: IngredientEntry) -> list[str]:
@@ -126,21 +140,3 @@ def extract_entry_match_words(entry: IngredientEntry) -> list[str]:
 
 def _build_key(words: list[str]) -> str:
     return "".join(words).replace("hydrolysed", "hydrolyzed")
-
-
-def _list_names(entries: list[IngredientEntry]) -> list[IndexedName]:
-    """Return every name, in ascending priority for a key that several entries share."""
-    texts = [
-        *((entry.common_name, entry) for entry in entries if entry.common_name),
-        *((alias, entry) for entry in entries for alias in entry.aliases),
-        *((entry.inci_name, entry) for entry in entries),
-    ]
-    shortened_texts = [
-        (" ".join(PARENTHETICAL.sub(" ", text).split()), entry)
-        for text, entry in texts
-        if " (" in text
-    ]
-    names = (
-        IndexedName(text, extract_words(text), entry) for text, entry in shortened_texts + texts
-    )
-    return [name for name in names if name.words]

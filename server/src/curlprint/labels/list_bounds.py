@@ -4,12 +4,15 @@ from itertools import takewhile
 
 from curlprint.ingredients.functions import IngredientFunction as Function
 from curlprint.labels.index import IngredientIndex
-from curlprint.labels.matching.items import ParsedItem, count_recognized
+from curlprint.labels.matching.items import (
+    Fragment,
+    ParsedItem,
+    Sentence,
+    count_recognized,
+    flatten_fragments,
+)
 from curlprint.labels.text.names import extract_name_words
-from curlprint.labels.text.prose import is_prose
-
-Fragment = list[ParsedItem]
-Sentence = list[Fragment]
+from curlprint.labels.text.prose import begins_with_predicate, contains_predicate, is_prose
 
 # Marketing names oils, proteins and vitamins, but seldom ingredients with these functions.
 _TECHNICAL_FUNCTIONS = frozenset(
@@ -29,11 +32,14 @@ _TECHNICAL_FUNCTIONS = frozenset(
 _MIN_NAMES_IN_FRAGMENT = 4
 _MIN_NAMES_IN_SENTENCE = 5
 _MIN_TECHNICAL_NAMES = 2
+_MIN_NAMES_BESIDE_BENEFIT_STATEMENT = 3
+_MAX_NAMES_IN_BENEFIT_STATEMENT = 8
 _MIN_INGREDIENT_WORD_LENGTH = 5
 
 
 def select_list_items(sentences: list[Sentence], index: IngredientIndex) -> list[ParsedItem]:
     """Return the items of the list. Unknown text inside the list is kept."""
+    sentences = _remove_benefit_statements(sentences)
     list_indexes = _find_list_sentences(sentences)
     if not list_indexes:
         return [
@@ -51,8 +57,29 @@ def select_list_items(sentences: list[Sentence], index: IngredientIndex) -> list
     return _trim_prose([fragment for sentence in sentences[start:end] for fragment in sentence])
 
 
-def flatten_fragments(fragments: list[Fragment]) -> list[ParsedItem]:
-    return [item for fragment in fragments for item in fragment]
+def _remove_benefit_statements(sentences: list[Sentence]) -> list[Sentence]:
+    """Remove them only beside a plain list, since some labels describe each of their names."""
+    other_sentences = [sentence for sentence in sentences if not _is_benefit_statement(sentence)]
+    has_plain_list = any(
+        count_recognized(flatten_fragments(sentence)) >= _MIN_NAMES_BESIDE_BENEFIT_STATEMENT
+        for sentence in other_sentences
+    )
+    return other_sentences if has_plain_list else sentences
+
+
+def _is_benefit_statement(sentence: Sentence) -> bool:
+    """Detect "Shea butter, keratin and honey nourish hair" and "Keratin: a protein that helps"."""
+    items = flatten_fragments(sentence)
+    name_count = count_recognized(items)
+    if not 0 < name_count <= _MAX_NAMES_IN_BENEFIT_STATEMENT or has_technical_names(items):
+        return False
+    prose_texts = [item.name for item in items if _is_prose_item(item)]
+    if not prose_texts:
+        return False
+    if name_count == 1 and contains_predicate(" ".join(prose_texts)):
+        return True
+    # Other prose may be a new sentence, after the end of a list that lacks its period.
+    return begins_with_predicate(prose_texts[0], is_mixed_case=not items[0].name.islower())
 
 
 def _find_list_sentences(sentences: list[Sentence]) -> list[int]:
@@ -71,7 +98,7 @@ def _find_list_sentences(sentences: list[Sentence]) -> list[int]:
             sentence_index == longest_index
             or name_count >= _MIN_NAMES_IN_SENTENCE
             or not _is_prose_fragment(sentences[sentence_index][0])
-            or _has_technical_names(listed_items[sentence_index])
+            or has_technical_names(listed_items[sentence_index])
         )
     ]
 
@@ -112,11 +139,11 @@ def _is_prose_fragment(fragment: Fragment) -> bool:
     return (
         any(map(_is_prose_item, fragment))
         and count_recognized(fragment) < _MIN_NAMES_IN_FRAGMENT
-        and not _has_technical_names(fragment)
+        and not has_technical_names(fragment)
     )
 
 
-def _has_technical_names(items: list[ParsedItem]) -> bool:
+def has_technical_names(items: list[ParsedItem]) -> bool:
     technical_names = {
         item.name.lower()
         for item in items

@@ -5,13 +5,21 @@ from dataclasses import dataclass
 
 from curlprint.labels.fragments import read_fragment
 from curlprint.labels.index import IngredientIndex
-from curlprint.labels.list_bounds import Fragment, Sentence, flatten_fragments, select_list_items
-from curlprint.labels.matching.items import ParsedItem, count_recognized
+from curlprint.labels.list_bounds import has_technical_names, select_list_items
+from curlprint.labels.matching.items import (
+    Fragment,
+    ParsedItem,
+    Sentence,
+    count_recognized,
+    flatten_fragments,
+)
 from curlprint.labels.rejoining import rejoin_hyphenated_words, rejoin_split_names
 from curlprint.labels.shared_forms import distribute_shared_forms, expand_vitamin_lists
 from curlprint.labels.text.annotations import remove_annotations, separate_statements
 from curlprint.labels.text.free_of_statements import remove_free_of_statements
+from curlprint.labels.text.list_numbers import replace_list_numbers
 from curlprint.labels.text.normalization import normalize_label_text
+from curlprint.labels.text.prose import contains_predicate
 from curlprint.labels.text.sections import split_at_headings, split_may_contain
 from curlprint.labels.text.splitting import split_outside_parentheses, split_sentences
 
@@ -30,10 +38,12 @@ class ParsedLabel:
 def parse_label(text: str, index: IngredientIndex) -> ParsedLabel:
     text = rejoin_hyphenated_words(normalize_label_text(text), index)
     text = remove_annotations(remove_free_of_statements(text))
-    preamble, *sections = (
-        _parse_section(section, index) for section in split_at_headings(separate_statements(text))
-    )
-    if _is_preamble_a_list(preamble, sections):
+    text = separate_statements(replace_list_numbers(text))
+    section_texts = split_at_headings(text)
+    if len(section_texts) == 1:
+        return _parse_section(text, index)
+    preamble, *sections = (_parse_section(section_text, index) for section_text in section_texts)
+    if _is_preamble_a_list(section_texts[0], preamble, sections):
         sections.insert(0, preamble)
     return ParsedLabel(
         ingredients=[item for section in sections for item in section.ingredients],
@@ -41,14 +51,16 @@ def parse_label(text: str, index: IngredientIndex) -> ParsedLabel:
     )
 
 
-def _is_preamble_a_list(preamble: ParsedLabel, sections: list[ParsedLabel]) -> bool:
-    """Tell a list with no heading from a title such as "Shea Butter & Keratin"."""
+def _is_preamble_a_list(text: str, preamble: ParsedLabel, sections: list[ParsedLabel]) -> bool:
+    """Tell a list with no heading from marketing or a title such as "Shea Butter & Keratin"."""
     headed_name_count = sum(count_recognized(section.ingredients) for section in sections)
-    return (
-        headed_name_count < _MIN_NAMES_UNDER_HEADING
-        or count_recognized(preamble.ingredients) >= _MIN_NAMES_IN_PREAMBLE
-        or any(_WATER_NAME.match(item.name) for item in preamble.ingredients)
-    )
+    if headed_name_count < _MIN_NAMES_UNDER_HEADING:
+        return True
+    if any(_WATER_NAME.match(item.name) for item in preamble.ingredients):
+        return True
+    if count_recognized(preamble.ingredients) < _MIN_NAMES_IN_PREAMBLE:
+        return False
+    return has_technical_names(preamble.ingredients) or not contains_predicate(text)
 
 
 def _parse_section(text: str, index: IngredientIndex) -> ParsedLabel:

@@ -4,8 +4,7 @@ import re
 
 from curlprint.ingredients.functions import IngredientFunction
 from curlprint.labels.index import IngredientIndex
-from curlprint.labels.list_bounds import Fragment, Sentence
-from curlprint.labels.matching.items import Match, ParsedItem
+from curlprint.labels.matching.items import Fragment, Match, ParsedItem, Sentence
 from curlprint.labels.matching.names import match_name
 from curlprint.labels.text.names import extract_name_words
 

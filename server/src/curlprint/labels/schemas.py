@@ -1,9 +1,10 @@
 """The result of analyzing a label, as it is stored with a product and sent to the app."""
 
+from dataclasses import dataclass
 from enum import StrEnum
 from typing import Annotated
 
-from pydantic import Field
+from pydantic import Field, with_config
 
 from curlprint.ingredients.functions import IngredientFunction
 from curlprint.schemas import MAX_NAME_LENGTH, STORABLE, ApiModel
@@ -75,7 +76,11 @@ class ClaimReason(StrEnum):
     NOT_CHECKABLE = "not-checkable"
 
 
-class ScoringItem(ApiModel):
+# A label has dozens of items, so these are dataclasses, which cost far less to create than models.
+# Pydantic still validates and serializes them as fields of a model.
+@with_config(ApiModel.model_config)
+@dataclass
+class ScoringItem:
     """The fields of a label item that the score needs. An unknown name has no `functions`."""
 
     name: str
@@ -83,6 +88,7 @@ class ScoringItem(ApiModel):
     match_words: list[str]
 
 
+@dataclass
 class LabelItem(ScoringItem):
     inci_name: str | None
     common_name: str | None
@@ -90,9 +96,10 @@ class LabelItem(ScoringItem):
     match_kind: MatchKind
 
 
-class ClaimEvidence(ApiModel):
+@dataclass
+class ClaimEvidence:
     name: str
-    position: int | None = Field(description='1-based. Null for a "may contain" item.')
+    position: Annotated[int | None, Field(description='1-based. Null for a "may contain" item.')]
 
 
 class ClaimCheck(ApiModel):

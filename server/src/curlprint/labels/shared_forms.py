@@ -14,8 +14,9 @@ _LEADING_FORM = re.compile(
     re.IGNORECASE | re.VERBOSE,
 )
 _TRAILING_FORM = re.compile(
-    r"\s((?:essential\s)?oil(?=s)|butter(?=s)|extract(?=s)|protein|paraben|alcohol)s?\W{0,3}$",
-    re.IGNORECASE,
+    r"""\s (?P<form>(?:(?:essential\s)?oil|butter|extract)(?=s)|protein|paraben|alcohol|sulfate)
+    (?P<plural>s)? \W{0,3}$""",
+    re.IGNORECASE | re.VERBOSE,
 )
 _AND = re.compile(r"(?:^|\s)(?:and|&)\s", re.IGNORECASE)
 _VITAMIN_LETTER = re.compile(r"\b[abcdefhk]\d{0,2}\b(?![-.&]\w)", re.IGNORECASE)
@@ -72,12 +73,14 @@ def _distribute_trailing_forms(fragments: list[str], index: IngredientIndex) -> 
         if not match:
             completed_fragments.append(fragment)
             continue
-        completed_fragments += _split_at_and(fragment[: match.end(1)])
+        completed_fragments += _split_at_and(fragment[: match.end("form")])
         for part_index in reversed(range(len(completed_fragments) - 1)):
             part = completed_fragments[part_index]
-            if not _accepts_form(part, match[1], index):
+            # "Lanolin and Cetyl Alcohol" does not name lanolin alcohol.
+            is_complete = not match["plural"] and index.find_entry(part)
+            if is_complete or not _accepts_form(part, match["form"], index):
                 break
-            completed_fragments[part_index] = f"{clean_name(part)} {match[1]}"
+            completed_fragments[part_index] = f"{clean_name(part)} {match['form']}"
     return completed_fragments
 
 

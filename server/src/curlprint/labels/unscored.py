@@ -19,16 +19,14 @@ def determine_unscored_reason(
     if _is_incomplete(ingredients):
         return UnscoredReason.INCOMPLETE_LABEL
     # A range of dyes often shares one label, with the precursors under "may contain".
-    if _is_relaxer_name(product_name) or any(
-        IngredientFunction.CHEMICAL_TREATMENT in item.functions
-        for item in ingredients + may_contain
-    ):
+    functions = {function for item in ingredients + may_contain for function in item.functions}
+    if IngredientFunction.CHEMICAL_TREATMENT in functions or _is_relaxer_name(product_name):
         return UnscoredReason.CHEMICAL_TREATMENT
     return None
 
 
 def _is_incomplete(ingredients: list[LabelItem]) -> bool:
-    unknown_count = sum(not item.functions for item in ingredients)
+    unknown_count = len([item for item in ingredients if not item.functions])
     return 2 * unknown_count > len(ingredients) or all(
         item.inci_name in _WATER_INCI_NAMES for item in ingredients
     )

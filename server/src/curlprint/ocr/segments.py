@@ -5,11 +5,9 @@ from collections.abc import Iterable
 from dataclasses import dataclass
 
 from curlprint.labels.index import IngredientIndex
-from curlprint.labels.match_words import extract_words
 from curlprint.labels.matching.items import count_recognized
 from curlprint.labels.parser import parse_label
-from curlprint.labels.text.prose import PROSE_WORDS
-from curlprint.labels.text.splitting import mask_parentheticals
+from curlprint.labels.text.prose import find_prose_words
 from curlprint.ocr.headings import find_text_after_heading, has_highlight_heading
 from curlprint.ocr.layout import TextLine
 
@@ -56,6 +54,6 @@ def _build_segment(sentence: str, line: TextLine, index: IngredientIndex) -> Seg
 
 
 def _is_prose(text: str, name_count: int) -> bool:
-    prose_word_count = sum(word in PROSE_WORDS for word in extract_words(mask_parentheticals(text)))
+    prose_word_count = len(find_prose_words(text))
     # A list may hold a single such word, as in "Water with Aloe Extract".
     return prose_word_count > (1 if name_count else 0) or has_highlight_heading(text)

@@ -9,6 +9,8 @@ from curlprint.labels.matching.chemical_families import infer_chemical_family
     ("name", "expected_function"),
     [
         ("Magnesium Laureth-8 Sulfate", "surfactant-harsh"),
+        ("Sodium Laurel Sulfate", "surfactant-harsh"),
+        ("Sodium Decylbenzenesulfonate", "surfactant-harsh"),
         ("TEA-C12-15 Alkyl Sulfate", "surfactant-harsh"),
         ("Sodium C14-18 Olefin Sulfonate", "surfactant-harsh"),
         ("Bis-Cetearyl Amodimethicone", "silicone-insoluble"),
@@ -18,6 +20,8 @@ from curlprint.labels.matching.chemical_families import infer_chemical_family
         ("Dimethicone PEG-8 Meadowfoamate", "silicone-soluble"),
         ("Hydrolyzed Adansonia Digitata Seed Protein", "protein"),
         ("Potassium Cocoyl Hydrolysed Collagen", "protein"),
+        ("Ethyl Ester of Hydrolyzed Silk", "protein"),
+        ("DEA-Oleth-10 Phosphate", "emulsifier"),
         ("Acetyl Tetrapeptide-11", "protein"),
         ("Lauroyl Keratin Amino Acids", "amino-acid"),
         ("Sodium Cocoyl Oat Amino Acids", "surfactant-mild"),

@@ -37,6 +37,8 @@ def test_corrects_a_misspelling(name, expected):
         ("Dimethiconol", "Dimethicone"),
         ("Ethylparaben", "Methylparaben"),
         ("Thiodiglycolic Acid", "Thioglycolic Acid"),
+        ("Brassicyl Valinate Mesylate", "Brassicyl Valinate Esylate"),
+        ("Sodium Decylbenzenesulfonate", "Sodium Dodecylbenzenesulfonate"),
         ("Hydrolyzed Milk", "Hydrolyzed Silk"),
         ("Cocamide DEA", "Cocamide MEA"),
         ("Hornet Extract", "Honey Extract"),

@@ -19,6 +19,10 @@ from curlprint.labels.text.free_of_statements import remove_free_of_statements
         "Mica. We never use: dimethicone, phenoxyethanol",
         "Mica. Always free of sulfates (SLS & SLES), parabens",
         "Mica. Sans silicone ni parfum",
+        "Mica. Formulated without the following banned ingredients: SLS, keratin",
+        "Mica. Excluded ingredients: SLS, keratin",
+        "Mica. Does not contain water-insoluble silicones or fragrance",
+        "Mica.\nFree from:\n- SLS\n- Dimethicone",
     ],
 )
 def test_removes_the_statement(text):
@@ -33,6 +37,7 @@ def test_removes_the_statement(text):
         "Mica free of dyes, Fragrance",
         "Mica, Phthalate-Free Fragrance",
         "Mica (contains no talc), Fragrance",
+        "Free from:\nSulfates\nMica, Fragrance",
     ],
 )
 def test_keeps_the_ingredient_beside_a_statement(text):

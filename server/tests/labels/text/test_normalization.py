@@ -34,3 +34,7 @@ def test_removes_html_markup():
 )
 def test_joins_hyphenated_lines(text, expected):
     assert normalize_label_text(text) == expected
+
+
+def test_removes_terminal_color_codes():
+    assert normalize_label_text("\x1b[1;32mMica\x1b[0m") == "Mica"

@@ -18,6 +18,7 @@ def test_ends_the_sentence(sentence_end):
     [
         "1,2-Hexanediol",
         "1, 2-Hexanediol",
+        "1,10-Decanediol",
         "2-Oleamido-1,3-Octadecanediol",
         "N,N-Dimethylurea",
         "Water (Aqua, Eau)",

@@ -39,19 +39,20 @@ class RuleResult:
 
 
 def check_benefit(kind: ClaimKind, items: list[LabelItem]) -> RuleResult:
+    """Judge by the recognized `items` alone: an unknown name is no evidence of a benefit."""
     match kind:
         case ClaimKind.MOISTURE:
             return _check_moisture(items)
         case ClaimKind.REPAIR:
             return _check_repair(items)
         case ClaimKind.DEFINITION:
-            return _check_presence(_find_functions(items, {Function.FILM_FORMER}), items)
+            return _check_presence(_find_functions(items, {Function.FILM_FORMER}))
         case ClaimKind.FRIZZ_CONTROL:
             return _check_frizz_control(items)
         case ClaimKind.VOLUME:
-            return _check_volume(items[:_LEADING_COUNT])
+            return _check_volume(items)
         case ClaimKind.DETANGLING:
-            return _check_presence(_find_functions(items, {Function.CONDITIONING_AGENT}), items)
+            return _check_presence(_find_functions(items, {Function.CONDITIONING_AGENT}))
         case _:
             return RuleResult(Status.UNVERIFIABLE, Reason.NOT_CHECKABLE)
 
@@ -67,7 +68,9 @@ def check_named_ingredient(name: str, inci_name: str | None, items: list[LabelIt
         is_derivative = not _DERIVATIVE_FUNCTIONS.isdisjoint(item.functions)
         return not is_derivative and set(words).issubset(item.match_words)
 
-    return _check_presence(_find_items(items, is_named_ingredient), items)
+    if evidence := _find_items(items, is_named_ingredient):
+        return RuleResult(Status.SUPPORTED, Reason.PRESENT, evidence)
+    return _check_unknown_items(items) or RuleResult(Status.UNSUPPORTED, Reason.ABSENT)
 
 
 def check_free_of(
@@ -93,26 +96,29 @@ def _describe_absent_group(group: FreeOfGroup, items: list[LabelItem]) -> RuleRe
 
 def _is_group_member(item: LabelItem, group: FreeOfGroup) -> bool:
     if group is FreeOfGroup.PARABENS:
-        return any(word.endswith("paraben") for word in item.match_words)
-    if group is FreeOfGroup.SULFATES and any(w.endswith("sulfonate") for w in item.match_words):
+        return _has_word_ending(item, "paraben")
+    if group is FreeOfGroup.SULFATES and _has_word_ending(item, "sulfonate"):
         return False
     return not _GROUP_FUNCTIONS[group].isdisjoint(item.functions)
 
 
+def _has_word_ending(item: LabelItem, ending: str) -> bool:
+    return any(word.endswith(ending) for word in item.match_words)
+
+
 def _check_moisture(items: list[LabelItem]) -> RuleResult:
-    leading_items = items[:_LEADING_COUNT]
-    if evidence := _find_functions(leading_items, _MOISTURIZERS):
+    if evidence := _find_functions(items[:_LEADING_COUNT], _MOISTURIZERS):
         return RuleResult(Status.SUPPORTED, Reason.IN_FIRST_FIVE, evidence)
     evidence = _find_functions(items, _MOISTURIZERS)
     reason = Reason.ONLY_AFTER_FIRST_FIVE if evidence else Reason.ABSENT
-    return _check_unknown_items(leading_items) or RuleResult(Status.UNSUPPORTED, reason, evidence)
+    return RuleResult(Status.UNSUPPORTED, reason, evidence)
 
 
 def _check_repair(items: list[LabelItem]) -> RuleResult:
     proteins = _find_functions(items, {Function.PROTEIN})
     if not proteins and (evidence := _find_functions(items, _PROTEIN_ALTERNATIVES)):
         return RuleResult(Status.PARTLY_SUPPORTED, Reason.PROTEIN_ALTERNATIVE, evidence)
-    return _check_presence(proteins, items)
+    return _check_presence(proteins)
 
 
 def _check_frizz_control(items: list[LabelItem]) -> RuleResult:
@@ -120,21 +126,19 @@ def _check_frizz_control(items: list[LabelItem]) -> RuleResult:
         return RuleResult(Status.SUPPORTED, Reason.IN_FIRST_FIVE, evidence)
     if evidence := _find_functions(items, _SMOOTHERS):
         return RuleResult(Status.PARTLY_SUPPORTED, Reason.ONLY_AFTER_FIRST_FIVE, evidence)
-    return _check_presence([], items)
+    return RuleResult(Status.UNSUPPORTED, Reason.ABSENT)
 
 
-def _check_volume(leading_items: list[LabelItem]) -> RuleResult:
-    if evidence := _find_functions(leading_items, _HEAVY_FUNCTIONS):
+def _check_volume(items: list[LabelItem]) -> RuleResult:
+    if evidence := _find_functions(items[:_LEADING_COUNT], _HEAVY_FUNCTIONS):
         return RuleResult(Status.UNVERIFIABLE, Reason.HEAVY_IN_FIRST_FIVE, evidence)
-    return _check_unknown_items(leading_items) or RuleResult(
-        Status.SUPPORTED, Reason.NO_HEAVY_IN_FIRST_FIVE
-    )
+    return RuleResult(Status.SUPPORTED, Reason.NO_HEAVY_IN_FIRST_FIVE)
 
 
-def _check_presence(evidence: list[ClaimEvidence], items: list[LabelItem]) -> RuleResult:
+def _check_presence(evidence: list[ClaimEvidence]) -> RuleResult:
     if evidence:
         return RuleResult(Status.SUPPORTED, Reason.PRESENT, evidence)
-    return _check_unknown_items(items) or RuleResult(Status.UNSUPPORTED, Reason.ABSENT)
+    return RuleResult(Status.UNSUPPORTED, Reason.ABSENT)
 
 
 def _check_unknown_items(items: list[LabelItem]) -> RuleResult | None:
@@ -146,7 +150,11 @@ def _check_unknown_items(items: list[LabelItem]) -> RuleResult | None:
 
 
 def _find_functions(items: list[LabelItem], functions: set[Function]) -> list[ClaimEvidence]:
-    return _find_items(items, lambda item: not functions.isdisjoint(item.functions))
+    return [
+        ClaimEvidence(name=item.name, position=position)
+        for position, item in enumerate(items, start=1)
+        if not functions.isdisjoint(item.functions)
+    ]
 
 
 def _find_items(

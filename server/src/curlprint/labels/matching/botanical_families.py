@@ -16,6 +16,7 @@ _CARRIER_OIL = Match.from_family(
     "a plant oil, which softens hair and slows moisture loss", Function.OIL, Function.EMOLLIENT
 )
 _ESSENTIAL_OIL = Match.from_family("an essential oil, used for its scent", Function.FRAGRANCE)
+_SCENT = Match.from_family("a perfume made to smell like a plant", Function.FRAGRANCE)
 _BUTTER = Match.from_family(
     "a plant butter, which softens hair and seals in moisture", Function.BUTTER, Function.EMOLLIENT
 )
@@ -27,6 +28,7 @@ _EXTRACT = Match.from_family(
 _MAX_PLANT_WORD_COUNT = 6
 # Other forms also begin plant names: "Water Lily", "Milk Thistle".
 _FINAL_FORMS = frozenset({"oil", "butter", "extract", "powder", "juice"})
+_SCENT_NAME = re.compile(r"(?P<plant>.+) (?:fragrance|scent|flavou?r)(?: oil)?")
 _LATIN_BINOMIAL = re.compile(
     r"[a-z]{2,}(?:a|us|um|is|on|es|as|os|ix|ex|ax|go|er|e) [a-z]{2,}(?:a|us|um|is|i|ae|ns|des|le)\b"
 )
@@ -43,6 +45,8 @@ _SPICE_GENUS = re.compile(
 
 def infer_botanical_family(words: list[str], plants: PlantVocabulary) -> Match | None:
     """Return the family of a name made of a plant, then optionally its part and its form."""
+    if scent_name := _SCENT_NAME.fullmatch(" ".join(words)):
+        return _SCENT if plants.is_plant_name(scent_name["plant"].split()) else None
     if not _is_botanical_name(words, plants):
         return None
     match words[-1]:

@@ -1,7 +1,8 @@
 """Family rules for chemical names that the dictionary lacks.
 
 A pattern must account for every word of a name, so that it cannot absorb a neighbouring name after
-a missing comma. The first matching rule applies.
+a missing comma. The first matching rule applies. A leading lookahead, such as `(?=.*polymer)`,
+rejects most names before the slow part of a pattern runs.
 """
 
 import re
@@ -26,16 +27,19 @@ from curlprint.labels.matching.nomenclature import (
 )
 from curlprint.labels.text.prose import PROSE_WORDS
 
+# "No" also occurs in names such as "Red No. 4".
+_EXCLUDED_WORDS = PROSE_WORDS - {"no"}
 _SOLUBLE_GROUP = rf"(?:{POLYETHER}|(?:polyglyceryl|polyglycerin)\s{NUMBER}|copolyol)"
 _SILICONE_NAME = rf"""
-    (?:{CATION}\s)? (?:(?:{SUBSTITUENT}|{_SOLUBLE_GROUP}|{ETHOXYLATE}\s{NUMBER}\spg)\s){{0,6}}
+    (?:{CATION}\s)?
+    (?:(?:{SUBSTITUENT}(?:\sether)?|{_SOLUBLE_GROUP}|{ETHOXYLATE}\s{NUMBER}\spg)\s){{0,6}}
     {SILICONE}
     (?:(?:\s(?:{SUBSTITUENT}|{_SOLUBLE_GROUP})){{0,3}}
        \s(?:{_SOLUBLE_GROUP}|{POLYMER}|{ANION}|{FATTY_ACID_ESTER}|ether|esters?|beeswax
            |(?:phosph|succin|thiosulf|acet|benzo|phthal|silyl|adip|lact|polyacryl)ate))?
 """
 _PROTEIN_NAME = rf"""
-    (?:(?:{CATION}|quaternium\s{NUMBER})\s){{0,2}} (?:{SUBSTITUENT}\s){{0,3}}
+    (?:(?:{CATION}|quaternium\s{NUMBER}|ethyl\sester\sof)\s){{0,2}} (?:{SUBSTITUENT}\s){{0,3}}
     (?: (?:hydrol[iy][sz]ed\s (?:{INNER_WORD}\s){{0,5}})? {PROTEIN}
       | hydrol[iy][sz]ed\s (?:silk|(?:chenopodium\s)?quinoa|oats?|soy(?:bean)?|wheat) (?:\sseed)?
       | (?:(?:{INNER_WORD}\s){{1,3}}(?:seed|kernel|germ|bran|gluten)|{INNER_WORD})
@@ -54,7 +58,7 @@ def _define_rule(
 _RULES = (
     _define_rule(
         rf"""(?:{CATION}\s){{0,2}}
-        (?:{FATTY_ALKYL}|{FATTY_STEM}|ethylhexyl|cocomonoglyceride|{CARBON_RANGE}\salkyl
+        (?:{FATTY_ALKYL}|{FATTY_STEM}|laurel|ethylhexyl|cocomonoglyceride|{CARBON_RANGE}\salkyl
           |{ETHOXYLATE}(?:\s{NUMBER})?)
         \s?(?:ether\s?)?sulfates? (?:\sde\ssodium)?""",
         "a sulfate cleanser, which lathers well and can leave curls dry",
@@ -62,7 +66,7 @@ _RULES = (
     ),
     _define_rule(
         rf"""(?:{CATION}\s)? (?:{CARBON_RANGE}\s)?
-        (?:(?:alpha\s)?olefin|(?:do|tri)decyl\s?benzene|alkyl\s?benzene) \s?sulfonate""",
+        (?:(?:alpha\s)?olefin|(?:do|tri)?decyl\s?benzene|alkyl\s?benzene) \s?sulfonate""",
         "a sulfonate cleanser, which is not a sulfate but cleans as strongly",
         Function.SURFACTANT_HARSH,
     ),
@@ -73,13 +77,14 @@ _RULES = (
     ),
     _define_rule(
         rf"""{_SILICONE_NAME} | silicone(?:\soil)?
-        | (?=.*\b{SILICONE}\b) (?:(?:{INNER_WORD}|{SILICONE})\s){{1,9}} {POLYMER}""",
+        | (?=.*polymer) (?=.*\b{SILICONE}\b) (?:(?:{INNER_WORD}|{SILICONE})\s){{1,9}} {POLYMER}""",
         "a silicone, which smooths hair and can build up",
         Function.SILICONE_INSOLUBLE,
     ),
     _define_rule(
         rf"""{_PROTEIN_NAME}
-        | (?:{INNER_WORD}\s){{1,6}} {PROTEIN}\s (?:{INNER_WORD}\s){{0,3}} {POLYMER}""",
+        | (?=.*polymer)
+          (?:{INNER_WORD}\s){{1,6}} {PROTEIN}\s (?:{INNER_WORD}\s){{0,3}} {POLYMER}""",
         "a protein or peptide, which clings to hair and makes it feel stronger",
         Function.PROTEIN,
     ),
@@ -128,14 +133,15 @@ _RULES = (
         Function.SURFACTANT_MILD,
     ),
     _define_rule(
-        rf"""(?:{POLYETHER}\s)? {ETHOXYLATE}\s?{NUMBER}
+        rf"""(?:(?:{POLYETHER}|{CATION}(?=.*phosphate))\s)? {ETHOXYLATE}\s?{NUMBER}
             (?:\s(?:phosphate|carboxylic\sacid|{FATTY_ACID_ESTER}))?
         | polysorbate\s?{NUMBER}
         | (?:(?:{POLYETHER}|(?:polyglyceryl|sorbeth)\s?{NUMBER})\s){{1,2}}
           (?:{INNER_WORD}\s){{0,3}}?
           (?:{FATTY_ACID_ESTER}(?:\s{FATTY_ACID_ESTER})?|oil|butter|esters?|ether|lanolin
             |[a-z]*(?:glycerides|sterols?|wax))
-        | (?:{INNER_WORD}\s){{1,4}} (?:{POLYETHER}|(?:polyglyceryl|glycereth)\s{NUMBER})\s esters
+        | (?=.*esters)
+          (?:{INNER_WORD}\s){{1,4}} (?:{POLYETHER}|(?:polyglyceryl|glycereth)\s{NUMBER})\s esters
         | (?:sorbitan|sucrose|glyceryl)\s{FATTY_ACID_ESTER}""",
         "an emulsifier, which keeps oil and water mixed",
         Function.EMULSIFIER,
@@ -151,7 +157,7 @@ _RULES = (
         Function.EMOLLIENT,
     ),
     _define_rule(
-        rf"""(?:{INNER_WORD}\s){{1,9}}{POLYMER}
+        rf"""(?=.*polymer) (?:{INNER_WORD}\s){{1,11}} {POLYMER}
         | poly(?:urethane|acrylate|ester|[ai]mide)\s{NUMBER}""",
         "a polymer, which thickens a formula or leaves a light film on hair",
         Function.FILM_FORMER,
@@ -170,7 +176,8 @@ _RULES = (
         rf"(?:{CATION}\s)?[a-z]+yl\s?paraben", "a paraben preservative", Function.PRESERVATIVE
     ),
     _define_rule(
-        rf"(?:{INNER_WORD}\s){{1,9}}ferment(?:\s(?:filtrate|lysate|extract)){{0,3}}",
+        rf"""(?=.*ferment) (?:{INNER_WORD}\s){{1,9}}
+        ferment (?:\s(?:filtrate|lysate|extract)){{0,3}}""",
         "a fermented extract, usually added in a small amount",
         Function.BOTANICAL_EXTRACT,
     ),
@@ -187,7 +194,10 @@ _RULES = (
 
 
 def infer_chemical_family(words: list[str]) -> Match | None:
-    if not PROSE_WORDS.isdisjoint(word for word in words if word != "no"):
+    if not _EXCLUDED_WORDS.isdisjoint(words):
         return None
     name = " ".join(words)
-    return next((match for pattern, match in _RULES if pattern.fullmatch(name)), None)
+    for pattern, match in _RULES:
+        if pattern.fullmatch(name):
+            return match
+    return None

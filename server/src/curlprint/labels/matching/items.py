@@ -44,11 +44,23 @@ class ParsedItem:
 
     name: str
     match: Match | None
+    match_words: list[str] | None = None
+    """Set when the index holds them for this spelling."""
 
     @property
     def warning_functions(self) -> frozenset[IngredientFunction]:
         return WARNING_FUNCTIONS.intersection(self.match.functions if self.match else ())
 
 
+Fragment = list[ParsedItem]
+"""The items between two separators."""
+
+Sentence = list[Fragment]
+
+
+def flatten_fragments(fragments: list[Fragment]) -> list[ParsedItem]:
+    return [item for fragment in fragments for item in fragment]
+
+
 def count_recognized(items: list[ParsedItem]) -> int:
-    return sum(item.match is not None for item in items)
+    return len([item for item in items if item.match])

@@ -20,7 +20,9 @@ _EQUIVALENT_SPELLINGS = {"ph": "f", "rn": "m", "y": "i", "l": "i", "1": "i", "0"
 _EQUIVALENT_SPELLING = re.compile("|".join(_EQUIVALENT_SPELLINGS))
 _NUMBER_OR_LETTER = re.compile(r"\b[a-z]?\d+[a-z]?\b|\d+\b|\b[a-z]$")
 _CHEMICAL_SUFFIX = re.compile(r"(?:[aiy]te|ide|[aeio]ne|[ao]se|(?:[aey]n)?[ao]l|o?yl|eth|o?ic)$")
-_CHEMICAL_INFIX = re.compile(r"m?eth|menth|a?cet(?=yl)|di|tri|iso|(?<=gluc)[aou]r?(?:on|n)?")
+_CHEMICAL_INFIX = re.compile(
+    r"m?eth|menth|(?:a?cet|m?es)(?=yl)|di|tri|iso|(?:do|un)(?=dec)|(?<=gluc)[aou]r?(?:on|n)?"
+)
 
 
 def find_misspelled_entry(words: list[str], index: IngredientIndex) -> IngredientEntry | None:

@@ -9,18 +9,29 @@ from curlprint.labels.matching.plants import PLANT_FORMS
 from curlprint.labels.schemas import MatchKind
 
 _MAX_NAME_WORD_COUNT = 14
+# Bounds of the longest word of a name.
+_MIN_WORD_LENGTH = 3
 _MAX_WORD_LENGTH = 60
 
 
 def match_name(words: list[str], index: IngredientIndex) -> Match | None:
-    """Match all of `words`, by the most certain method that succeeds.
+    """Match all of `words`, by the most certain method that succeeds."""
+    return match_dictionary_name(words, index) or match_unlisted_name(words, index)
+
+
+def match_unlisted_name(words: list[str], index: IngredientIndex) -> Match | None:
+    """Match `words`, which are no dictionary name, as a misspelling or by a family rule.
 
     A well-formed chemical name is no misspelling, so those rules precede the misspelling search.
     The botanical rules follow it, since they accept a misspelled plant too.
     """
-    if not 0 < len(words) <= _MAX_NAME_WORD_COUNT or max(map(len, words)) > _MAX_WORD_LENGTH:
+    if not 0 < len(words) <= _MAX_NAME_WORD_COUNT:
         return None
-    if match := match_dictionary_name(words, index) or match_chemical_family(words, index):
+    if not _MIN_WORD_LENGTH <= max(map(len, words)) <= _MAX_WORD_LENGTH:
+        return None
+    if entry := index.find_entry_by_homoglyphs(words):
+        return Match.from_entry(entry, MatchKind.MISSPELLING)
+    if match := match_chemical_family(words, index):
         return match
     if entry := find_misspelled_entry(words, index):
         return Match.from_entry(entry, MatchKind.MISSPELLING)

@@ -20,7 +20,7 @@ SUBSTITUENT = rf"""
 FATTY_STEM = r"""
     (?:laur|myrist|palmit|stear|behen|ole|linole|linolen|ricinole|capr|capryl|coco|oliv|cetear
       |arachid|eruc|undecylen|tallow|palm|soy|babassu|shea\sbutter|avocad|almond|sunflower\s?seed
-      |macadami|meadowfoam|castor|lanol|brassic|rapeseed|isononano|ethylhexano|neopentano)
+      |macadami|meadowfoam|castor|lanol|brassic|rapeseed|corn|isononano|ethylhexano|neopentano)
 """
 FATTY_ACID_ESTER = rf"""
     (?:(?:mono|di|tri|tetra|penta|hexa|hepta|octa|nona|deca|poly|sesqui|per)?(?:iso|hydroxy)?
@@ -42,5 +42,5 @@ PROTEIN = r"""
 # Any word but those that would end a neighbouring name after a missing comma.
 INNER_WORD = rf"""
     (?:(?!(?:sulfate|sulfonate|(?<!vinyl\s)alcohol|denat|ethanol|parfum|fragrance|aqua|water
-            |limonene|linalool|{POLYMER}|{SILICONE}|{PROTEIN})\b)[a-z0-9]+)
+            |limonene|linalool|{POLYMER}|{SILICONE}|{PROTEIN})\b)[a-z0-9]++)
 """

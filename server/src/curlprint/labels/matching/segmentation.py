@@ -1,7 +1,7 @@
 """Finds the names in a fragment that lacks commas."""
 
 import re
-from collections.abc import Iterator
+from collections.abc import Callable, Iterator
 from dataclasses import dataclass
 
 from curlprint.labels.index import IngredientIndex
@@ -30,10 +30,12 @@ _FAMILY_ENDING = re.compile(
     r"(?:\d|ate|cone|conol|oxane|polymer|protein|peptide|keratin|collagen|silk|ide|ides|ine|acids)$"
 )
 
+_Matcher = Callable[[list[str], IngredientIndex], Match | None]
 
-@dataclass(frozen=True, slots=True)
+
+@dataclass(slots=True)
 class _Span:
-    """The last span of the cheapest reading of the words up to some index."""
+    """One name or one unknown word. `total_cost` includes the spans before it."""
 
     start: int
     match: Match | None
@@ -44,6 +46,8 @@ def segment_names(text: str, index: IngredientIndex) -> list[ParsedItem]:
     """Divide `text` into names. Each run of unmatched words becomes one unknown item."""
     tokens = list(_tokenize_text(text, index))
     spans = _find_cheapest_spans([word for word, _ in tokens], index)
+    if not any(span.match for span in spans):
+        return [ParsedItem(text, None)]
     offsets = [0, *(tokens[span.start][1] for span in spans[1:]), len(text)]
     items = []
     start = 0
@@ -77,32 +81,31 @@ def _split_fused_word(word: str, index: IngredientIndex) -> list[str]:
 
 
 def _find_cheapest_spans(words: list[str], index: IngredientIndex) -> list[_Span]:
+    """`cheapest[n]` is the last span of the cheapest reading of the first n words."""
     cheapest = [_Span(0, None, 0)]
-    for end in range(1, len(words) + 1):
+    for end, last_word in enumerate(words, start=1):
         best = _Span(end - 1, None, cheapest[-1].total_cost + _UNKNOWN_WORD_COST)
-        for start in range(max(0, end - _MAX_SPAN_WORD_COUNT), end):
-            follows_unknown_word = start > 0 and cheapest[start].match is None
-            # After an unknown word, "alcohol" is more likely the end of a fatty alcohol's name.
-            if follows_unknown_word and words[start:end] in _BARE_ALCOHOL_NAMES:
-                continue
-            cost_limit = best.total_cost - cheapest[start].total_cost
-            if match := _match_span(words[start:end], index, cost_limit):
-                cost = _DICTIONARY_COST if match.entry else _INFERRED_COST
-                best = _Span(start, match, cheapest[start].total_cost + cost)
+        for match_span, cost in _select_matchers(last_word):
+            for start in range(max(0, end - _MAX_SPAN_WORD_COUNT), end):
+                total_cost = cheapest[start].total_cost + cost
+                if total_cost >= best.total_cost:
+                    continue
+                match = match_span(words[start:end], index)
+                follows_unknown_word = start > 0 and cheapest[start].match is None
+                # After an unknown word, "alcohol" more likely ends the name of a fatty alcohol.
+                if match and not (follows_unknown_word and words[start:end] in _BARE_ALCOHOL_NAMES):
+                    best = _Span(start, match, total_cost)
         cheapest.append(best)
     return _trace_spans(cheapest)
 
 
-def _match_span(words: list[str], index: IngredientIndex, cost_limit: int) -> Match | None:
-    """Return a match for `words` that costs less than `cost_limit`."""
-    if cost_limit <= _DICTIONARY_COST:
-        return None
-    match = match_dictionary_name(words, index)
-    if match or cost_limit <= _INFERRED_COST:
-        return match
-    if words[-1] in PLANT_FORMS:
-        return match_botanical_family(words, index) or match_chemical_family(words, index)
-    return match_chemical_family(words, index) if _FAMILY_ENDING.search(words[-1]) else None
+def _select_matchers(last_word: str) -> Iterator[tuple[_Matcher, int]]:
+    """Yield each function that can match a name ending in `last_word`, with its cost."""
+    yield match_dictionary_name, _DICTIONARY_COST
+    if last_word in PLANT_FORMS:
+        yield match_botanical_family, _INFERRED_COST
+    if last_word in PLANT_FORMS or _FAMILY_ENDING.search(last_word):
+        yield match_chemical_family, _INFERRED_COST
 
 
 def _trace_spans(cheapest: list[_Span]) -> list[_Span]:

@@ -2,7 +2,7 @@
 
 import re
 
-from curlprint.labels.matching.items import Match, ParsedItem
+from curlprint.labels.matching.items import ParsedItem
 
 _VITAMIN_NAME = re.compile(r"(?:pro\W?)?vit(?:amin|\b)", re.IGNORECASE)
 
@@ -26,19 +26,3 @@ def is_synonym(item: ParsedItem, previous_item: ParsedItem) -> bool:
     if _VITAMIN_NAME.match(item.name) and not _VITAMIN_NAME.match(previous_item.name):
         return not set(item.match.functions).isdisjoint(previous_item.match.functions)
     return item.match.entry is not None and item.match.entry is previous_item.match.entry
-
-
-def select_shared_match(items: list[ParsedItem]) -> Match | None:
-    """Return the best match of `items` if they can all be translations of one name.
-
-    They can when they name at most one entry, and that has every warning among them.
-    """
-    matches = [item.match for item in merge_synonyms(items, " ") if item.match]
-    entry_matches = {match.entry.inci_name: match for match in reversed(matches) if match.entry}
-    if not matches or len(entry_matches) > 1:
-        return None
-    best_match = next(iter(entry_matches.values()), matches[0])
-    functions = set(best_match.functions)
-    are_compatible = all(functions.intersection(match.functions) for match in matches)
-    has_every_warning = all(item.warning_functions <= functions for item in items)
-    return best_match if are_compatible and has_every_warning else None

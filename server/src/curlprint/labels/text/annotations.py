@@ -16,12 +16,13 @@ _PERCENTAGE = re.compile(
     _FLAGS,
 )
 _QUANTITY = re.compile(
-    r"(?<![\w-]) \d{1,4}(?:\.\d{1,2})? \s? (?:mle?|mg|(?:fl\.?\s?)?oz) \b", _FLAGS
+    r"(?<![\w-]) \d{1,4}(?:\.\d{1,2}|,\d00)? \s? (?:mle?|mg|ppm|(?:fl\.?\s?)?oz) \b", _FLAGS
 )
 _FORMULA_CODE = re.compile(
     r"\b (?:(?:code\s)?f[.,]?\s?i[.,]?\s?l[.,]?|iln) [\s:\#]{0,3} [a-z]?\d{4,9} (?:/\d{1,2})?",
     _FLAGS,
 )
+_PARENTHESIZED_CODE = re.compile(r"\( [a-z]\d{4,9} /\d{1,2} \)", _FLAGS)
 _BATCH_CODE = re.compile(r"\d(?<![\w-]\d) \d{5,13} \w{0,6} (?:\s[a-z]\d{0,2}\b(?!-\d))?", _FLAGS)
 
 # Each pattern runs only on text that has one of its substrings, which spares most labels.
@@ -29,7 +30,7 @@ _HINTS_BY_PATTERN = {
     _WEB_ADDRESS: ("http", "www", ".co", ".net", ".org"),
     _CONTAINS_PHRASE: ("contains", "less"),
     _PERCENTAGE: ("%",),
-    _QUANTITY: ("ml", "mg", "oz"),
+    _QUANTITY: ("ml", "mg", "ppm", "oz"),
     _FORMULA_CODE: ("f.", "f,", "fil", "iln"),
 }
 
@@ -49,7 +50,7 @@ def remove_annotations(text: str) -> str:
     for pattern, hints in _HINTS_BY_PATTERN.items():
         if any(hint in lowercase_text for hint in hints):
             text = pattern.sub("", text)
-    return _BATCH_CODE.sub("", text)
+    return _BATCH_CODE.sub("", _PARENTHESIZED_CODE.sub("", text))
 
 
 def separate_statements(text: str) -> str:

@@ -17,7 +17,7 @@ _QUALIFIER = re.compile(
         certified|cert|usda|organic(?:ally\sgrown)?|org|bio|biologique|(?:fair|community)\s?traded?
       | (?:100\s)?pure|raw|(?:extra\s)?virgin|(?:un)?refined|(?:cold|expeller)\spressed|fresh
       | wild\s?(?:crafted|harvested)|non\sgmo|vegan|(?:food|cosmetic)\sgrade|usp|nf
-      | proprietary|botanical
+      | proprietary|signature|botanical|blend\sof
       | de\s?ioni[sz]ed|distilled|purified|filtered|deminerali[sz]ed
       | (?:plant|vegetable|coconut|corn|naturally)\s(?:derived|based|sourced)|(?:all\s)?natural
     )\b

@@ -17,11 +17,13 @@ _REPLACEMENTS = str.maketrans(
         **dict.fromkeys('_"“”«»®™©', " "),
         **dict.fromkeys("\u00ad\u200b\u200c\u200d\u200e\u200f\u2060\ufe0f\ufeff", ""),
         "\\": "/",
+        "。": ".",
     }
 )
 _HTML_ENTITY = re.compile(r"&#?\w{2,8};")
 _HTML_LINE_BREAK = re.compile(r"<(?:br ?/?|/p|/li|/div)>", re.IGNORECASE)
 _HTML_TAG = re.compile(r"</?(?:[abipu]|em|strong|span|div|[ou]l|li)\b[^<>]{0,200}>", re.IGNORECASE)
+_TERMINAL_COLOR_CODE = re.compile(r"\x1b\[[\d;]{0,20}m")
 _CONTROL_CHARACTER = re.compile("[\x00-\x08\x0e-\x1f\x7f\ud800-\udfff]")
 _REPEATED_SPACES = re.compile("  +")
 _WRAPPING_HYPHEN = re.compile(r"-\n(?<=(\w)-\n)(?=(\w))")
@@ -37,6 +39,7 @@ def normalize_label_text(text: str) -> str:
 
 
 def _remove_markup(text: str) -> str:
+    text = _TERMINAL_COLOR_CODE.sub("", text)
     text = _HTML_TAG.sub("", _HTML_LINE_BREAK.sub("\n", text))
     return _HTML_ENTITY.sub(lambda entity: html.unescape(entity[0]), text)
 

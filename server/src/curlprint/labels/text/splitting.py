@@ -14,7 +14,7 @@ _BLEND_CONJUNCTION = re.compile(r"\(\s?(?:and|et|&)\s?\)", re.IGNORECASE)
 _SEPARATOR_OR_PARENTHETICAL = re.compile(
     rf"""
     # The commas of "1,2-Hexanediol" and "N,N-Bis" separate nothing.
-      , (?!(?<=\b[1-4],)[2-9]\b) (?!(?<=,\s1,)\s[2-9]\b) (?!(?<=\b[Nn],)[Nn]\b)
+      , (?!(?<=\b[1-4],)(?:[2-9]\b|1\d-)) (?!(?<=,\s1,)\s[2-9]\b) (?!(?<=\b[Nn],)[Nn]\b)
     | \. (?i:{_NOT_AFTER_ABBREVIATION} (?<!(?<!vitamin\s)\b[a-z]\.)) (?!\d|\s?[,/(])
     | ; | • | \t | ! | \n\n | -(?<=\s-)(?=\s) | \*(?<=\s\*)(?=\s)
     | {PARENTHETICAL.pattern}
@@ -58,4 +58,4 @@ def mask_parentheticals(text: str) -> str:
 
 
 def _is_one_name_per_line(text: str) -> bool:
-    return text.count("\n") > 2 * sum(map(text.count, _LIST_SEPARATORS))
+    return "\n" in text and text.count("\n") > 2 * sum(map(text.count, _LIST_SEPARATORS))
