@@ -19,12 +19,12 @@ async def seed_sample_catalog(
 ) -> None:
     await sync_bundled_entries(session, load_bundled_entries())
     index = IngredientIndex(load_bundled_entries())
-    products = (_build_product(content, index) for content in generate_products(product_count))
+    products = (build_product_row(content, index) for content in generate_products(product_count))
     while batch := list(islice(products, BATCH_SIZE)):
         await flush_products(session, batch)
 
 
-def _build_product(content: ProductContent, index: IngredientIndex) -> ProductRow:
+def build_product_row(content: ProductContent, index: IngredientIndex) -> ProductRow:
     # The id breaks ties in every ranking, so a fixed one keeps lists in a fixed order.
     product = ProductRow(
         id=uuid5(NAMESPACE_OID, str(content.barcode)), status=ProductStatus.PUBLISHED

@@ -72,14 +72,22 @@ def _create_products_table() -> None:
         "products",
         # PostgreSQL decodes a row from the left, so the columns that scans read come first.
         sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("review_count", sa.Integer(), nullable=False),
+        sa.Column("high_porosity_butter_or_oil_weight", sa.Integer(), nullable=False),
+        sa.Column("high_porosity_protein_weight", sa.Integer(), nullable=False),
+        sa.Column("low_porosity_humectant_weight", sa.Integer(), nullable=False),
+        sa.Column("low_porosity_butter_weight", sa.Integer(), nullable=False),
+        sa.Column("moisture_humectant_or_emollient_weight", sa.Integer(), nullable=False),
+        sa.Column("definition_fatty_alcohol_weight", sa.Integer(), nullable=False),
+        sa.Column("dry_scalp_harsh_surfactant_weight", sa.Integer(), nullable=False),
+        sa.Column("tight_curls_drying_alcohol_weight", sa.Integer(), nullable=False),
+        sa.Column("tight_curls_insoluble_silicone_weight", sa.Integer(), nullable=False),
+        sa.Column("listed_avoid_mask", sa.Integer(), nullable=False),
+        sa.Column("possible_avoid_mask", sa.Integer(), nullable=False),
+        sa.Column("is_scorable", sa.Boolean(), nullable=False),
         sa.Column("status", sa.String(40), nullable=False),
         sa.Column("category", sa.String(40), nullable=False),
-        sa.Column("is_scorable", sa.Boolean(), nullable=False),
-        sa.Column("review_count", sa.Integer(), nullable=False),
         sa.Column("search_text", sa.Text(), nullable=False),
-        sa.Column("rule_weights", postgresql.ARRAY(sa.SmallInteger()), nullable=False),
-        sa.Column("listed_avoid_groups", postgresql.ARRAY(sa.Text()), nullable=False),
-        sa.Column("all_avoid_groups", postgresql.ARRAY(sa.Text()), nullable=False),
         sa.Column("supported_goals", postgresql.ARRAY(sa.Text()), nullable=False),
         sa.Column("match_vector", postgresql.TSVECTOR(), nullable=False),
         sa.Column("rating_avg", sa.Double(), nullable=True),
@@ -137,15 +145,8 @@ def _create_products_table() -> None:
 
 def _set_product_column_storage() -> None:
     """Keep the columns that scans read uncompressed and in the row, ahead of the label columns."""
-    for column_name in ("search_text", "match_vector"):
+    for column_name in ("search_text", "supported_goals", "match_vector"):
         op.execute(f"ALTER TABLE products ALTER COLUMN {column_name} SET STORAGE MAIN")
-    for column_name in (
-        "rule_weights",
-        "listed_avoid_groups",
-        "all_avoid_groups",
-        "supported_goals",
-    ):
-        op.execute(f"ALTER TABLE products ALTER COLUMN {column_name} SET STORAGE PLAIN")
 
 
 def _create_favorites_table() -> None:

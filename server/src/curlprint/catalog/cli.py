@@ -13,6 +13,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from curlprint.catalog.importer.csv_reader import CatalogFileError, read_header, read_rows
 from curlprint.catalog.importer.service import ImportReport, import_rows
 from curlprint.catalog.reanalysis import build_outdated_condition, reanalyze_products
+from curlprint.catalog.writing import update_planner_statistics
 from curlprint.commands import run_in_transaction
 from curlprint.ingredients.bundled_sync import sync_bundled_entries
 from curlprint.ingredients.dictionary import load_bundled_entries
@@ -95,6 +96,8 @@ async def _import_lines(session: AsyncSession, lines: TextIO, dry_run: bool) -> 
     report = await import_rows(session, read_rows(lines, header), index)
     if dry_run:
         await session.rollback()
+    else:
+        await update_planner_statistics(session)
     return report
 
 

@@ -34,10 +34,7 @@ def build_affected_condition(ingredient_names: Iterable[str]) -> ColumnElement[b
     """
     return or_(
         ProductRow.has_inexact_match,
-        *(
-            build_term_condition(ProductRow, name, include_may_contain=True)
-            for name in ingredient_names
-        ),
+        build_term_condition(ProductRow, ingredient_names, include_may_contain=True),
     )
 
 

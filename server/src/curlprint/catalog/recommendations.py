@@ -42,14 +42,21 @@ async def list_recommendations(
     # Supported goals break ties among the closest matches only.
     goal_count = case((score < great_match_score, build_supported_goal_count(ProductRow, profile)))
     favorite_ids = select(FavoriteRow.product_id).where(FavoriteRow.user_id == user_id)
-    statement = (
-        select(*SUMMARY_COLUMNS, ProductRow.supported_goals, score)
+    ranking = (score.desc(), goal_count.desc(), *_RATING_ORDER)
+    # Ranking the ids alone leaves the wide columns unread for every other row.
+    top_ids = (
+        select(ProductRow.id)
         .where(_build_candidate_condition(profile), ProductRow.id.not_in(favorite_ids))
-        .order_by(score.desc(), goal_count.desc(), *_RATING_ORDER)
+        .order_by(*ranking)
         .limit(query.limit)
     )
     if query.categories:
-        statement = statement.where(ProductRow.category.in_(query.categories))
+        top_ids = top_ids.where(ProductRow.category.in_(query.categories))
+    statement = (
+        select(*SUMMARY_COLUMNS, ProductRow.supported_goals, score)
+        .where(ProductRow.id.in_(top_ids))
+        .order_by(*ranking)
+    )
 
     rows = (await session.execute(statement)).mappings().all()
     return Recommendations(

@@ -21,6 +21,8 @@ from curlprint.text_search import build_relevance_rank, build_word_condition, ex
 
 _Conditions = Sequence[ColumnElement[bool]]
 
+_MIN_RANKED_LENGTH = 3
+
 # Both are below every score.
 _AVOIDED_RANK = -1
 _UNSCORED_RANK = -2
@@ -30,9 +32,11 @@ async def search_products(
     session: AsyncSession, query: ProductSearchQuery, profile: HairProfile | None
 ) -> ProductPage:
     """Return a page of matches. The score and avoid filters of `query` need `profile`."""
+    if profile and not query.q:
+        return await _list_best_matches(session, query, profile)
     filters = _build_filters(query, profile)
     if not query.q:
-        return await _fetch_page(session, query, filters, _build_profile_order(profile))
+        return await _fetch_page(session, query, filters)
     if barcode := _find_barcode(query.q):
         return await _fetch_page(session, query, [*filters, ProductRow.barcode == barcode])
     if words := extract_search_words(query.q):
@@ -40,12 +44,31 @@ async def search_products(
     return ProductPage(items=[], next_offset=None, is_fuzzy_match=False)
 
 
+async def _list_best_matches(
+    session: AsyncSession, query: ProductSearchQuery, profile: HairProfile
+) -> ProductPage:
+    """Order by score, with avoided products and then unscored ones last."""
+    score = build_compliant_score(ProductRow, profile)
+    # Most pages end before the first avoided product, and so need no penalty calculated.
+    compliant_filters = _build_filters(query.model_copy(update={"exclude_avoided": True}), profile)
+    compliant_page = await _fetch_page(session, query, compliant_filters, [score.desc()])
+    if query.exclude_avoided or compliant_page.next_offset is not None:
+        return compliant_page
+
+    match_rank = case(
+        (~ProductRow.is_scorable, _UNSCORED_RANK),
+        (build_avoided_condition(ProductRow, profile), _AVOIDED_RANK),
+        else_=score,
+    )
+    return await _fetch_page(session, query, _build_filters(query, profile), [match_rank.desc()])
+
+
 async def _search_by_words(
     session: AsyncSession, query: ProductSearchQuery, filters: _Conditions, words: Sequence[str]
 ) -> ProductPage:
     exact_match = _build_text_condition(words, corrections={})
-    rank = build_relevance_rank(ProductRow.search_text, words)
-    exact_page = await _fetch_page(session, query, [*filters, exact_match], [rank])
+    order = _build_relevance_order(words)
+    exact_page = await _fetch_page(session, query, [*filters, exact_match], order)
     if exact_page.items:
         return exact_page
 
@@ -59,8 +82,8 @@ async def _search_by_words(
 
     fuzzy_match = _build_text_condition(words, corrections)
     corrected_words = [corrections.get(word, [word])[0] for word in words]
-    rank = build_relevance_rank(ProductRow.search_text, corrected_words)
-    fuzzy_page = await _fetch_page(session, query, [*filters, fuzzy_match], [rank])
+    order = _build_relevance_order(corrected_words)
+    fuzzy_page = await _fetch_page(session, query, [*filters, fuzzy_match], order)
     fuzzy_page.is_fuzzy_match = bool(fuzzy_page.items)
     return fuzzy_page
 
@@ -103,16 +126,12 @@ def _build_filters(query: ProductSearchQuery, profile: HairProfile | None) -> _C
     return filters
 
 
-def _build_profile_order(profile: HairProfile | None) -> list[ColumnElement[Any]]:
-    """Order by best match, with avoided products and then unscored ones last."""
-    if profile is None:
+def _build_relevance_order(words: Sequence[str]) -> list[ColumnElement[int]]:
+    # One or two letters match much of the catalog. Left unranked, they are read in the order of
+    # the popularity index, and only until the page is full.
+    if len("".join(words)) < _MIN_RANKED_LENGTH:
         return []
-    match_rank = case(
-        (~ProductRow.is_scorable, _UNSCORED_RANK),
-        (build_avoided_condition(ProductRow, profile), _AVOIDED_RANK),
-        else_=build_compliant_score(ProductRow, profile),
-    )
-    return [match_rank.desc()]
+    return [build_relevance_rank(ProductRow.search_text, words)]
 
 
 def _build_text_condition(

@@ -5,6 +5,7 @@ from collections.abc import Sequence
 from datetime import UTC, datetime
 from functools import cache
 
+from sqlalchemy import text
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from curlprint.catalog.models import ProductRow
@@ -37,6 +38,11 @@ async def flush_products(session: AsyncSession, products: Sequence[ProductRow]) 
     session.add_all(products)
     await session.flush()
     await add_search_words(session, (product.search_text for product in products))
+
+
+async def update_planner_statistics(session: AsyncSession) -> None:
+    """Call after a bulk write, so that searches need not wait for autovacuum to be planned well."""
+    await session.execute(text("ANALYZE products, search_words"))
 
 
 def set_product_content(

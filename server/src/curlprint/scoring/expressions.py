@@ -1,12 +1,18 @@
 """Builds the score and the avoid status as SQL expressions, from the rule table."""
 
-from sqlalchemy import ColumnElement, Integer, any_, case, cast, false, func, literal, or_
+from collections.abc import Iterable
+
+from sqlalchemy import ColumnElement, Integer, any_, case, cast, false, func, literal, true
 from sqlalchemy.dialects.postgresql import TSQUERY
 
-from curlprint.labels.match_words import extract_match_words
 from curlprint.profiles.schemas import AvoidGroup, HairProfile
 from curlprint.scoring.match_vector import build_match_query
-from curlprint.scoring.models import HALF_POINTS_PER_POINT, ScoringColumnsMixin
+from curlprint.scoring.models import (
+    HALF_POINTS_PER_POINT,
+    ScoringColumnsMixin,
+    build_avoid_mask,
+    get_weight_column_name,
+)
 from curlprint.scoring.rules import SCORING_RULES, is_rule_applicable
 
 ScoredModel = type[ScoringColumnsMixin]
@@ -16,12 +22,12 @@ def build_score(model: ScoredModel, profile: HairProfile) -> ColumnElement[int]:
     """Return the score of a row. It is meaningful only where `is_scorable` is true."""
     # Integer arithmetic rounds half up. Rounding a float would round half to even.
     score: ColumnElement[int] = (_build_half_points(model, profile) + 1) // HALF_POINTS_PER_POINT
-    for violation in _build_violations(model, profile, include_may_contain=False):
+    for violation in _build_violations(model, profile):
         score -= case((violation, SCORING_RULES.avoid_penalty), else_=0)
 
     # LEAST ignores the NULL of a cap that does not apply.
     score_caps = [
-        case((_build_group_condition(model, rule.group, include_may_contain=False), rule.score_cap))
+        case((_build_group_condition(model, [rule.group]), rule.score_cap))
         for rule in SCORING_RULES.avoid_groups
         if rule.group in profile.avoid and rule.score_cap is not None
     ]
@@ -36,7 +42,10 @@ def build_compliant_score(model: ScoredModel, profile: HairProfile) -> ColumnEle
 
 def build_avoided_condition(model: ScoredModel, profile: HairProfile) -> ColumnElement[bool]:
     """Return whether a row lists, or may contain, an entry of the profile's avoid-list."""
-    return or_(false(), *_build_violations(model, profile, include_may_contain=True))
+    has_group = _build_group_condition(model, profile.avoid, include_may_contain=True)
+    has_term = build_term_condition(model, profile.custom_avoid, include_may_contain=True)
+    # With OR, the planner may run the far slower term match first.
+    return case((has_group, true()), else_=has_term)
 
 
 def build_supported_goal_count(model: ScoredModel, profile: HairProfile) -> ColumnElement[int]:
@@ -47,40 +56,32 @@ def build_supported_goal_count(model: ScoredModel, profile: HairProfile) -> Colu
 
 
 def build_term_condition(
-    model: ScoredModel, term: str, *, include_may_contain: bool
+    model: ScoredModel, terms: Iterable[str], *, include_may_contain: bool = False
 ) -> ColumnElement[bool]:
-    """Return whether one label item of a row has every word of `term`."""
-    match_words = extract_match_words(term)
-    if not match_words:
+    """Return whether one label item of a row has every word of one of `terms`."""
+    match_query = build_match_query(terms, include_may_contain=include_may_contain)
+    if not match_query:
         return false()
-    match_query = build_match_query(match_words, include_may_contain=include_may_contain)
     return model.match_vector.bool_op("@@")(cast(match_query, TSQUERY))
 
 
 def _build_half_points(model: ScoredModel, profile: HairProfile) -> ColumnElement[int]:
     half_points: ColumnElement[int] = literal(SCORING_RULES.base_score * HALF_POINTS_PER_POINT)
-    for rule_index, rule in enumerate(SCORING_RULES.rules):
+    for rule in SCORING_RULES.rules:
         if is_rule_applicable(rule, profile):
-            half_points += model.rule_weights[rule_index] * rule.points
+            half_points += getattr(model, get_weight_column_name(rule)) * rule.points
     return half_points
 
 
-def _build_violations(
-    model: ScoredModel, profile: HairProfile, *, include_may_contain: bool
-) -> list[ColumnElement[bool]]:
-    group_violations = [
-        _build_group_condition(model, group, include_may_contain=include_may_contain)
-        for group in profile.avoid
-    ]
-    term_violations = [
-        build_term_condition(model, term, include_may_contain=include_may_contain)
-        for term in profile.custom_avoid
-    ]
+def _build_violations(model: ScoredModel, profile: HairProfile) -> list[ColumnElement[bool]]:
+    """Return a condition for each avoid-list entry, because each costs its own penalty."""
+    group_violations = [_build_group_condition(model, [group]) for group in profile.avoid]
+    term_violations = [build_term_condition(model, [term]) for term in profile.custom_avoid]
     return group_violations + term_violations
 
 
 def _build_group_condition(
-    model: ScoredModel, group: AvoidGroup, *, include_may_contain: bool
+    model: ScoredModel, groups: Iterable[AvoidGroup], *, include_may_contain: bool = False
 ) -> ColumnElement[bool]:
-    avoid_groups = model.all_avoid_groups if include_may_contain else model.listed_avoid_groups
-    return any_(avoid_groups) == group.value
+    row_mask = model.possible_avoid_mask if include_may_contain else model.listed_avoid_mask
+    return row_mask.bitwise_and(build_avoid_mask(groups)) != 0

@@ -5,8 +5,9 @@ position, so it finds a term only when a single item has all of its words.
 """
 
 from collections import defaultdict
-from collections.abc import Sequence
+from collections.abc import Iterable
 
+from curlprint.labels.match_words import extract_match_words
 from curlprint.labels.schemas import LabelAnalysis
 
 _LISTED_WEIGHT = "A"
@@ -27,9 +28,14 @@ def build_match_vector(analysis: LabelAnalysis) -> str:
     )
 
 
-def build_match_query(match_words: Sequence[str], *, include_may_contain: bool) -> str:
+def build_match_query(terms: Iterable[str], *, include_may_contain: bool) -> str:
+    """Match any of `terms`. The query is empty if none of them has a word."""
     weights = _LISTED_WEIGHT + _MAY_CONTAIN_WEIGHT if include_may_contain else _LISTED_WEIGHT
-    return " <0> ".join(f"{_format_lexeme(word)}:{weights}" for word in match_words)
+    return " | ".join(
+        " <0> ".join(f"{_format_lexeme(word)}:{weights}" for word in match_words)
+        for term in terms
+        if (match_words := extract_match_words(term))
+    )
 
 
 def _format_lexeme(match_word: str) -> str:

@@ -13,7 +13,8 @@ from curlprint.scoring.schemas import (
 
 _TIGHT_CURL_PATTERNS: list[ProfileValue] = [CurlPattern(name) for name in ("3C", "4A", "4B", "4C")]
 
-# After a change, increment `version` and run `catalog reanalyze`.
+# After a change, increment `version` and run `catalog reanalyze`. A new rule also needs a weight
+# column in `scoring.models`.
 SCORING_RULES = ScoringRules(
     version=1,
     base_score=60,
