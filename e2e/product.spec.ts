@@ -62,3 +62,16 @@ test('an avoided product leads to a better match, and back', async ({ app, page 
   await page.getByRole('button', { name: 'Back' }).tap();
   await expect(page.getByRole('heading', { name: shampoo.name })).toBeVisible();
 });
+
+test('the header repeats the name and the score after scrolling', async ({ app, page }) => {
+  const product = getSampleProduct('greatMatchCream');
+  await app.openAsMember();
+  await openProduct(page, product);
+  const header = page.getByTestId('product-header');
+  await expect(header).not.toContainText(product.name);
+
+  await page.getByRole('heading', { name: 'What’s really inside' }).scrollIntoViewIfNeeded();
+
+  await expect(header).toContainText(product.name);
+  await expect(header.getByRole('img', { name: 'Score 92, Great match' })).toBeVisible();
+});

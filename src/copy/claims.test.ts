@@ -20,14 +20,14 @@ test.each<[ClaimKind, ClaimReason, string[], string]>([
     ['Honey'],
     'No humectant or emollient in the first five. Honey is 2nd of 2.',
   ],
-  ['moisture', 'absent', [], 'No humectant or emollient on the list.'],
+  ['moisture', 'absent', [], 'No humectant or emollient found on the list.'],
   ['moisture', 'incomplete-label', [], 'We need the full ingredient list to check this.'],
   ['repair', 'present', ['Keratin'], 'Gets its protein from keratin.'],
   ['repair', 'protein-alternative', ['Serine'], 'No protein, but serine can support the strand.'],
   ['repair', 'unknown-ingredients', ['X'], 'No protein found, but 1 ingredient is unknown.'],
   ['definition', 'present', ['PVP'], 'Gets its hold from PVP.'],
-  ['definition', 'absent', [], 'No hold ingredient on the list.'],
-  ['frizz-control', 'absent', [], 'No smoothing ingredient on the list.'],
+  ['definition', 'absent', [], 'No hold ingredient found on the list.'],
+  ['frizz-control', 'absent', [], 'No smoothing ingredient found on the list.'],
   [
     'volume',
     'no-heavy-in-first-five',
@@ -50,7 +50,7 @@ test.each<[ClaimKind, ClaimReason, string[], string]>([
 });
 
 test.each<[FreeOfGroup, ClaimReason, string[], string]>([
-  ['drying-alcohols', 'group-absent', [], 'No drying alcohols on the list.'],
+  ['drying-alcohols', 'group-absent', [], 'No drying alcohols found on the list.'],
   [
     'drying-alcohols',
     'fatty-alcohol-present',

@@ -68,7 +68,9 @@ export function describeClaimCheck(check: ClaimCheck, { ingredients }: LabelAnal
       return `No ${target} in the first five. ${firstItem}`;
     case 'absent':
     case 'group-absent':
-      return target ? `No ${target} on the list.` : 'An ingredient it names isn’t on our list.';
+      return target
+        ? `No ${target} found on the list.`
+        : 'An ingredient it names isn’t on our list.';
     case 'protein-alternative':
       return `No protein, but ${names} can support the strand.`;
     case 'no-heavy-in-first-five':

@@ -16,9 +16,9 @@ export const searchCopy = {
     title: 'No match. Scan or submit it.',
     emphasis: 'Scan',
     message: 'If you have the bottle, you can still get your score right now.',
-    scan: { title: 'Scan its barcode', subtitle: 'It may be listed under another name' },
+    scan: { title: 'Scan its barcode', subtitle: 'It may have another name' },
     score: { title: 'Score its ingredients', subtitle: 'Photograph or paste the list' },
-    submit: { title: 'Submit this product', subtitle: 'An editor adds it for everyone' },
+    submit: { title: 'Submit this product', subtitle: 'Add it for everyone' },
   },
   noFilteredMatch: {
     title: 'Nothing fits those filters',

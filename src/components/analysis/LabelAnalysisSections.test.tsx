@@ -127,7 +127,7 @@ describe('goals and claims', () => {
 
     expect(screen.getByText('“Repairing”')).toBeOnTheScreen();
     expect(screen.getByText('Not supported')).toBeOnTheScreen();
-    expect(screen.getByText('No protein on the list.')).toBeOnTheScreen();
+    expect(screen.getByText('No protein found on the list.')).toBeOnTheScreen();
   });
 });
 

@@ -116,6 +116,7 @@ function ProductOption({ product, isAdded, onPress }: ProductOptionProps) {
     <ListRow
       aria-label={joinLabels(describeProduct(product, score), isAdded && copy.alreadyAdded)}
       title={product.name}
+      maxTitleLineCount={2}
       subtitle={`${product.brand} · ${categoryLabels[product.category]}`}
       leading={<ProductImage product={product} size={IMAGE_SIZE} />}
       trailing={isAdded ? <Badge tone="grey" label={copy.alreadyAdded} /> : scoreBadge}

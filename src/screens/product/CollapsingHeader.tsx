@@ -41,7 +41,7 @@ export function CollapsingHeader({
   }));
 
   return (
-    <View style={[styles.header, { paddingTop: topInset }]}>
+    <View testID="product-header" style={[styles.header, { paddingTop: topInset }]}>
       <Animated.View style={[StyleSheet.absoluteFill, styles.background, backgroundStyle]} />
       <ScreenHeader
         onBack={onBack}

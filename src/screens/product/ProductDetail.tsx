@@ -1,6 +1,12 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View, type HostInstance } from 'react-native';
-import Animated, { useAnimatedRef, useScrollOffset } from 'react-native-reanimated';
+import Animated, {
+  useAnimatedReaction,
+  useAnimatedRef,
+  useAnimatedScrollHandler,
+  useSharedValue,
+} from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
 
 import type { Product, ProductSummary } from '@/api/schema';
 import { ReviewsSection } from '@/components/reviews/ReviewsSection';
@@ -34,9 +40,17 @@ export function ProductDetail({ summary, product, loadNotice, onBack }: ProductD
   const { heroHeight, headerHeight } = useHeroLayout();
   const contentInsets = useContentInsets({ hasFooter: true });
   const scrollRef = useAnimatedRef<Animated.ScrollView>();
-  const scrollOffset = useScrollOffset(scrollRef);
+  const scrollOffset = useSharedValue(0);
+  const handleScroll = useAnimatedScrollHandler((event) => scrollOffset.set(event.contentOffset.y));
   const [isHeaderCollapsed, setIsHeaderCollapsed] = useState(false);
   const collapseOffset = heroHeight + NAME_OFFSET - headerHeight;
+
+  useAnimatedReaction(
+    () => scrollOffset.get() > collapseOffset,
+    (isCollapsed, wasCollapsed) => {
+      if (isCollapsed !== Boolean(wasCollapsed)) scheduleOnRN(setIsHeaderCollapsed, isCollapsed);
+    },
+  );
 
   function scrollToView(view: HostInstance) {
     view.measureInWindow((_left, top) =>
@@ -52,13 +66,7 @@ export function ProductDetail({ summary, product, loadNotice, onBack }: ProductD
         isCollapsed={isHeaderCollapsed}
         onBack={onBack}
       />
-      <Animated.ScrollView
-        ref={scrollRef}
-        testID="product-detail"
-        onScroll={({ nativeEvent }) =>
-          setIsHeaderCollapsed(nativeEvent.contentOffset.y > collapseOffset)
-        }
-      >
+      <Animated.ScrollView ref={scrollRef} testID="product-detail" onScroll={handleScroll}>
         <ProductHero product={summary} scrollOffset={scrollOffset} />
         <FadeIn style={[contentInsets, styles.content]}>
           <ProductHeading product={summary} rebuyCount={product?.rebuyCount} />
