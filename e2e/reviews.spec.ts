@@ -1,11 +1,5 @@
 import { createMember, readData } from './support/accounts';
-import {
-  getButton,
-  getField,
-  getSheetButton,
-  openFromMe,
-  submitSignIn,
-} from './support/accountSteps';
+import { getButton, getField, openFromMe, submitSignIn } from './support/accountSteps';
 import { expect, test } from './support/fixtures';
 import { createHairPhoto } from './support/photos';
 import { openProduct } from './support/products';
@@ -21,6 +15,7 @@ import {
   reportReview,
 } from './support/reviews';
 import { getSampleProduct } from './support/sampleData';
+import { tapInSheet } from './support/sheets';
 
 test('acceptance 7: reviewing a product again opens the existing review', async ({ app, page }) => {
   const { api } = await app.openAsMember();
@@ -47,7 +42,7 @@ test('a guest who signs in to write a review gets their existing one', async ({ 
   await openProduct(page, getSampleProduct('siliconeConditioner'));
 
   await getButton(page, 'Write a review').tap();
-  await getSheetButton(page, 'Sign in').tap();
+  await tapInSheet(getButton(page, 'Sign in'));
   await submitSignIn(page, member);
 
   await expect(getField(page, 'Your review')).toHaveValue(text);
@@ -93,14 +88,14 @@ test('a third report hides a review until an editor dismisses the reports', asyn
   await openReviews(page, 'chemicalTreatment');
 
   await chooseReviewAction(page, review.text, /^Report review/);
-  await page.getByRole('radio', { name: 'Off topic' }).tap();
-  await getSheetButton(page, 'Send report').tap();
+  await tapInSheet(page.getByRole('radio', { name: 'Off topic' }));
+  await tapInSheet(getButton(page, 'Send report'));
 
   await expect.poll(getStatus).toBe('hidden');
   const card = secondApp.page.getByTestId('reported-review').filter({ hasText: review.text });
   await expect(card).toContainText('3 reports');
   await card.getByRole('button', { name: 'Dismiss' }).tap();
-  await getSheetButton(secondApp.page, 'Dismiss reports').tap();
+  await tapInSheet(getButton(secondApp.page, 'Dismiss reports'));
   await expect.poll(getStatus).toBe('visible');
 });
 

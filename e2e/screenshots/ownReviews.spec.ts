@@ -1,5 +1,5 @@
 import { createMember } from '../support/accounts';
-import { getButton, getSheetButton, openFromMe } from '../support/accountSteps';
+import { getButton, openFromMe } from '../support/accountSteps';
 import { expect, test } from '../support/fixtures';
 import { createHairPhoto } from '../support/photos';
 import { openProduct } from '../support/products';
@@ -13,6 +13,7 @@ import {
 } from '../support/reviews';
 import { getSampleProduct, TEST_LOGINS } from '../support/sampleData';
 import { saveScreenshot } from '../support/screenshots';
+import { tapInSheet } from '../support/sheets';
 
 test('writing a review', async ({ app, page, network }) => {
   const member = await app.openAsMember();
@@ -45,7 +46,7 @@ test('writing a review', async ({ app, page, network }) => {
   await saveScreenshot(page, 'reviews-form-edit');
   await getButton(page, 'Delete review').tap();
   await saveScreenshot(page, 'reviews-form-delete');
-  await getSheetButton(page, 'Delete').tap();
+  await tapInSheet(getButton(page, 'Delete'));
   await getButton(page, 'Find a product').waitFor();
   await saveScreenshot(page, 'reviews-mine-empty');
 });

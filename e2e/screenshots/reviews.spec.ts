@@ -1,5 +1,5 @@
 import { createMember } from '../support/accounts';
-import { getButton, getSheetButton, openFromMe } from '../support/accountSteps';
+import { getButton, openFromMe } from '../support/accountSteps';
 import { expect, test } from '../support/fixtures';
 import { openProduct } from '../support/products';
 import {
@@ -12,6 +12,7 @@ import {
 } from '../support/reviews';
 import { getSampleProduct } from '../support/sampleData';
 import { saveScreenshot } from '../support/screenshots';
+import { tapInSheet } from '../support/sheets';
 
 const SECTION_HEADING = { name: 'What members say' };
 
@@ -38,7 +39,7 @@ test('reading reviews', async ({ app, page, network }) => {
   await page.getByRole('checkbox', { name: 'Hair like mine' }).tap();
   await page.getByRole('radio', { name: 'Most helpful' }).tap();
   await getButton(page, 'Photo 1 of 3').waitFor();
-  await scrollToTop(page.getByText(/^From members with/), 64);
+  await scrollToTop(page.getByText(/^Showing 4A/), 64);
   await saveScreenshot(page, 'reviews-hair-like-mine');
 });
 
@@ -63,10 +64,11 @@ test('reviews without a match, and offline', async ({ app, page, network }) => {
 });
 
 test('reporting and blocking', async ({ app, page }) => {
-  const author = await createMember({ displayName: 'Anastasia-Marguerite of the Long Locs' });
-  const text = 'It took me a month to work out how much to use, and on which days. '
-    .repeat(8)
-    .trim();
+  // The viewports share a database, so each has its own author.
+  const displayName = `loc_journey_${page.viewportSize()?.width} from Saint-Louis-du-Nord`;
+  const author = await createMember({ displayName });
+  const sentence = 'It took me a month to work out how much to use, and on which days. ';
+  const text = sentence.repeat(8) + author.user.id;
   await createReview(author, 'sulfateShampoo', { text, stars: 2, wouldRebuy: false });
   await app.openAsMember();
   await openFromMe(page, /^Blocked members/);
@@ -78,23 +80,24 @@ test('reporting and blocking', async ({ app, page }) => {
   await saveScreenshot(page, 'reviews-long-text');
   await getReviewCard(page, text).getByRole('button', { name: 'More options' }).tap();
   await saveScreenshot(page, 'reviews-menu');
-  await getSheetButton(page, /^Report review/).tap();
+  await tapInSheet(getButton(page, /^Report review/));
   await saveScreenshot(page, 'reviews-report');
-  await page.getByRole('radio', { name: 'Spam' }).tap();
+  await tapInSheet(page.getByRole('radio', { name: 'Spam' }));
   await saveScreenshot(page, 'reviews-report-reason');
-  await getSheetButton(page, 'Close').tap();
+  await tapInSheet(getButton(page, 'Close'));
   await chooseReviewAction(page, text, /^Block member/);
   await saveScreenshot(page, 'reviews-blocked-toast');
 
   await app.restart();
   await openFromMe(page, /^Blocked members/);
+  await getButton(page, /^Unblock/).waitFor();
   await saveScreenshot(page, 'reviews-blocked');
 });
 
 test('reported reviews', async ({ app, page, network }) => {
   await app.openAsEditor();
   await openReportedReviews(page);
-  await expect(page.getByText('Hidden until you decide').first()).toBeVisible();
+  await expect(page.getByText('Hidden for now').first()).toBeVisible();
   await saveScreenshot(page, 'reviews-reported');
   await getButton(page, 'Hide review').first().tap();
   await saveScreenshot(page, 'reviews-reported-hide');

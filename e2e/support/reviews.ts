@@ -5,9 +5,10 @@ import type { Locator, Page } from '@playwright/test';
 import type { OwnReview, ReviewInput } from '@/api/schema';
 
 import { readData, type Account } from './accounts';
-import { getButton, getField, getSheetButton, openFromMe } from './accountSteps';
+import { getButton, getField, openFromMe } from './accountSteps';
 import { openProduct } from './products';
 import { getSampleProduct } from './sampleData';
+import { tapInSheet } from './sheets';
 
 /** Posts a review of the sample product with `productKey`. Its default text is unique. */
 export async function createReview(
@@ -56,7 +57,7 @@ export function getOwnReviewCard(page: Page) {
 
 export async function chooseReviewAction(page: Page, reviewText: string, actionName: RegExp) {
   await getReviewCard(page, reviewText).getByRole('button', { name: 'More options' }).tap();
-  await getSheetButton(page, actionName).tap();
+  await tapInSheet(getButton(page, actionName));
 }
 
 /** Answers four stars and "would buy again". */

@@ -6,7 +6,7 @@ export const reportedReviewsCopy = {
   formatReportCount: (count: number) => formatCount(count, 'report'),
   formatReason: ({ reason, reportCount }: ReasonCount) =>
     `${reportReasonCopy[reason].title} · ${formatNumber(reportCount)}`,
-  statusLabels: { visible: 'Still visible', hidden: 'Hidden until you decide' },
+  statusLabels: { visible: 'Still visible', hidden: 'Hidden for now' },
   hide: 'Hide review',
   dismiss: 'Dismiss',
   confirmations: {

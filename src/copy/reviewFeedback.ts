@@ -1,7 +1,7 @@
 import type { ReportReason } from '@/api/schema';
 
 export const reportReasonCopy: Record<ReportReason, { title: string; hint?: string }> = {
-  spam: { title: 'Spam or an ad', hint: 'Selling something, or written by the brand' },
+  spam: { title: 'Spam or an ad', hint: 'Selling or promoting something' },
   abusive: { title: 'Abusive or hateful', hint: 'Insults, harassment or slurs' },
   'off-topic': { title: 'Off topic', hint: 'Not about this product' },
   'inappropriate-photo': { title: 'Inappropriate photo' },

@@ -24,7 +24,7 @@ export const reviewsCopy = {
   sortLabels: { newest: 'Newest', helpful: 'Most helpful' },
   similarHairFilter: 'Hair like mine',
   describeHairFilter: (patterns: readonly CurlPattern[], porosity: Porosity) =>
-    `From members with ${patterns.at(0)} to ${patterns.at(-1)} hair and ${porosity} porosity`,
+    `Showing ${patterns.at(0)} to ${patterns.at(-1)} hair with ${porosity} porosity`,
   loadFailed: 'Reviews didn’t load',
   nextPageFailed: 'More reviews didn’t load',
   offline: 'Reviews will load when you’re back online.',

@@ -54,12 +54,14 @@ def upgrade() -> None:
             sa.text("id DESC"),
         ],
         postgresql_where=sa.text("status = 'visible'"),
+        postgresql_include=["user_id", "curl_pattern", "porosity"],
     )
     op.create_index(
         "ix_reviews_newest",
         "reviews",
         ["product_id", sa.text("created_at DESC"), sa.text("id DESC")],
         postgresql_where=sa.text("status = 'visible'"),
+        postgresql_include=["user_id", "curl_pattern", "porosity"],
     )
     op.create_index(
         "ix_reviews_ratings",

@@ -85,8 +85,15 @@ IS_REPORTED = ReviewRow.report_count > literal_column("0")
 NEWEST_ORDER = (ReviewRow.created_at.desc(), ReviewRow.id.desc())
 HELPFUL_ORDER = (ReviewRow.helpful_count.desc(), *NEWEST_ORDER)
 
-Index("ix_reviews_newest", ReviewRow.product_id, *NEWEST_ORDER, postgresql_where=IS_VISIBLE)
-Index("ix_reviews_helpful", ReviewRow.product_id, *HELPFUL_ORDER, postgresql_where=IS_VISIBLE)
+for _name, _order in (("ix_reviews_newest", NEWEST_ORDER), ("ix_reviews_helpful", HELPFUL_ORDER)):
+    Index(
+        _name,
+        ReviewRow.product_id,
+        *_order,
+        postgresql_where=IS_VISIBLE,
+        # With the filtered columns included, rows that a page skips are not read from the table.
+        postgresql_include=["user_id", "curl_pattern", "porosity"],
+    )
 Index(
     "ix_reviews_ratings",
     ReviewRow.product_id,

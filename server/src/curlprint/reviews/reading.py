@@ -95,7 +95,6 @@ def _build_filters(query: ReviewQuery, viewer: UserRow | None) -> list[ColumnEle
     if query.porosity:
         filters.append(ReviewRow.porosity == query.porosity)
     if viewer:
-        # NOT IN reads the blocks once, where NOT EXISTS is planned as a lookup for each review.
         blocked_ids = select(MemberBlockRow.blocked_user_id).filter_by(user_id=viewer.id)
         filters.append(ReviewRow.user_id.is_(None) | ReviewRow.user_id.not_in(blocked_ids))
     return filters
