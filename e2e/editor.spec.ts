@@ -68,7 +68,9 @@ test('an alias for an unknown name reaches the products that list it', async ({ 
   await openQueueItem(page, product.name);
 
   await getButton(page, new RegExp(`^${unknownName}`)).tap();
-  await page.getByRole('searchbox', { name: 'Search ingredients' }).fill('sorbitol');
+  const searchField = page.getByRole('searchbox', { name: 'Search ingredients' });
+  await searchField.tap();
+  await searchField.fill('sorbitol');
   await getSheetButton(page, /^Sorbitol,/).tap();
   await getButton(page, 'Save ingredient').tap();
 

@@ -128,6 +128,7 @@ test('editor: the dictionary', async ({ app, page }) => {
   await getButton(page, /In \d+ product/)
     .first()
     .tap();
+  await searchField.tap();
   await searchField.fill('silk');
   await expect(getSheetButton(page, /^Hydrolyzed Silk,/)).toBeVisible();
   await saveScreenshot(page, 'dictionary-unknown-name-sheet');

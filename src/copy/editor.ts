@@ -8,7 +8,7 @@ import type { LabelChange } from '@/domain/labelChanges';
 export const editorCopy = {
   offline: {
     title: 'You’re offline',
-    message: 'Editing needs a connection, so that two editors never undo each other’s work.',
+    message: 'Editing needs a connection. Reconnect, then try again.',
   },
   decisionOffline: 'You’re offline. Decisions need a connection.',
   saveOffline: 'You’re offline. Saving needs a connection, so keep this screen open.',

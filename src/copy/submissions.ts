@@ -115,7 +115,7 @@ export const mySubmissionsCopy = {
   summary: {
     formatOverline: (count: number) => `Your contributions · ${count}`,
     describeFixCount: (count: number) =>
-      `${count === 1 ? 'One needs' : `${count} need`} another look from you.`,
+      `${count === 1 ? 'One needs' : `${count} need`} another look.`,
     describePublishedCount: (count: number) =>
       `You’ve made ${count === 1 ? 'one product' : `${count} products`} easier to choose.`,
     noneDecided: 'Thank you. Our editors take it from here.',
