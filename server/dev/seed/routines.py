@@ -6,12 +6,12 @@ from uuid import UUID, uuid4
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from curlprint.auth.models import UserRow
-from curlprint.catalog.recommendations import list_recommendations
-from curlprint.catalog.schemas import ProductCategory, RecommendationQuery
+from curlprint.catalog.schemas import ProductCategory
+from curlprint.recommendations.schemas import RecommendationQuery
+from curlprint.recommendations.service import list_recommendations
 from curlprint.routines.calendar_service import save_override, save_wash_schedule
 from curlprint.routines.models import StepCompletionRow
 from curlprint.routines.schemas import (
-    ArchivedStepInput,
     RoutineInput,
     RoutineStepInput,
     StepAction,
@@ -19,7 +19,7 @@ from curlprint.routines.schemas import (
     WashDayOverride,
     WashScheduleInput,
 )
-from curlprint.routines.service import save_archived_step, save_routine
+from curlprint.routines.service import save_routine
 from dev.seed.logins import SAMPLE_PROFILE
 
 # Each number counts days before today. They agree with the notes of the sample progress entries.
@@ -36,7 +36,8 @@ async def seed_routines(session: AsyncSession, member: UserRow) -> None:
     refresh_step = _build_step(StepAction.LEAVE_IN, text="Mist until just damp")
     night_step = _build_step(StepAction.STYLE, text="Chunky twists under a bonnet")
     for name, step in (("Daily refresh", refresh_step), ("Night", night_step)):
-        await save_routine(session, member.id, uuid4(), RoutineInput(name=name, steps=[step]))
+        routine = RoutineInput(name=name, steps=[step], today=step.valid_from)
+        await save_routine(session, member.id, uuid4(), routine)
     await _seed_wash_schedule(session, member.id)
 
     session.add_all(
@@ -62,19 +63,11 @@ async def _seed_wash_routine(session: AsyncSession, user_id: UUID) -> list[Routi
         for action, category in categories_by_action.items()
     ]
     routine_id = uuid4()
-    routine = RoutineInput(name="Wash day", steps=steps)
-
-    style_step = steps[-1]
-    archived_step = ArchivedStepInput(
-        **dict(style_step, product_id=await select_product_id(ProductCategory.GEL)),
-        valid_to=_get_date(STYLER_CHANGE_DAYS_AGO),
-        routine_id=routine_id,
-        routine_name=routine.name,
-        order=steps.index(style_step),
-    )
-    style_step.valid_from = archived_step.valid_to
-    await save_archived_step(session, user_id, archived_step)
-    await save_routine(session, user_id, routine_id, routine)
+    gel_id = await select_product_id(ProductCategory.GEL)
+    initial_steps = [*steps[:-1], steps[-1].model_copy(update={"product_id": gel_id})]
+    for days_ago, saved_steps in ((START_DAYS_AGO, initial_steps), (STYLER_CHANGE_DAYS_AGO, steps)):
+        routine = RoutineInput(name="Wash day", steps=saved_steps, today=_get_date(days_ago))
+        await save_routine(session, user_id, routine_id, routine)
     return steps
 
 

@@ -2,7 +2,7 @@
 
 from collections.abc import Sequence
 
-from sqlalchemy import ColumnElement, SQLColumnExpression, and_, case
+from sqlalchemy import ColumnElement, SQLColumnExpression, and_, case, literal
 
 from curlprint.labels.match_words import extract_words
 
@@ -33,8 +33,10 @@ def build_search_text(*fields: str) -> str:
 
 def build_word_condition(search_text: SQLColumnExpression[str], word: str) -> ColumnElement[bool]:
     """Match `word` anywhere or, if it is so short that most texts contain it, as a prefix."""
-    is_short = word.isascii() and len(word) < _MIN_SUBSTRING_LENGTH
-    return search_text.like(f"% {word}%" if is_short else f"%{word}%")
+    if word.isascii() and len(word) < _MIN_SUBSTRING_LENGTH:
+        # The best index depends on how common the prefix is, which a prepared statement hides.
+        return search_text.like(literal(f"% {word}%", literal_execute=True))
+    return search_text.like(f"%{word}%")
 
 
 def build_relevance_rank(

@@ -1,4 +1,5 @@
 import pytest
+from sqlalchemy import text as sql_text
 
 from curlprint.catalog.service import count_published_products
 from curlprint.catalog.writing import BATCH_SIZE
@@ -38,7 +39,16 @@ async def test_analyzes_labels_in_a_database_without_a_dictionary(import_text, g
 async def test_names_ignored_columns(import_text):
     result = await import_text("barcod," + HEADER + "96385074," + ROW)
 
-    assert "Ignored columns: barcod" in result.stderr
+    assert "Ignored columns: 'barcod'" in result.stderr
+
+
+async def test_updates_the_planner_statistics(import_text, session):
+    rows = "".join(f"Gel {number},Verda,gel,Water\n" for number in range(7))
+
+    await import_text(HEADER + rows)
+
+    estimated_row_count = sql_text("SELECT reltuples FROM pg_class WHERE relname = 'products'")
+    assert await session.scalar(estimated_row_count) == 7
 
 
 async def test_dry_run_saves_nothing(import_text, session):

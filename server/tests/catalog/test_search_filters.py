@@ -81,6 +81,31 @@ async def test_empty_query_ranks_an_avoided_product_lower(member_client, session
     assert await search_names(member_client) == ["Compliant 50", "Avoided 59"]
 
 
+@pytest.mark.parametrize("limit", [1, 2, 3])
+async def test_pages_continue_past_the_last_compliant_product(member_client, session, user, limit):
+    await create_profile(session, user, porosity="high", avoid=["fragrance"])
+    await create_product_with_score(session, 78, name="Higher")
+    await create_product_with_score(session, 66, name="Lower")
+    await create_product_with_score(session, 84, extra_ingredient="Fragrance", name="Avoided")
+    await create_product(session, name="Unscored", label_text="")
+
+    names, offset = [], 0
+    while offset is not None:
+        page = (await member_client.get(f"/products?limit={limit}&offset={offset}")).json()
+        names += get_names(page["items"])
+        offset = page["nextOffset"]
+
+    assert names == ["Higher", "Lower", "Avoided", "Unscored"]
+
+
+async def test_min_score_counts_the_avoid_penalty(member_client, session, user):
+    await create_profile(session, user, porosity="high", avoid=["fragrance"])
+    await create_product_with_score(session, 84, extra_ingredient="Fragrance", name="Avoided 59")
+    await create_product_with_score(session, 78, extra_ingredient="Fragrance", name="Avoided 53")
+
+    assert await search_names(member_client, minScore=55) == ["Avoided 59"]
+
+
 async def test_empty_query_accepts_a_profile_that_meets_no_rule(member_client, session, user):
     await create_profile(session, user)
     await create_product(session, name="Only")

@@ -69,6 +69,15 @@ async def test_ranks_whole_words_before_prefixes_before_substrings(guest_client,
     assert get_names(page["items"]) == ["Argan Oil", "Oily Scalp Wash", "Coil Cream"]
 
 
+async def test_ranks_a_short_prefix_by_review_count_alone(guest_client, session):
+    await create_product(session, name="XL Gel")
+    await create_product(session, name="Xlent Gel", review_count=5)
+
+    page = await search_products(guest_client, "xl")
+
+    assert get_names(page["items"]) == ["Xlent Gel", "XL Gel"]
+
+
 @pytest.mark.parametrize(
     "q", ["shmapoo", "shampoos", "champoo", "hibiskus shampoo", "hibsic", "vedra", "hibiscus sahmp"]
 )
@@ -80,6 +89,13 @@ async def test_corrects_a_typo_and_says_so(guest_client, session, q):
 
     assert get_names(page["items"]) == ["Hibiscus Shampoo"]
     assert page["isFuzzyMatch"] is True
+
+
+async def test_corrects_a_typo_that_a_pending_product_also_has(guest_client, session):
+    await create_product(session, name="Shampoo")
+    await create_product(session, name="Shampooo", status="pending")
+
+    assert get_names((await search_products(guest_client, "shampooo"))["items"]) == ["Shampoo"]
 
 
 async def test_does_not_correct_a_word_whose_matches_a_filter_removed(guest_client, session):

@@ -85,7 +85,8 @@ function addTermMatches(matches: Matches, items: ScoringItem[], model: ScoringMo
     for (let wordIndex = 0; wordIndex < matchWords.length; wordIndex++) {
       const terms = model.termsByFirstWord.get(matchWords[wordIndex]!);
       if (!terms) continue;
-      for (const term of terms) {
+      for (let termIndex = 0; termIndex < terms.length; termIndex++) {
+        const term = terms[termIndex]!;
         if (hasAllWords(matchWords, term.words)) addMatch(matches, term, itemIndex);
       }
     }
@@ -99,7 +100,10 @@ function addMatch(matches: Matches, criterion: Criterion, itemIndex: number) {
 }
 
 function hasAllWords(matchWords: string[], termWords: string[]): boolean {
-  return termWords.every((word) => matchWords.includes(word));
+  for (let wordIndex = 0; wordIndex < termWords.length; wordIndex++) {
+    if (!matchWords.includes(termWords[wordIndex]!)) return false;
+  }
+  return true;
 }
 
 export function isAvoidCriterion(criterion: Criterion): criterion is AvoidCriterion {

@@ -15,8 +15,8 @@ from curlprint.catalog.importer.service import ImportReport, import_rows
 from curlprint.catalog.reanalysis import build_outdated_condition, reanalyze_products
 from curlprint.catalog.writing import update_planner_statistics
 from curlprint.commands import run_in_transaction
+from curlprint.dictionary.entries import load_bundled_entries
 from curlprint.ingredients.bundled_sync import sync_bundled_entries
-from curlprint.ingredients.dictionary import load_bundled_entries
 from curlprint.ingredients.index_cache import load_ingredient_index
 
 app = typer.Typer(help="Load and maintain the product catalog.", no_args_is_help=True)
@@ -90,7 +90,7 @@ async def _prepare_bulk_write(session: AsyncSession) -> None:
 async def _import_lines(session: AsyncSession, lines: TextIO, dry_run: bool) -> ImportReport:
     header = read_header(lines)
     if ignored_titles := header.get_ignored_titles():
-        typer.echo(f"Ignored columns: {', '.join(ignored_titles)}", err=True)
+        typer.echo(f"Ignored columns: {', '.join(map(repr, ignored_titles))}", err=True)
     await _prepare_bulk_write(session)
     index = await load_ingredient_index(session)
     report = await import_rows(session, read_rows(lines, header), index)

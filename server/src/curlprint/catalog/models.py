@@ -56,7 +56,7 @@ class ProductRow(ScoringColumnsMixin, Base):
 
 
 class SearchWordRow(Base):
-    """A word of any product's `search_text`. Search corrects typos to these words."""
+    """A word of a published product's `search_text`. Search corrects typos to these words."""
 
     __tablename__ = "search_words"
 

@@ -1,21 +1,13 @@
-"""Product search, lookup and recommendations."""
+"""Product search and lookup."""
 
 from typing import Annotated
 
 from fastapi import APIRouter, Query
 
-from curlprint.auth.dependencies import CurrentUser, OptionalUser, require_user
-from curlprint.catalog import recommendations, search, service
-from curlprint.catalog.dependencies import CurrentProfile, ProductId, require_profile
-from curlprint.catalog.schemas import (
-    Product,
-    ProductCount,
-    ProductPage,
-    ProductSearchQuery,
-    ProductSummary,
-    RecommendationQuery,
-    Recommendations,
-)
+from curlprint.auth.dependencies import OptionalUser, require_user
+from curlprint.catalog import search, service
+from curlprint.catalog.dependencies import ProductId, require_profile
+from curlprint.catalog.schemas import Product, ProductCount, ProductPage, ProductSearchQuery
 from curlprint.database import SessionDependency
 from curlprint.profiles.service import find_profile
 
@@ -52,21 +44,3 @@ async def get_product(
     product_id: ProductId, user: OptionalUser, session: SessionDependency
 ) -> Product:
     return await service.get_product(session, product_id, user)
-
-
-@router.get("/products/{productId}/alternatives")
-async def list_alternatives(
-    product_id: ProductId, user: CurrentUser, profile: CurrentProfile, session: SessionDependency
-) -> list[ProductSummary]:
-    """Return up to three better matches in the same category."""
-    return await recommendations.list_alternatives(session, product_id, user, profile)
-
-
-@router.get("/recommendations")
-async def list_recommendations(
-    query: Annotated[RecommendationQuery, Query()],
-    user: CurrentUser,
-    profile: CurrentProfile,
-    session: SessionDependency,
-) -> Recommendations:
-    return await recommendations.list_recommendations(session, query, user.id, profile)

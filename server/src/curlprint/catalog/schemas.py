@@ -2,21 +2,28 @@
 
 from datetime import datetime
 from enum import StrEnum
-from typing import Annotated
+from typing import Annotated, Any
 from uuid import UUID
 
-from pydantic import Field
+from pydantic import BeforeValidator, Field
 
 from curlprint.catalog.barcodes import Barcode
 from curlprint.labels.schemas import LabelAnalysis, LabelText, ScoringLabel
-from curlprint.profiles.schemas import Goal
 from curlprint.schemas import UNIQUE, ApiModel, Name, PageQuery, SearchText
 
 MAX_CLAIM_COUNT = 20
-MAX_RECOMMENDATION_COUNT = 20
 
 Claims = Annotated[list[Name], Field(max_length=MAX_CLAIM_COUNT), UNIQUE]
 PriceTier = Annotated[int, Field(ge=1, le=3)]
+
+# A stored label is its model's own JSON. Validating it again would slow every product read, so
+# it stays a dict, and the model only describes it in the OpenAPI file.
+StoredScoringLabel = Annotated[
+    dict[str, Any], BeforeValidator(lambda label: label, json_schema_input_type=ScoringLabel)
+]
+StoredLabelAnalysis = Annotated[
+    dict[str, Any], BeforeValidator(lambda label: label, json_schema_input_type=LabelAnalysis)
+]
 
 
 class ProductCategory(StrEnum):
@@ -66,11 +73,11 @@ class ProductBase(ApiModel):
 
 
 class ProductSummary(ProductBase):
-    label: ScoringLabel
+    label: StoredScoringLabel
 
 
 class Product(ProductBase):
-    label: LabelAnalysis
+    label: StoredLabelAnalysis
     source: str | None = Field(description="Credit for the product's data.")
     rebuy_count: int
     label_updated_at: datetime
@@ -91,25 +98,3 @@ class ProductPage(ApiModel):
 
 class ProductCount(ApiModel):
     published_count: int
-
-
-class RecommendationQuery(ApiModel):
-    categories: list[ProductCategory] = Field(
-        default=[],
-        max_length=len(ProductCategory),
-        description="Categories that the member's routines lack. Empty means all.",
-    )
-    limit: int = Field(default=3, ge=1, le=MAX_RECOMMENDATION_COUNT)
-
-
-class ClosestMatch(ProductSummary):
-    supported_goals: list[Goal] = Field(
-        description="The goals without a scoring rule that the label supports, for any profile."
-    )
-
-
-class Recommendations(ApiModel):
-    recommended: list[ProductSummary]
-    closest_matches: list[ClosestMatch] = Field(
-        description="Best products below the great-match score, filling the list up to `limit`."
-    )

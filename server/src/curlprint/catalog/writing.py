@@ -9,9 +9,9 @@ from sqlalchemy import text
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from curlprint.catalog.models import ProductRow
-from curlprint.catalog.schemas import ProductContent
+from curlprint.catalog.schemas import ProductContent, ProductStatus
 from curlprint.catalog.spelling import add_search_words
-from curlprint.ingredients.dictionary import load_bundled_entries
+from curlprint.dictionary.entries import load_bundled_entries
 from curlprint.labels.analysis import PARSER_VERSION, analyze_label
 from curlprint.labels.index import IngredientIndex
 from curlprint.labels.schemas import MatchKind, ScoringLabel
@@ -37,7 +37,11 @@ async def flush_products(session: AsyncSession, products: Sequence[ProductRow]) 
     """Write a batch of rows that `set_product_content` has filled."""
     session.add_all(products)
     await session.flush()
-    await add_search_words(session, (product.search_text for product in products))
+    # Search corrects typos to these words, so text that no editor has approved stays out.
+    await add_search_words(
+        session,
+        (product.search_text for product in products if product.status == ProductStatus.PUBLISHED),
+    )
 
 
 async def update_planner_statistics(session: AsyncSession) -> None:

@@ -13,15 +13,11 @@ from curlprint.catalog.queries import (
     fetch_summaries,
     parse_summary,
 )
-from curlprint.catalog.schemas import (
-    ClosestMatch,
-    ProductSummary,
-    RecommendationQuery,
-    Recommendations,
-)
+from curlprint.catalog.schemas import ProductSummary
 from curlprint.catalog.service import ProductNotFoundError
 from curlprint.favorites.models import FavoriteRow
 from curlprint.profiles.schemas import HairProfile
+from curlprint.recommendations.schemas import ClosestMatch, RecommendationQuery, Recommendations
 from curlprint.scoring.expressions import (
     build_avoided_condition,
     build_compliant_score,
