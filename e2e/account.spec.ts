@@ -3,15 +3,9 @@ import { readFileSync } from 'node:fs';
 import type { Page } from '@playwright/test';
 
 import { readData } from './support/accounts';
-import {
-  getButton,
-  getField,
-  getSheetButton,
-  openFromMe,
-  submitSignIn,
-  submitSignUp,
-} from './support/accountSteps';
+import { openFromMe, submitSignIn, submitSignUp } from './support/accountSteps';
 import { expect, test } from './support/fixtures';
+import { getButton, getField, getSheetButton } from './support/locators';
 import { listMailMessages } from './support/mail';
 import { createReview, getReviewCard, openReviews } from './support/reviews';
 

@@ -1,8 +1,9 @@
 import { createMember } from './support/accounts';
-import { getButton, submitSignIn } from './support/accountSteps';
+import { submitSignIn } from './support/accountSteps';
 import { getCompareColumns, pickCompareProduct } from './support/compare';
 import { openFavorites, saveSampleFavorite, selectForCompare } from './support/favorites';
 import { expect, test } from './support/fixtures';
+import { getButton } from './support/locators';
 import { openProduct } from './support/products';
 import { getSampleProduct } from './support/sampleData';
 

@@ -1,6 +1,7 @@
 import { createMember, readData } from './support/accounts';
-import { getButton, getField, getSheetButton, openFromMe } from './support/accountSteps';
+import { openFromMe } from './support/accountSteps';
 import { expect, test } from './support/fixtures';
+import { getButton, getField, getSheetButton } from './support/locators';
 import { openProduct } from './support/products';
 import { approveSubmission, LABEL_TEXT, openQueueItem, submitProduct } from './support/submissions';
 

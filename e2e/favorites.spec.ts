@@ -1,11 +1,5 @@
 import { createMember } from './support/accounts';
-import {
-  getButton,
-  getField,
-  getSheetButton,
-  openFromMe,
-  submitSignIn,
-} from './support/accountSteps';
+import { openFromMe, submitSignIn } from './support/accountSteps';
 import {
   fetchFavorites,
   getFavoriteCard,
@@ -13,6 +7,7 @@ import {
   saveSampleFavorite,
 } from './support/favorites';
 import { expect, test } from './support/fixtures';
+import { getButton, getField, getSheetButton } from './support/locators';
 import { findProductCard } from './support/products';
 import { getSampleProduct } from './support/sampleData';
 import { swipeElement } from './support/touch';

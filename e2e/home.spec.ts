@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
-import { getButton } from './support/accountSteps';
 import { expect, test } from './support/fixtures';
+import { getButton } from './support/locators';
 
 function getRecommendations(page: Page) {
   return page.getByTestId('recommendations').getByRole('button', { name: /Score \d+/ });

@@ -1,8 +1,8 @@
 import type { Page } from '@playwright/test';
 
 import { createMember } from './support/accounts';
-import { getButton } from './support/accountSteps';
 import { expect, test } from './support/fixtures';
+import { getButton } from './support/locators';
 import { createHairPhoto } from './support/photos';
 import { getEntryCards, openProgress, seedEntry } from './support/progress';
 import { doubleTapElement, pinchElement, swipeElement } from './support/touch';

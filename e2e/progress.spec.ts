@@ -1,8 +1,8 @@
 import { getPastDate } from '@test/factories/progressEntries';
 
 import { createMember, readData } from './support/accounts';
-import { getButton, getField, getSheetButton } from './support/accountSteps';
 import { expect, test } from './support/fixtures';
+import { getButton, getField, getSheetButton } from './support/locators';
 import { createHairPhoto } from './support/photos';
 import { getEntryCards, openProgress, seedEntry, selectRatings } from './support/progress';
 import { getSampleProduct, TEST_LOGINS } from './support/sampleData';

@@ -1,8 +1,8 @@
 import type { Page } from '@playwright/test';
 
 import { readData, type Account } from './support/accounts';
-import { getButton } from './support/accountSteps';
 import { expect, test as baseTest } from './support/fixtures';
+import { getButton } from './support/locators';
 import { createHairPhoto } from './support/photos';
 import { addPhotos, getEntryCards, openProgress, selectRatings } from './support/progress';
 

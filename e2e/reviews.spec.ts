@@ -1,6 +1,7 @@
 import { createMember, readData } from './support/accounts';
-import { getButton, getField, openFromMe, submitSignIn } from './support/accountSteps';
+import { openFromMe, submitSignIn } from './support/accountSteps';
 import { expect, test } from './support/fixtures';
+import { getButton, getField } from './support/locators';
 import { createHairPhoto } from './support/photos';
 import { openProduct } from './support/products';
 import { addPhotos } from './support/progress';
@@ -101,7 +102,7 @@ test('a third report hides a review until an editor dismisses the reports', asyn
 
 test('a blocked author stays hidden until they are unblocked', async ({ app, page }) => {
   const { text } = await createReview(
-    await createMember({ displayName: 'Noor' }),
+    await createMember({ displayName: 'reviewer' }),
     'incompleteLabel',
   );
   await app.openAsMember();
@@ -112,7 +113,7 @@ test('a blocked author stays hidden until they are unblocked', async ({ app, pag
   await expect(getReviewCard(page, text)).toBeHidden();
   await app.restart();
   await openFromMe(page, /^Blocked members/);
-  await getButton(page, 'Unblock Noor').tap();
+  await getButton(page, 'Unblock reviewer').tap();
   await getButton(page, 'Back').tap();
   await openReviews(page, 'incompleteLabel');
   await expect(getReviewCard(page, text)).toBeVisible();

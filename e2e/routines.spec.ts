@@ -1,8 +1,8 @@
 import type { Page } from '@playwright/test';
 
 import { createMember, readData } from './support/accounts';
-import { getButton, getField, getSheetButton } from './support/accountSteps';
 import { expect, test } from './support/fixtures';
+import { getButton, getField, getSheetButton } from './support/locators';
 import { openProduct } from './support/products';
 import { createRoutine, fetchRoutines, getRoutineTab, saveWashSchedule } from './support/routines';
 import { getSampleProduct } from './support/sampleData';

@@ -1,15 +1,9 @@
 import { randomUUID } from 'node:crypto';
 
 import { createMember, createSession, readData } from './support/accounts';
-import {
-  completeProfileSetup,
-  getButton,
-  getField,
-  getSheetButton,
-  submitSignIn,
-  submitSignUp,
-} from './support/accountSteps';
+import { completeProfileSetup, submitSignIn, submitSignUp } from './support/accountSteps';
 import { expect, test } from './support/fixtures';
+import { getButton, getField, getSheetButton } from './support/locators';
 import { listMailMessages } from './support/mail';
 import { openProduct } from './support/products';
 import { getSampleProduct } from './support/sampleData';

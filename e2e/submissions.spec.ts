@@ -1,8 +1,9 @@
 import { createBarcode } from '@test/factories/products';
 
 import { createMember, readData } from './support/accounts';
-import { getButton, getField, getSheetButton, openFromMe } from './support/accountSteps';
+import { openFromMe } from './support/accountSteps';
 import { expect, test } from './support/fixtures';
+import { getButton, getField, getSheetButton } from './support/locators';
 import { createHairPhoto } from './support/photos';
 import { searchProducts } from './support/products';
 import { getSampleProduct } from './support/sampleData';

@@ -1,5 +1,6 @@
-import { getButton, getField, getSheetButton, openFromMe } from '../support/accountSteps';
+import { openFromMe } from '../support/accountSteps';
 import { expect, test } from '../support/fixtures';
+import { getButton, getField, getSheetButton } from '../support/locators';
 import { saveScreenshot } from '../support/screenshots';
 
 test('Me and its pages', async ({ app, page }) => {

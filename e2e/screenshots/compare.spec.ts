@@ -1,10 +1,10 @@
 import type { Page } from '@playwright/test';
 
 import { createMember } from '../support/accounts';
-import { getButton } from '../support/accountSteps';
 import { pickCompareProduct } from '../support/compare';
 import { openFavorites, saveSampleFavorite, selectForCompare } from '../support/favorites';
 import { expect, test } from '../support/fixtures';
+import { getButton } from '../support/locators';
 import { openProduct } from '../support/products';
 import { getSampleProduct } from '../support/sampleData';
 import { saveScreenshot } from '../support/screenshots';

@@ -1,8 +1,9 @@
 import type { Page } from '@playwright/test';
 
 import { createMember } from '../support/accounts';
-import { getButton, getField, getSheetButton, openFromMe } from '../support/accountSteps';
+import { openFromMe } from '../support/accountSteps';
 import { expect, test } from '../support/fixtures';
+import { getButton, getField, getSheetButton } from '../support/locators';
 import { saveScreenshot } from '../support/screenshots';
 import {
   approveSubmission,

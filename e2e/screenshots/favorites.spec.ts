@@ -1,5 +1,4 @@
 import { createMember, readData } from '../support/accounts';
-import { getButton, getField, getSheetButton } from '../support/accountSteps';
 import {
   getFavoriteCard,
   openFavorites,
@@ -8,6 +7,7 @@ import {
   selectForCompare,
 } from '../support/favorites';
 import { expect, test } from '../support/fixtures';
+import { getButton, getField, getSheetButton } from '../support/locators';
 import { saveScreenshot } from '../support/screenshots';
 
 async function createMemberWithFavorites() {

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
-import { getButton } from '../support/accountSteps';
 import { expect, test } from '../support/fixtures';
+import { getButton } from '../support/locators';
 import { TEST_LOGINS } from '../support/sampleData';
 import { saveScreenshot } from '../support/screenshots';
 

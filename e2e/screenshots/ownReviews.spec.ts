@@ -1,18 +1,14 @@
 import { createMember } from '../support/accounts';
-import { getButton, openFromMe } from '../support/accountSteps';
+import { openFromMe } from '../support/accountSteps';
 import { expect, test } from '../support/fixtures';
+import { getButton } from '../support/locators';
 import { createHairPhoto } from '../support/photos';
 import { openProduct } from '../support/products';
 import { addPhotos } from '../support/progress';
-import {
-  createReview,
-  fillReviewForm,
-  getOwnReviewCard,
-  reportReview,
-  scrollToTop,
-} from '../support/reviews';
+import { createReview, fillReviewForm, getOwnReviewCard, reportReview } from '../support/reviews';
 import { getSampleProduct, TEST_LOGINS } from '../support/sampleData';
 import { saveScreenshot } from '../support/screenshots';
+import { scrollToTop } from '../support/scrolling';
 import { tapInSheet } from '../support/sheets';
 
 test('writing a review', async ({ app, page, network }) => {

@@ -1,11 +1,6 @@
-import {
-  answerHairAndScalp,
-  getButton,
-  getField,
-  getSheetButton,
-  openFromMe,
-} from '../support/accountSteps';
+import { answerHairAndScalp, openFromMe } from '../support/accountSteps';
 import { expect, test } from '../support/fixtures';
+import { getButton, getField, getSheetButton } from '../support/locators';
 import { saveScreenshot } from '../support/screenshots';
 
 test('profile setup', async ({ app, page }) => {

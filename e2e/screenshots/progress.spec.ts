@@ -3,8 +3,8 @@ import type { Page } from '@playwright/test';
 import { getPastDate } from '@test/factories/progressEntries';
 
 import { createMember } from '../support/accounts';
-import { getButton, getField, getSheetButton } from '../support/accountSteps';
 import { expect, test } from '../support/fixtures';
+import { getButton, getField, getSheetButton } from '../support/locators';
 import { createHairPhoto } from '../support/photos';
 import {
   addPhotos,

@@ -1,6 +1,7 @@
 import { createMember } from '../support/accounts';
-import { getButton, openFromMe } from '../support/accountSteps';
+import { openFromMe } from '../support/accountSteps';
 import { expect, test } from '../support/fixtures';
+import { getButton } from '../support/locators';
 import { openProduct } from '../support/products';
 import {
   chooseReviewAction,
@@ -8,10 +9,10 @@ import {
   getReviewCard,
   openReportedReviews,
   openReviews,
-  scrollToTop,
 } from '../support/reviews';
 import { getSampleProduct } from '../support/sampleData';
 import { saveScreenshot } from '../support/screenshots';
+import { scrollToTop } from '../support/scrolling';
 import { tapInSheet } from '../support/sheets';
 
 const SECTION_HEADING = { name: 'What members say' };
@@ -65,7 +66,7 @@ test('reviews without a match, and offline', async ({ app, page, network }) => {
 
 test('reporting and blocking', async ({ app, page }) => {
   // The viewports share a database, so each has its own author.
-  const displayName = `loc_journey_${page.viewportSize()?.width} from Saint-Louis-du-Nord`;
+  const displayName = `reviewer_${page.viewportSize()?.width} with a long display name`;
   const author = await createMember({ displayName });
   const sentence = 'It took me a month to work out how much to use, and on which days. ';
   const text = sentence.repeat(8) + author.user.id;

@@ -1,8 +1,9 @@
 import type { Locator, Page } from '@playwright/test';
 
 import { createMember } from '../support/accounts';
-import { getButton, getField, getSheetButton, openFromMe } from '../support/accountSteps';
+import { openFromMe } from '../support/accountSteps';
 import { test } from '../support/fixtures';
+import { getButton, getField, getSheetButton } from '../support/locators';
 import { openProduct } from '../support/products';
 import {
   createRoutine,

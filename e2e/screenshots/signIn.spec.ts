@@ -1,6 +1,7 @@
 import { createMember } from '../support/accounts';
-import { getButton, getField, submitSignIn, submitSignUp } from '../support/accountSteps';
+import { submitSignIn, submitSignUp } from '../support/accountSteps';
 import { expect, test } from '../support/fixtures';
+import { getButton, getField } from '../support/locators';
 import { saveScreenshot } from '../support/screenshots';
 
 test('Welcome and sign-up', async ({ app, page }) => {

@@ -1,8 +1,9 @@
 import { createBarcode } from '@test/factories/products';
 
 import { createMember } from '../support/accounts';
-import { getButton, getField, getSheetButton, openFromMe } from '../support/accountSteps';
+import { openFromMe } from '../support/accountSteps';
 import { expect, test } from '../support/fixtures';
+import { getButton, getField, getSheetButton } from '../support/locators';
 import { openProduct } from '../support/products';
 import { getSampleProduct, TEST_LOGINS } from '../support/sampleData';
 import { renderLabelPanel } from '../support/scanning';

@@ -2,18 +2,7 @@ import type { Page } from '@playwright/test';
 
 import type { SignInRequest, SignUpRequest } from '@/api/schema';
 
-export function getButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true });
-}
-
-export function getSheetButton(page: Page, name: string | RegExp) {
-  return page.getByRole('dialog').getByRole('button', { name, exact: true });
-}
-
-/** Unlike `getByLabel`, skips the fields of covered screens, which stay mounted. */
-export function getField(page: Page, label: string) {
-  return page.getByRole('textbox', { name: label, exact: true });
-}
+import { getButton, getField } from './locators';
 
 export async function openFromMe(page: Page, buttonName: string | RegExp) {
   await page.getByRole('tab', { name: 'Me', exact: true }).tap();

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { getButton } from './accountSteps';
+import { getButton } from './locators';
 
 /** Adds a product through the picker of the Compare screen. */
 export async function pickCompareProduct(page: Page, product: { name: string; brand: string }) {

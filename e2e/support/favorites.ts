@@ -3,7 +3,7 @@ import type { Page } from '@playwright/test';
 import type { ProductSummary } from '@/api/schema';
 
 import { createApiClient, readData, type Account } from './accounts';
-import { getButton } from './accountSteps';
+import { getButton } from './locators';
 import { getSampleProduct } from './sampleData';
 
 export function fetchSampleProduct(key: string) {

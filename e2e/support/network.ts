@@ -1,5 +1,7 @@
 import type { Page, Route } from '@playwright/test';
 
+import type { ErrorCode } from '@/api/schema';
+
 import { getRunVariable } from './runEnvironment';
 
 /** A method and an API path, in which `*` matches one segment: `GET /products/barcode/*`. */
@@ -88,6 +90,10 @@ export function createNetwork(page: Page) {
       return requests;
     },
   };
+}
+
+export function createErrorResponse(status: number, code: ErrorCode): ErrorResponse {
+  return { status, json: { code, message: 'Simulated', fields: [], productId: null } };
 }
 
 function abortRoute(route: Route) {

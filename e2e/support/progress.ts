@@ -7,7 +7,8 @@ import type { ProgressEntryInput } from '@/api/schema';
 import { createEntryInput } from '@test/factories/progressEntries';
 
 import type { Account } from './accounts';
-import { getButton, getSheetButton, openFromMe } from './accountSteps';
+import { openFromMe } from './accountSteps';
+import { getButton, getSheetButton } from './locators';
 import { choosePhotos } from './photos';
 
 export function openProgress(page: Page) {

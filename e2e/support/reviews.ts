@@ -1,11 +1,12 @@
 import { randomUUID } from 'node:crypto';
 
-import type { Locator, Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
 
 import type { OwnReview, ReviewInput } from '@/api/schema';
 
 import { readData, type Account } from './accounts';
-import { getButton, getField, openFromMe } from './accountSteps';
+import { openFromMe } from './accountSteps';
+import { getButton, getField } from './locators';
 import { openProduct } from './products';
 import { getSampleProduct } from './sampleData';
 import { tapInSheet } from './sheets';
@@ -65,11 +66,4 @@ export async function fillReviewForm(page: Page, text: string) {
   await page.getByRole('radio', { name: '4 stars' }).tap();
   await page.getByRole('radio', { name: 'Yes' }).tap();
   await getField(page, 'Your review').fill(text);
-}
-
-export async function scrollToTop(locator: Locator, topMargin: number) {
-  await locator.evaluate((element: HTMLElement, margin) => {
-    element.style.scrollMarginTop = `${margin}px`;
-    element.scrollIntoView();
-  }, topMargin);
 }

@@ -6,7 +6,7 @@ import type { ProductSubmissionInput, Submission } from '@/api/schema';
 import { createBarcode } from '@test/factories/products';
 
 import { readData, signIn, type Account } from './accounts';
-import { getButton, getField, getSheetButton } from './accountSteps';
+import { getButton, getField, getSheetButton } from './locators';
 import { choosePhotos } from './photos';
 import { TEST_LOGINS } from './sampleData';
 

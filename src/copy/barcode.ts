@@ -1,5 +1,6 @@
-import { formatCount } from '@/copy/common';
 import type { BarcodeError } from '@/domain/barcode';
+
+import { formatCount } from './format';
 
 const ERROR_MESSAGES: Record<BarcodeError, (digitCount: number) => string> = {
   empty: () => 'Enter the digits printed under the bars.',

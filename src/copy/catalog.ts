@@ -1,7 +1,8 @@
 import type { ProductCategory, UnscoredReason } from '@/api/schema';
-import { formatCount } from '@/copy/common';
 import type { MatchLevel, ProductScore } from '@/domain/score/calculateScore';
 import type { IngredientFlag } from '@/domain/score/flagIngredients';
+
+import { formatCount } from './format';
 
 export const categoryLabels: Record<ProductCategory, string> = {
   shampoo: 'Shampoo',

@@ -1,12 +1,12 @@
 import type { ClaimCheck, ClaimKind, ClaimStatus, LabelAnalysis } from '@/api/schema';
-import { formatCount } from '@/copy/common';
 import {
-  capitalizeText,
   formatIngredientNames,
   formatPosition,
   getDisplayName,
   type NamedItem,
 } from '@/copy/ingredientNames';
+
+import { capitalizeText, formatCount } from './format';
 
 export const claimsCopy = {
   title: 'What the label promises',

@@ -1,3 +1,5 @@
+import { formatNumber } from './format';
+
 export const commonCopy = {
   appName: 'Curlprint',
   back: 'Back',
@@ -5,6 +7,7 @@ export const commonCopy = {
   cancel: 'Cancel',
   retry: 'Try again',
   undo: 'Undo',
+  seeAll: 'See all',
   loading: 'Loading',
   errorTitle: 'That didn’t load',
   clearSearch: 'Clear search',
@@ -12,6 +15,8 @@ export const commonCopy = {
   hidePassword: 'Hide password',
   formatCharacterCount: (count: number, limit: number) =>
     `${formatNumber(count)} / ${formatNumber(limit)}`,
+  describeMaxLength: (maxLength: number) =>
+    `That’s too long. The limit is ${formatNumber(maxLength)} characters.`,
   unsavedChanges: {
     title: 'Leave without saving?',
     message: 'The changes you made here will be lost.',
@@ -20,12 +25,3 @@ export const commonCopy = {
   },
   tabs: { home: 'Home', search: 'Search', scan: 'Scan', routine: 'Routine', me: 'Me' },
 };
-
-export function formatNumber(value: number): string {
-  return value.toLocaleString('en-US');
-}
-
-/** Returns "1 review" or "1,200 reviews". */
-export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
-  return `${formatNumber(count)} ${count === 1 ? singular : plural}`;
-}

@@ -1,11 +1,11 @@
 import type { HairProfile } from '@/api/schema';
 import { getAvoidEntryName } from '@/copy/avoidWarnings';
-import { formatCount } from '@/copy/common';
-import { capitalizeText, joinWords } from '@/copy/ingredientNames';
 import { summarizeScore } from '@/copy/score';
 import { MAX_COMPARE_COUNT, type ComparisonOutcome } from '@/domain/comparison';
 import type { AvoidViolation } from '@/domain/score/explainScore';
 import type { IngredientFlag } from '@/domain/score/flagIngredients';
+
+import { capitalizeText, formatCount, joinWords } from './format';
 
 const ADD_LABELS = ['Add a product', 'Add a second', 'Add a third', 'Add a fourth'];
 const PRICE_TIER_LABELS = ['Budget', 'Mid-range', 'Premium'];

@@ -1,4 +1,4 @@
-import { formatCount } from '@/copy/common';
+import { formatCount } from './format';
 
 export const dictionaryCopy = {
   title: 'Dictionary',

@@ -1,9 +1,10 @@
 import type { EditorQueueItem, SubmissionKind } from '@/api/schema';
-import { formatCount } from '@/copy/common';
-import { formatRelativeDate } from '@/copy/dates';
-import { formatFunctions, formatOrdinal } from '@/copy/ingredientNames';
-import { toCalendarDate, type CalendarDate } from '@/domain/calendarDate';
+import { formatTimestamp } from '@/copy/dates';
+import { formatFunctions } from '@/copy/ingredientNames';
+import type { CalendarDate } from '@/domain/calendarDate';
 import type { LabelChange } from '@/domain/labelChanges';
+
+import { formatCount, formatOrdinal } from './format';
 
 export const editorCopy = {
   offline: {
@@ -16,8 +17,7 @@ export const editorCopy = {
 };
 
 export function describeSubmitter(item: EditorQueueItem, today: CalendarDate): string {
-  const date = toCalendarDate(new Date(item.submittedAt));
-  return `From ${item.submitterName} · ${formatRelativeDate(date, today)}`;
+  return `From ${item.submitterName} · ${formatTimestamp(item.submittedAt, today)}`;
 }
 
 export const editorQueueCopy = {
@@ -28,7 +28,6 @@ export const editorQueueCopy = {
   listTitles: { product: 'New products', correction: 'Label corrections' },
   order: 'Oldest first',
   formatPhotoCount: (count: number) => (count === 0 ? 'No photos' : formatCount(count, 'photo')),
-  showMore: 'Show more',
   empty: {
     product: {
       title: 'All caught up',

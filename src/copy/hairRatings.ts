@@ -1,6 +1,4 @@
 import type { ProgressEntry } from '@/api/schema';
-import { formatCount } from '@/copy/common';
-import { capitalizeText, joinWords } from '@/copy/ingredientNames';
 import {
   MAX_RATING,
   RATING_NAMES,
@@ -8,6 +6,8 @@ import {
   type RatingChange,
   type RatingName,
 } from '@/domain/progress/ratings';
+
+import { capitalizeText, formatCount, joinWords } from './format';
 
 const MAX_TREND_CLAUSE_COUNT = 2;
 

@@ -4,10 +4,10 @@ import {
   createUnknownIngredient,
 } from '@test/factories/labels';
 
+import { formatOrdinal } from './format';
 import {
   formatFunctions,
   formatIngredientNames,
-  formatOrdinal,
   getDisplayName,
   getPrintedName,
 } from './ingredientNames';

@@ -1,12 +1,13 @@
 import type { IngredientFunction, LabelItem } from '@/api/schema';
 import { functionLabels } from '@/copy/ingredients';
 
+import { capitalizeText, formatOrdinal, joinWords } from './format';
+
 /** An unrecognized "name" can be a whole sentence of pack text. */
 const MAX_NAME_LENGTH = 72;
 const MAX_LISTED_NAME_COUNT = 3;
 const UPPERCASE_WORD = /\p{Lu}{3,}/gu;
 const ABBREVIATION = /^(AMP|BH[AT]|BTMS|[DMT]EA|DMDM|EDTA|HCL|[MT]IPA|PCA|PEG|PPG|PVP|SLE?S)$/;
-const ORDINAL_SUFFIXES = ['th', 'st', 'nd', 'rd'];
 
 /** The items of a product list have only `name`. */
 export type NamedItem = Pick<LabelItem, 'name'> & Partial<LabelItem>;
@@ -46,21 +47,6 @@ export function formatFunctions(functions: readonly IngredientFunction[], separa
 /** Returns "19th of 22". */
 export function formatPosition(position: number, ingredientCount: number): string {
   return `${formatOrdinal(position)} of ${ingredientCount}`;
-}
-
-export function formatOrdinal(value: number): string {
-  const isTeen = Math.floor(value / 10) % 10 === 1;
-  return `${value}${(!isTeen && ORDINAL_SUFFIXES[value % 10]) || 'th'}`;
-}
-
-export function capitalizeText(text: string): string {
-  return text.charAt(0).toUpperCase() + text.slice(1);
-}
-
-/** Returns "a, b and c". */
-export function joinWords(words: readonly string[]): string {
-  if (words.length < 2) return words.join('');
-  return `${words.slice(0, -1).join(', ')} and ${words.at(-1)}`;
 }
 
 /** Lowercases capitalized words, and keeps abbreviations such as "PEG-40" and "UV". */

@@ -1,6 +1,7 @@
 import type { IngredientFunction, LabelItem } from '@/api/schema';
-import { formatCount } from '@/copy/common';
 import type { IngredientFlag } from '@/domain/score/flagIngredients';
+
+import { formatCount } from './format';
 
 export const functionLabels: Record<IngredientFunction, string> = {
   humectant: 'Humectant',

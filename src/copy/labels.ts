@@ -1,12 +1,10 @@
-import { formatCount, formatNumber } from '@/copy/common';
+import { formatCount } from './format';
 
 export const labelFieldCopy = {
   label: 'Ingredient list',
   placeholder: 'Water, Shea Butter, Glycerin…',
   hint: 'In the order printed, separated by commas.',
   required: 'Paste or type the ingredient list.',
-  describeMaxLength: (maxLength: number) =>
-    `That’s too long. The limit is ${formatNumber(maxLength)} characters.`,
   fillFromPhoto: 'Fill from photo',
   readingPhoto: 'Reading your photo…',
   replacedText: 'Filled from your photo',

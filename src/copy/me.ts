@@ -1,5 +1,6 @@
-import { formatCount } from '@/copy/common';
 import type { LengthUnit } from '@/domain/progress/length';
+
+import { formatCount } from './format';
 
 const unitOptions: { value: LengthUnit; label: string; 'aria-label': string }[] = [
   { value: 'cm', label: 'cm', 'aria-label': 'Centimeters' },

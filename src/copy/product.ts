@@ -1,6 +1,7 @@
 import type { ProductSummary } from '@/api/schema';
 import { catalogCopy, categoryLabels } from '@/copy/catalog';
-import { formatCount } from '@/copy/common';
+
+import { formatCount } from './format';
 
 export const productCopy = {
   formatOverline: ({ brand, category, priceTier }: ProductSummary) =>

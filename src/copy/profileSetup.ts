@@ -9,10 +9,11 @@ import type {
   Scalp,
   Thickness,
 } from '@/api/schema';
-import { formatCount } from '@/copy/common';
 import type { CurlFamily } from '@/domain/profile/analysis';
 import type { AvoidTermError } from '@/domain/profile/avoidTerms';
 import type { ProfileStep } from '@/domain/profile/steps';
+
+import { formatCount } from './format';
 
 const { goals, customAvoid } = INPUT_LIMITS.HairProfile;
 

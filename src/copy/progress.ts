@@ -1,4 +1,3 @@
-import { formatCount } from '@/copy/common';
 import { formatDate, formatDatePattern } from '@/copy/dates';
 import { formatLength } from '@/copy/length';
 import {
@@ -10,6 +9,8 @@ import {
 import { MIN_PRODUCT_ENTRY_COUNT } from '@/domain/progress/bestDays';
 import type { Growth } from '@/domain/progress/growth';
 import { convertLength, type LengthUnit } from '@/domain/progress/length';
+
+import { formatCount } from './format';
 
 const YEAR_DAY_COUNT = 365;
 const UNIT_NAMES: Record<LengthUnit, string> = { cm: 'cm', in: 'inches' };
@@ -23,7 +24,7 @@ export const progressCopy = {
     `You’re offline. ${formatEntryCount(count)} will finish syncing once you’re back.`,
   describeFailed: (count: number) => `${formatEntryCount(count)} couldn’t finish syncing.`,
   viewEntry: 'View entry',
-  partlyLoaded: 'We couldn’t load your earlier entries yet.',
+  earlierEntriesFailed: 'Your earlier entries didn’t load',
   loadErrorTitle: 'Your progress didn’t load',
   empty: {
     title: 'Watch your hair change',

@@ -1,6 +1,7 @@
-import { formatCount } from '@/copy/common';
 import { formatDatePattern } from '@/copy/dates';
 import type { CalendarDate } from '@/domain/calendarDate';
+
+import { formatCount } from './format';
 
 export const progressEntryCopy = {
   describeChange: (date: CalendarDate) =>

@@ -1,5 +1,5 @@
-import { formatNumber } from '@/copy/common';
 import { MAX_RATING, MIN_RATING, type RatingName } from '@/domain/progress/ratings';
+
 
 export const progressEntryFormCopy = {
   newLabel: 'New entry',
@@ -13,7 +13,6 @@ export const progressEntryFormCopy = {
   describeLastLength: (lengthText: string) => `Last time: ${lengthText}`,
   describeParsedLength: (lengthText: string) => `That’s ${lengthText}`,
   notePlaceholder: 'What did you try? How did it hold?',
-  describeNoteLimit: (limit: number) => `Shorten your note to ${formatNumber(limit)} characters.`,
   addProduct: 'Add a product',
   addProductHint: 'Optional. Learn what works for you',
   repeatProducts: 'Same as last time',

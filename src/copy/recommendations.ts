@@ -1,8 +1,9 @@
 import type { CurlPattern } from '@/api/schema';
-import { joinWords } from '@/copy/ingredientNames';
 import { goalLabels } from '@/copy/profile';
 import { ruleCopy } from '@/copy/scoringRules';
 import type { Recommendation } from '@/domain/recommendations';
+
+import { joinWords } from './format';
 
 export const recommendationsCopy = {
   formatTitle: (curlPattern: CurlPattern) => `Picked for your ${curlPattern} hair`,

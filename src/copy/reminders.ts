@@ -1,7 +1,7 @@
 import { toCalendarDate, type CalendarDate } from '@/domain/calendarDate';
 
 import { formatRelativeDate, formatTime } from './dates';
-import { joinWords } from './ingredientNames';
+import { joinWords } from './format';
 
 export const remindersCopy = {
   title: 'Reminders',

@@ -1,6 +1,7 @@
 import type { ReasonCount } from '@/api/schema';
-import { formatCount, formatNumber } from '@/copy/common';
 import { reportReasonCopy } from '@/copy/reviewFeedback';
+
+import { formatCount, formatNumber } from './format';
 
 export const reportedReviewsCopy = {
   formatReportCount: (count: number) => formatCount(count, 'report'),
@@ -23,7 +24,6 @@ export const reportedReviewsCopy = {
     },
   },
   decisionMessages: { hide: 'Review hidden', dismiss: 'Reports dismissed. The review is visible.' },
-  offline: 'You’re offline. Decisions need a connection.',
   empty: {
     title: 'All is calm',
     emphasis: 'calm',

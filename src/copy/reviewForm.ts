@@ -1,4 +1,4 @@
-import { formatCount, formatNumber } from '@/copy/common';
+import { formatCount } from './format';
 
 const STAR_LABELS = ['Not for me', 'Could be better', 'It’s okay', 'Really good', 'Love it'];
 
@@ -6,7 +6,7 @@ export const reviewFormCopy = {
   create: { label: 'New review', submit: 'Post review' },
   edit: { label: 'Edit review', submit: 'Save changes' },
   title: 'How did it go?',
-  emphasis: 'go?',
+  emphasis: 'go',
   stars: 'Your rating',
   describeStars: (stars: number) => formatCount(stars, 'star'),
   getStarLabel: (stars: number) => STAR_LABELS[stars - 1] ?? 'Tap a star to rate it',
@@ -19,7 +19,6 @@ export const reviewFormCopy = {
   rebuyRequired: 'Choose yes or no.',
   text: 'Your review',
   textPlaceholder: 'How did you use it? How did your hair feel, and how long did it last?',
-  formatTextTooLong: (limit: number) => `Keep it to ${formatNumber(limit)} characters.`,
   photoHint: 'Show your results, if you like. Anyone can see review photos.',
   showHairType: 'Show my hair type',
   describeVisibility: (name: string) =>

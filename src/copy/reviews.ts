@@ -1,6 +1,7 @@
 import type { CurlPattern, HairType, Porosity, ReviewAuthor, StarCount } from '@/api/schema';
-import { formatCount, formatNumber } from '@/copy/common';
 import { describePorosity } from '@/copy/profile';
+
+import { formatCount, formatNumber } from './format';
 
 export function getAuthorName(author: ReviewAuthor | null): string {
   return author?.displayName ?? 'Former member';

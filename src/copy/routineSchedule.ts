@@ -3,7 +3,7 @@ import { addDays, countDaysBetween, type CalendarDate } from '@/domain/calendarD
 import { WEEK_LENGTH, WEEKDAYS, type StepRecurrence } from '@/domain/routines/recurrence';
 
 import { formatDate, formatDatePattern } from './dates';
-import { joinWords } from './ingredientNames';
+import { joinWords } from './format';
 
 const REFERENCE_SUNDAY = '2023-01-01';
 const WEEKDAY_PATTERNS = { long: 'EEEE', abbreviated: 'EEE', short: 'EEEEEE', narrow: 'EEEEE' };

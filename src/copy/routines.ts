@@ -5,8 +5,8 @@ import type { SuggestionTarget } from '@/domain/routines/productSteps';
 import { countCompletedSteps, type DayStatus, type DueStep } from '@/domain/routines/routineDay';
 import type { Streak } from '@/domain/routines/streak';
 
-import { formatCount, formatNumber } from './common';
 import { formatDatePattern } from './dates';
+import { formatCount, formatNumber } from './format';
 import { formatUpcomingDate } from './routineSchedule';
 
 export const actionLabels: Record<StepAction, string> = {
@@ -45,7 +45,6 @@ export const routinesCopy = {
     emphasis: 'repeat',
     message: 'Start from steps suited to your hair, then make them your own.',
     action: 'Build a routine',
-    templates: 'Start with',
   },
   formatStreak: (dayCount: number) => `${formatNumber(dayCount)}-day streak`,
   formatStepCount: (stepCount: number) => formatCount(stepCount, 'step'),
@@ -76,7 +75,6 @@ export const routinesCopy = {
   name: {
     label: 'Name',
     required: 'Give this routine a name.',
-    formatTooLong: (limit: number) => `Keep the name to ${limit} characters or fewer.`,
   },
   day: {
     today: 'Today',

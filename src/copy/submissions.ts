@@ -1,6 +1,7 @@
 import type { Submission, SubmissionKind } from '@/api/schema';
-import { formatCount } from '@/copy/common';
 import { MAX_PENDING_SUBMISSION_COUNT, type SubmissionState } from '@/domain/submissions';
+
+import { formatCount } from './format';
 
 export const submissionStateLabels: Record<SubmissionState, string> = {
   queued: 'Waiting to sync',
@@ -109,7 +110,7 @@ export const mySubmissionsCopy = {
   offline: 'You’re offline. Decisions will show here when you’re back.',
   empty: {
     title: 'Found one we’re missing?',
-    emphasis: 'missing?',
+    emphasis: 'missing',
     message: 'Send us a product, and everyone who scans it after you gets a score.',
   },
   summary: {
@@ -118,7 +119,8 @@ export const mySubmissionsCopy = {
       `${count === 1 ? 'One needs' : `${count} need`} another look.`,
     describePublishedCount: (count: number) =>
       `You’ve made ${count === 1 ? 'one product' : `${count} products`} easier to choose.`,
-    noneDecided: 'Thank you. Our editors take it from here.',
+    noneSent: 'Saved on this phone, and ready to send.',
+noneDecided: 'Thank you. Our editors take it from here.',
     describePendingCount: (count: number) =>
       `${count || 'None'} with our editors. You can have ${MAX_PENDING_SUBMISSION_COUNT} at a time.`,
   },

@@ -1,5 +1,6 @@
-import { formatCount } from '@/copy/common';
 import type { UnsentChange } from '@/sync/unsentChanges';
+
+import { formatCount } from './format';
 
 const operationLabels: Record<UnsentChange['operation'], string> = {
   save: 'Saved on this phone',

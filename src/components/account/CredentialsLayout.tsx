@@ -4,9 +4,9 @@ import { StyleSheet } from 'react-native';
 
 import type { CurlPattern } from '@/api/schema';
 import { RequestNotice } from '@/components/account/RequestNotice';
-import { PatternCard } from '@/components/profile/PatternCard';
 import type { Action } from '@/components/ui/action';
 import { Button } from '@/components/ui/Button';
+import { PatternCard } from '@/components/ui/PatternCard';
 import { Screen } from '@/components/ui/Screen';
 
 interface CredentialsLayoutProps {

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import type { LabelAnalysis } from '@/api/schema';
-import { ProfilePrompt } from '@/components/account/ProfilePrompt';
+import { ProfilePrompt } from '@/components/profile/ProfilePrompt';
 import type { Action } from '@/components/ui/action';
 import { Skeleton, SkeletonGroup } from '@/components/ui/Skeleton';
 import { explainScore } from '@/domain/score/explainScore';

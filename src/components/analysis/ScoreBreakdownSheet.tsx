@@ -7,7 +7,8 @@ import { DividedList } from '@/components/ui/Divider';
 import { ListRow } from '@/components/ui/ListRow';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
-import { capitalizeText, formatIngredientNames, formatOrdinal } from '@/copy/ingredientNames';
+import { capitalizeText, formatOrdinal } from '@/copy/format';
+import { formatIngredientNames } from '@/copy/ingredientNames';
 import {
   adjustmentCopy,
   formatPoints,

@@ -3,6 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { NetworkError } from '@/api/errors';
 import type { ProductSummary } from '@/api/schema';
+import { RetryNotice } from '@/components/loading/RetryNotice';
 import { describeProduct } from '@/components/product/describeProduct';
 import { ProductImage } from '@/components/product/ProductImage';
 import { ScoreBadge } from '@/components/product/ScoreBadge';
@@ -11,7 +12,6 @@ import { DividedList } from '@/components/ui/Divider';
 import { joinLabels } from '@/components/ui/joinLabels';
 import { ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
-import { RetryNotice } from '@/components/ui/RetryNotice';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { Sheet } from '@/components/ui/Sheet';
 import { Skeleton, SkeletonGroup } from '@/components/ui/Skeleton';

@@ -3,10 +3,10 @@ import { PlusIcon } from 'phosphor-react-native/src/icons/Plus';
 import { useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { RetryNotice } from '@/components/loading/RetryNotice';
 import { Button } from '@/components/ui/Button';
 import { DividedList } from '@/components/ui/Divider';
 import { ListRow } from '@/components/ui/ListRow';
-import { RetryNotice } from '@/components/ui/RetryNotice';
 import { SearchField } from '@/components/ui/SearchField';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { Sheet } from '@/components/ui/Sheet';

@@ -5,7 +5,7 @@ import { z } from 'zod';
 
 import { INPUT_LIMITS } from '@/api/limits';
 import { useStores } from '@/AppProvider';
-import { createTextSchema } from '@/components/submissions/createTextSchema';
+import { createTextSchema } from '@/components/forms/createTextSchema';
 import type { Action } from '@/components/ui/action';
 import { Button } from '@/components/ui/Button';
 import { FormTextField } from '@/components/ui/FormTextField';

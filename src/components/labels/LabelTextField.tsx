@@ -75,7 +75,7 @@ export function LabelTextField<Values extends FieldValues, Output>({
         label={copy.label}
         placeholder={copy.placeholder}
         hint={copy.hint}
-        error={isTooLong ? copy.describeMaxLength(MAX_LABEL_LENGTH) : error?.message}
+        error={isTooLong ? commonCopy.describeMaxLength(MAX_LABEL_LENGTH) : error?.message}
         value={text}
         onChangeText={onChange}
         onBlur={onBlur}

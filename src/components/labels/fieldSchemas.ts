@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { INPUT_LIMITS } from '@/api/limits';
 import { describeBarcodeError } from '@/copy/barcode';
+import { commonCopy } from '@/copy/common';
 import { labelFieldCopy } from '@/copy/labels';
 import { parseBarcode } from '@/domain/barcode';
 
@@ -11,7 +12,7 @@ export const labelTextSchema = z
   .string()
   .trim()
   .min(1, labelFieldCopy.required)
-  .max(MAX_LABEL_LENGTH, labelFieldCopy.describeMaxLength(MAX_LABEL_LENGTH));
+  .max(MAX_LABEL_LENGTH, commonCopy.describeMaxLength(MAX_LABEL_LENGTH));
 
 /** Accepts a barcode as people type it, and outputs its canonical form. */
 export const barcodeSchema = z.string().transform((text, context) => {

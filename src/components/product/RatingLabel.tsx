@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { ProductSummary } from '@/api/schema';
 import { Text } from '@/components/ui/Text';
 import { catalogCopy } from '@/copy/catalog';
-import { formatNumber } from '@/copy/common';
+import { formatNumber } from '@/copy/format';
 import { tones } from '@/theme/colors';
 
 export function RatingLabel({

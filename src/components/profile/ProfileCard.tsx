@@ -8,8 +8,8 @@ import {
   thicknessValues,
   type HairProfile,
 } from '@/api/schema';
-import { PatternCard } from '@/components/profile/PatternCard';
 import { TraitMeter } from '@/components/profile/TraitMeter';
+import { PatternCard } from '@/components/ui/PatternCard';
 import {
   densityLabels,
   porosityLabels,

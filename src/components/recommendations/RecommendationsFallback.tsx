@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
-import { PromptCard } from '@/components/account/PromptCard';
+import { RetryNotice } from '@/components/loading/RetryNotice';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
-import { RetryNotice } from '@/components/ui/RetryNotice';
+import { PromptCard } from '@/components/ui/PromptCard';
 import { recommendationsCopy as copy } from '@/copy/recommendations';
 import { useIsOnline } from '@/store/syncStatus';
 

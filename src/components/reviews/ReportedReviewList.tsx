@@ -3,20 +3,16 @@ import { EyeSlashIcon } from 'phosphor-react-native/src/icons/EyeSlash';
 import { FlagIcon } from 'phosphor-react-native/src/icons/Flag';
 import { useState } from 'react';
 
+import { PagedList } from '@/components/loading/PagedList';
+import { OfflineNotice } from '@/components/sync/OfflineNotice';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { Notice } from '@/components/ui/Notice';
-import { PagedList } from '@/components/ui/PagedList';
 import { useErrorToast } from '@/components/ui/useErrorToast';
 import { useToast } from '@/components/ui/useToast';
+import { editorCopy } from '@/copy/editor';
 import { reportedReviewsCopy as copy } from '@/copy/reportedReviews';
 import { reviewsCopy } from '@/copy/reviews';
-import {
-  useReportedReviews,
-  useReviewDecision,
-  type ReviewDecision,
-} from '@/store/reportedReviews';
-import { useIsOnline } from '@/store/syncStatus';
+import { useReportedReviews, useReviewDecision, type ReviewDecision } from '@/store/reportedReviews';
 import { useToday } from '@/store/today';
 
 import { ReportedReviewCard } from './ReportedReviewCard';
@@ -25,7 +21,6 @@ import { ReviewListSkeleton } from './ReviewSkeletons';
 /** The editor queue's reported reviews. It fills a Screen whose body is `list`. */
 export function ReportedReviewList() {
   const today = useToday();
-  const isOnline = useIsOnline();
   const showToast = useToast();
   const showError = useErrorToast();
   const query = useReportedReviews();
@@ -47,7 +42,7 @@ export function ReportedReviewList() {
       <PagedList
         query={query}
         items={query.data?.reviews}
-        header={!isOnline && query.data && <Notice variant="offline" message={copy.offline} />}
+        header={query.data && <OfflineNotice message={editorCopy.decisionOffline} />}
         emptyState={<EmptyState {...copy.empty} icon={FlagIcon} />}
         Skeleton={ReviewListSkeleton}
         nextPageErrorTitle={reviewsCopy.nextPageFailed}

@@ -2,10 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
 import type { ProductSummary } from '@/api/schema';
+import { RetryNotice } from '@/components/loading/RetryNotice';
 import { Stars } from '@/components/product/Stars';
 import { Card } from '@/components/ui/Card';
 import { Notice } from '@/components/ui/Notice';
-import { RetryNotice } from '@/components/ui/RetryNotice';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { Text } from '@/components/ui/Text';
 import { Title } from '@/components/ui/Title';

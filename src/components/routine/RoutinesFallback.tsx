@@ -1,5 +1,5 @@
 import { useStores } from '@/AppProvider';
-import { RetryNotice } from '@/components/ui/RetryNotice';
+import { RetryNotice } from '@/components/loading/RetryNotice';
 import { routinesCopy } from '@/copy/routines';
 import { useRoutinesLoadStatus } from '@/store/routines';
 

@@ -2,17 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import { CoffeeIcon } from 'phosphor-react-native/src/icons/Coffee';
 import { FlameIcon } from 'phosphor-react-native/src/icons/Flame';
 
-import { PromptCard } from '@/components/account/PromptCard';
 import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
 import { ListRow } from '@/components/ui/ListRow';
+import { PromptCard } from '@/components/ui/PromptCard';
+import { useIsNarrow } from '@/components/ui/useIsNarrow';
 import { dayStatusLabels, routinesCopy as copy } from '@/copy/routines';
-import {
-  findNextDate,
-  getDayStatus,
-  getRoutineDay,
-  type RoutineDay,
-} from '@/domain/routines/routineDay';
+import { findNextDate, getDayStatus, getRoutineDay, type RoutineDay } from '@/domain/routines/routineDay';
 import { useAuth } from '@/store/auth';
 import { useRoutinesLoadStatus, useStreak, useTimeline } from '@/store/routines';
 import { useToday } from '@/store/today';
@@ -48,7 +44,8 @@ export function TodayCard() {
 
 function TodaySteps({ day }: { day: RoutineDay }) {
   const timeline = useTimeline();
-  const streakLength = useStreak(day.date).current;
+  const isNarrow = useIsNarrow();
+const streakLength = useStreak(day.date).current;
   const streakBadge = streakLength > 0 && (
     <Badge icon={FlameIcon} label={copy.formatStreak(streakLength)} />
   );
@@ -65,9 +62,8 @@ function TodaySteps({ day }: { day: RoutineDay }) {
       </StepsCard>
     );
   }
-  return (
-    <StepsCard
-      heading={copy.formatLabeledProgress(copy.day.today, day.dueSteps)}
+  const heading = isNarrow && streakLength > 0 ? copy.formatProgress(day.dueSteps) : copy.formatLabeledProgress(copy.day.today, day.dueSteps);
+return (<StepsCard heading={heading}
       accessory={streakBadge}
     >
       <DayChecklist day={day} initialRowCount={INITIAL_ROW_COUNT} />

@@ -11,8 +11,8 @@ import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';
 import { ChipRow } from '@/components/ui/ChipRow';
 import { TextField } from '@/components/ui/TextField';
+import { commonCopy } from '@/copy/common';
 import { tagFieldCopy as copy } from '@/copy/editor';
-import { labelFieldCopy } from '@/copy/labels';
 import { spacing } from '@/theme/layout';
 
 interface TagFieldValue {
@@ -30,7 +30,7 @@ export function createTagsSchema(limits: { maxItems: number; items: { maxLength:
     .refine((tags) => tags.length <= limits.maxItems, copy.describeMaxCount(limits.maxItems))
     .refine(
       (tags) => tags.every((tag) => tag.length <= maxLength),
-      labelFieldCopy.describeMaxLength(maxLength),
+      commonCopy.describeMaxLength(maxLength),
     );
 }
 

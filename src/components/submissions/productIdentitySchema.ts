@@ -2,10 +2,9 @@ import { z } from 'zod';
 
 import { INPUT_LIMITS } from '@/api/limits';
 import { productCategoryValues } from '@/api/schema';
+import { createTextSchema } from '@/components/forms/createTextSchema';
 import { barcodeSchema } from '@/components/labels/fieldSchemas';
 import { productFieldsCopy as copy } from '@/copy/submissions';
-
-import { createTextSchema } from './createTextSchema';
 
 const LIMITS = INPUT_LIMITS.ProductSubmissionInput;
 

@@ -10,9 +10,9 @@ import { UsersThreeIcon } from 'phosphor-react-native/src/icons/UsersThree';
 
 import { useAppContext } from '@/AppProvider';
 import { useContactSupport } from '@/components/account/useContactSupport';
-import { PatternCard } from '@/components/profile/PatternCard';
 import { ListRow } from '@/components/ui/ListRow';
 import { ListSection } from '@/components/ui/ListSection';
+import { PatternCard } from '@/components/ui/PatternCard';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { aboutCopy as copy, supportCopy } from '@/copy/about';

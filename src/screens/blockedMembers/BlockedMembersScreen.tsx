@@ -3,28 +3,24 @@ import { useStore } from 'zustand';
 
 import type { ReviewAuthor } from '@/api/schema';
 import { useStores } from '@/AppProvider';
+import { LoadingState } from '@/components/loading/LoadingState';
 import { AuthorAvatar } from '@/components/reviews/AuthorAvatar';
+import { getSyncLabel } from '@/components/sync/syncBadges';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ListCard } from '@/components/ui/ListCard';
 import { ListRow } from '@/components/ui/ListRow';
-import { LoadingState } from '@/components/ui/LoadingState';
 import { Screen } from '@/components/ui/Screen';
 import { Skeleton, SkeletonGroup } from '@/components/ui/Skeleton';
 import { useErrorToast } from '@/components/ui/useErrorToast';
 import { useToast } from '@/components/ui/useToast';
 import { commonCopy } from '@/copy/common';
 import { blockedMembersCopy as copy } from '@/copy/reviewFeedback';
-import { syncStatusCopy } from '@/copy/syncStatus';
 import type { RootScreenProps } from '@/navigation/routes';
 import type { CollectionEntry } from '@/sync/collectionEntries';
 import { radii } from '@/theme/layout';
 
-const SYNC_STATUS_LABELS = {
-  synced: undefined,
-  pending: syncStatusCopy.waitingTitle,
-  failed: syncStatusCopy.failedTitle,
-};
+
 
 export function BlockedMembersScreen({ navigation }: RootScreenProps<'BlockedMembers'>) {
   const { state, refreshRecords } = useStores().reviewFeedback.blocks;
@@ -79,7 +75,7 @@ function BlockedMemberRow({ entry }: { entry: CollectionEntry<ReviewAuthor> }) {
   return (
     <ListRow
       title={member.displayName}
-      subtitle={SYNC_STATUS_LABELS[entry.status]}
+      subtitle={getSyncLabel(entry.status)}
       leading={<AuthorAvatar />}
       trailing={
         <Button

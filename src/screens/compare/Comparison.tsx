@@ -1,6 +1,6 @@
 import type { HairProfile, ProductSummary } from '@/api/schema';
-import { ProfilePrompt } from '@/components/account/ProfilePrompt';
 import { useCompareActions } from '@/components/compare/useCompareActions';
+import { ProfilePrompt } from '@/components/profile/ProfilePrompt';
 import { Button } from '@/components/ui/Button';
 import { FeatureCard } from '@/components/ui/FeatureCard';
 import { Notice } from '@/components/ui/Notice';

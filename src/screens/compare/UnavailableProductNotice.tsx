@@ -1,6 +1,6 @@
 import { hasErrorCode, NetworkError } from '@/api/errors';
+import { RetryNotice } from '@/components/loading/RetryNotice';
 import { Notice } from '@/components/ui/Notice';
-import { RetryNotice } from '@/components/ui/RetryNotice';
 import { compareCopy } from '@/copy/compare';
 
 import type { UnavailableProduct } from './useComparedProducts';

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { MagnifyingGlassIcon } from 'phosphor-react-native/src/icons/MagnifyingGlass';
 
+import { PagedList } from '@/components/loading/PagedList';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { PagedList } from '@/components/ui/PagedList';
 import { dictionaryCopy as copy, unknownNameCopy } from '@/copy/dictionary';
 import { editorCopy } from '@/copy/editor';
 import { useIngredientSearch } from '@/store/dictionary';

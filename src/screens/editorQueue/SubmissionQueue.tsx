@@ -1,21 +1,19 @@
 import { ChecksIcon } from 'phosphor-react-native/src/icons/Checks';
 
 import type { SubmissionKind } from '@/api/schema';
+import { PagedList } from '@/components/loading/PagedList';
 import { ProductListSkeleton } from '@/components/product/ProductCard';
+import { OfflineNotice } from '@/components/sync/OfflineNotice';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { Notice } from '@/components/ui/Notice';
-import { PagedList } from '@/components/ui/PagedList';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { editorCopy, editorQueueCopy as copy } from '@/copy/editor';
 import { useEditorQueue } from '@/store/editorQueue';
-import { useIsOnline } from '@/store/syncStatus';
 import { useToday } from '@/store/today';
 
 import { QueueItemCard } from './QueueItemCard';
 
 export function SubmissionQueue({ kind }: { kind: SubmissionKind }) {
   const query = useEditorQueue(kind);
-  const isOnline = useIsOnline();
   const today = useToday();
   const items = query.data?.items ?? [];
 
@@ -32,7 +30,7 @@ export function SubmissionQueue({ kind }: { kind: SubmissionKind }) {
       header={
         items.length > 0 && (
           <>
-            {!isOnline && <Notice variant="offline" message={editorCopy.decisionOffline} />}
+            <OfflineNotice message={editorCopy.decisionOffline} />
             <SectionHeader title={copy.listTitles[kind]} detail={copy.order} />
           </>
         )

@@ -2,19 +2,19 @@ import { ArrowUUpLeftIcon } from 'phosphor-react-native/src/icons/ArrowUUpLeft';
 import { PencilSimpleIcon } from 'phosphor-react-native/src/icons/PencilSimple';
 
 import { hasErrorCode } from '@/api/errors';
-import { useSyncRefreshControl } from '@/components/account/useSyncRefreshControl';
 import { ClaimsSection } from '@/components/analysis/ClaimsSection';
+import { LoadingState } from '@/components/loading/LoadingState';
 import { SubmissionHeading } from '@/components/submissions/SubmissionHeading';
+import { OfflineNotice } from '@/components/sync/OfflineNotice';
+import { useSyncRefreshControl } from '@/components/sync/useSyncRefreshControl';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
-import { LoadingState } from '@/components/ui/LoadingState';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { editorCopy, editorSubmissionCopy as copy } from '@/copy/editor';
 import { submissionKindLabels, submissionStateLabels } from '@/copy/submissions';
 import type { RootScreenProps } from '@/navigation/routes';
 import { useEditorSubmission } from '@/store/editorQueue';
-import { useIsOnline } from '@/store/syncStatus';
 
 import { DecisionButtons } from './DecisionButtons';
 import { DetailsCard } from './DetailsCard';
@@ -25,7 +25,6 @@ import { UnknownNamesSection } from './UnknownNamesSection';
 export function EditorSubmissionScreen({ navigation, route }: RootScreenProps<'EditorSubmission'>) {
   const { submissionId } = route.params;
   const { data, error, refetch } = useEditorSubmission(submissionId);
-  const isOnline = useIsOnline();
   const refreshControl = useSyncRefreshControl();
   const openEditForm = () => navigation.navigate('EditorSubmissionEdit', { submissionId });
 
@@ -67,7 +66,7 @@ export function EditorSubmissionScreen({ navigation, route }: RootScreenProps<'E
           message={submission.rejectReason ?? copy.decided}
         />
       )}
-      {isPending && !isOnline && <Notice variant="offline" message={editorCopy.decisionOffline} />}
+      {isPending && <OfflineNotice message={editorCopy.decisionOffline} />}
       {submission.kind === 'product' && <DetailsCard product={product} />}
       {submission.kind === 'correction' && submission.status !== 'published' && (
         <LabelChangesSection previousLabel={product.label} nextLabel={label} />

@@ -5,7 +5,7 @@ import { z } from 'zod';
 import { INPUT_LIMITS } from '@/api/limits';
 import type { Submission } from '@/api/schema';
 import { RequestNotice } from '@/components/account/RequestNotice';
-import { createTextSchema } from '@/components/submissions/createTextSchema';
+import { createTextSchema } from '@/components/forms/createTextSchema';
 import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';
 import { ChipRow } from '@/components/ui/ChipRow';

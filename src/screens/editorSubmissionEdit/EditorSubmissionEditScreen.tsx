@@ -1,4 +1,4 @@
-import { LoadingState } from '@/components/ui/LoadingState';
+import { LoadingState } from '@/components/loading/LoadingState';
 import { Screen } from '@/components/ui/Screen';
 import { editorCopy, submissionEditCopy as copy } from '@/copy/editor';
 import type { RootScreenProps } from '@/navigation/routes';

@@ -4,8 +4,8 @@ import { useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Favorite } from '@/api/schema';
-import { useSyncRefreshControl } from '@/components/account/useSyncRefreshControl';
 import { FavoriteNoteSheet } from '@/components/favorites/FavoriteNoteSheet';
+import { useSyncRefreshControl } from '@/components/sync/useSyncRefreshControl';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Text } from '@/components/ui/Text';
 import { useContentInsets } from '@/components/ui/useContentInsets';

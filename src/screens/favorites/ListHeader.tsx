@@ -1,14 +1,14 @@
 import { WarningIcon } from 'phosphor-react-native/src/icons/Warning';
 import { StyleSheet, View } from 'react-native';
 
-import { ProfilePrompt } from '@/components/account/ProfilePrompt';
-import { SyncNotice } from '@/components/account/SyncNotice';
+import { ProfilePrompt } from '@/components/profile/ProfilePrompt';
+import { SyncNotice } from '@/components/sync/SyncNotice';
 import { Chip } from '@/components/ui/Chip';
 import { ChipRow } from '@/components/ui/ChipRow';
 import { Notice } from '@/components/ui/Notice';
 import { ScreenTitle } from '@/components/ui/ScreenTitle';
-import { formatNumber } from '@/copy/common';
 import { favoriteFilterLabels, favoritesCopy as copy } from '@/copy/favorites';
+import { formatNumber } from '@/copy/format';
 import { useIsOnline } from '@/store/syncStatus';
 import { spacing } from '@/theme/layout';
 

@@ -1,7 +1,7 @@
-import { ProfilePrompt } from '@/components/account/ProfilePrompt';
-import { SyncNotice } from '@/components/account/SyncNotice';
 import { ProfileAdvice } from '@/components/profile/ProfileAdvice';
 import { ProfileCard } from '@/components/profile/ProfileCard';
+import { ProfilePrompt } from '@/components/profile/ProfilePrompt';
+import { SyncNotice } from '@/components/sync/SyncNotice';
 import { ListRow } from '@/components/ui/ListRow';
 import { ListSection } from '@/components/ui/ListSection';
 import { Screen } from '@/components/ui/Screen';

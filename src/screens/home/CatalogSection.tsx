@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 
+import { RetryNotice } from '@/components/loading/RetryNotice';
 import { Notice } from '@/components/ui/Notice';
-import { RetryNotice } from '@/components/ui/RetryNotice';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { categoryLabels } from '@/copy/catalog';
 import { homeCopy } from '@/copy/home';

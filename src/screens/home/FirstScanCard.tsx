@@ -4,8 +4,8 @@ import { useStore } from 'zustand';
 
 import { useStores } from '@/AppProvider';
 import { useMemberAction } from '@/components/account/useMemberAction';
-import { PatternCard } from '@/components/profile/PatternCard';
 import { Button } from '@/components/ui/Button';
+import { PatternCard } from '@/components/ui/PatternCard';
 import { homeCopy } from '@/copy/home';
 import { useProfile } from '@/store/profile';
 import { useRecentScans } from '@/store/recentScans';

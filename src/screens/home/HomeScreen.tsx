@@ -1,11 +1,11 @@
 import { HeartIcon } from 'phosphor-react-native/src/icons/Heart';
 
-import { ProfilePrompt } from '@/components/account/ProfilePrompt';
-import { SyncNotice } from '@/components/account/SyncNotice';
-import { useSyncRefreshControl } from '@/components/account/useSyncRefreshControl';
 import { CompareIndicator } from '@/components/compare/CompareIndicator';
+import { ProfilePrompt } from '@/components/profile/ProfilePrompt';
 import { LatestProgressSection } from '@/components/progress/LatestProgressSection';
 import { TodayCard } from '@/components/routine/TodayCard';
+import { SyncNotice } from '@/components/sync/SyncNotice';
+import { useSyncRefreshControl } from '@/components/sync/useSyncRefreshControl';
 import { IconButton } from '@/components/ui/IconButton';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';

@@ -1,8 +1,8 @@
 import { unscoredReasonValues, type ScoringRules } from '@/api/schema';
 import { useAppContext } from '@/AppProvider';
-import { ProfilePrompt } from '@/components/account/ProfilePrompt';
 import { UNSCORED_REASON_ICONS } from '@/components/analysis/UnscoredCard';
 import { FlagIcon } from '@/components/product/FlagIcon';
+import { ProfilePrompt } from '@/components/profile/ProfilePrompt';
 import { ErrorState } from '@/components/ui/ErrorState';
 import { ListCard } from '@/components/ui/ListCard';
 import { ListRow } from '@/components/ui/ListRow';

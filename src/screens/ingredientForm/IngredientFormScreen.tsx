@@ -1,4 +1,4 @@
-import { LoadingState } from '@/components/ui/LoadingState';
+import { LoadingState } from '@/components/loading/LoadingState';
 import { Screen } from '@/components/ui/Screen';
 import { ingredientFormCopy as copy } from '@/copy/dictionary';
 import { editorCopy } from '@/copy/editor';

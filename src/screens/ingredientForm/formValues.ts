@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { ApiError } from '@/api/errors';
 import { INPUT_LIMITS } from '@/api/limits';
 import { ingredientFunctionValues, type Ingredient, type IngredientInput } from '@/api/schema';
-import { createTextSchema } from '@/components/submissions/createTextSchema';
+import { createTextSchema } from '@/components/forms/createTextSchema';
 import { createTagsSchema } from '@/components/submissions/TagField';
 import { ingredientFormCopy as copy } from '@/copy/dictionary';
 

@@ -1,4 +1,4 @@
-import { LoadingState } from '@/components/ui/LoadingState';
+import { LoadingState } from '@/components/loading/LoadingState';
 import { Screen } from '@/components/ui/Screen';
 import { labelCorrectionCopy as copy } from '@/copy/submissions';
 import type { RootScreenProps } from '@/navigation/routes';

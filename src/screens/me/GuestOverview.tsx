@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { SIGN_IN_REASON_ICONS } from '@/components/account/signInReasonIcons';
-import { PatternCard } from '@/components/profile/PatternCard';
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
 import { ListRow } from '@/components/ui/ListRow';
 import { ListSection } from '@/components/ui/ListSection';
+import { PatternCard } from '@/components/ui/PatternCard';
 import { Screen } from '@/components/ui/Screen';
 import { guestCopy } from '@/copy/guest';
 import { meCopy } from '@/copy/me';

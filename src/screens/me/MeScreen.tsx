@@ -1,7 +1,7 @@
 import { TrashIcon } from 'phosphor-react-native/src/icons/Trash';
 
-import { SyncNotice } from '@/components/account/SyncNotice';
-import { useSyncRefreshControl } from '@/components/account/useSyncRefreshControl';
+import { SyncNotice } from '@/components/sync/SyncNotice';
+import { useSyncRefreshControl } from '@/components/sync/useSyncRefreshControl';
 import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
 import { deleteAccountCopy } from '@/copy/accountData';

@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { CaretRightIcon } from 'phosphor-react-native/src/icons/CaretRight';
 import { StyleSheet, View } from 'react-native';
 
-import { ProfilePrompt } from '@/components/account/ProfilePrompt';
 import { ProfileCard } from '@/components/profile/ProfileCard';
+import { ProfilePrompt } from '@/components/profile/ProfilePrompt';
 import { joinLabels } from '@/components/ui/joinLabels';
 import { Pressable } from '@/components/ui/Pressable';
 import { Text } from '@/components/ui/Text';

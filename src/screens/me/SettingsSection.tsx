@@ -4,7 +4,7 @@ import { BellIcon } from 'phosphor-react-native/src/icons/Bell';
 import { RulerIcon } from 'phosphor-react-native/src/icons/Ruler';
 
 import { useStores } from '@/AppProvider';
-import { useSyncSummary } from '@/components/account/useSyncSummary';
+import { useSyncSummary } from '@/components/sync/useSyncSummary';
 import { ListRow } from '@/components/ui/ListRow';
 import { ListSection } from '@/components/ui/ListSection';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';

@@ -2,9 +2,9 @@ import { StarIcon } from 'phosphor-react-native/src/icons/Star';
 import { useStore } from 'zustand';
 
 import { useStores } from '@/AppProvider';
+import { LoadingState } from '@/components/loading/LoadingState';
 import { ReviewListSkeleton } from '@/components/reviews/ReviewSkeletons';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { LoadingState } from '@/components/ui/LoadingState';
 import { Screen } from '@/components/ui/Screen';
 import { myReviewsCopy as copy } from '@/copy/ownReviews';
 import type { RootScreenProps } from '@/navigation/routes';

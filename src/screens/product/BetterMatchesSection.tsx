@@ -2,7 +2,7 @@ import type { Ref } from 'react';
 import { StyleSheet, View, type HostInstance } from 'react-native';
 
 import { ScoredProductCard } from '@/components/catalog/ScoredProductCard';
-import { RetryNotice } from '@/components/ui/RetryNotice';
+import { RetryNotice } from '@/components/loading/RetryNotice';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { productCopy as copy } from '@/copy/product';
 import { useIsOnline } from '@/store/syncStatus';

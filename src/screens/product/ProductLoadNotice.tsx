@@ -1,5 +1,5 @@
+import { RetryNotice } from '@/components/loading/RetryNotice';
 import { Notice } from '@/components/ui/Notice';
-import { RetryNotice } from '@/components/ui/RetryNotice';
 import { productCopy as copy } from '@/copy/product';
 import { useIsOnline } from '@/store/syncStatus';
 

@@ -1,8 +1,8 @@
 import { MagnifyingGlassIcon } from 'phosphor-react-native/src/icons/MagnifyingGlass';
 
 import { hasErrorCode } from '@/api/errors';
+import { LoadingState } from '@/components/loading/LoadingState';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { LoadingState } from '@/components/ui/LoadingState';
 import { Screen } from '@/components/ui/Screen';
 import { productCopy as copy } from '@/copy/product';
 import type { RootScreenProps } from '@/navigation/routes';

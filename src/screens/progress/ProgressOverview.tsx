@@ -2,8 +2,8 @@ import { memo, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { ProgressEntry } from '@/api/schema';
-import { PromptCard } from '@/components/account/PromptCard';
 import { Button } from '@/components/ui/Button';
+import { PromptCard } from '@/components/ui/PromptCard';
 import { ScreenTitle } from '@/components/ui/ScreenTitle';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { progressCopy as copy } from '@/copy/progress';

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { ProgressEntry } from '@/api/schema';
 import { StatTile } from '@/components/ui/StatTile';
-import { formatNumber } from '@/copy/common';
+import { formatNumber } from '@/copy/format';
 import { formatLengthDelta } from '@/copy/length';
 import { progressCopy } from '@/copy/progress';
 import { calculateGrowth, listMeasuredEntries } from '@/domain/progress/growth';

@@ -2,7 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import { useMemo } from 'react';
 
 import type { ProgressEntry } from '@/api/schema';
-import { useSyncRefreshControl } from '@/components/account/useSyncRefreshControl';
+import { useSyncRefreshControl } from '@/components/sync/useSyncRefreshControl';
 import { useContentInsets } from '@/components/ui/useContentInsets';
 import { buildTimeline } from '@/domain/progress/timeline';
 import { useToday } from '@/store/today';

@@ -1,14 +1,14 @@
 import { useState } from 'react';
 
 import { productCategoryValues, type ProductCategory } from '@/api/schema';
-import { ProfilePrompt } from '@/components/account/ProfilePrompt';
-import { useSyncRefreshControl } from '@/components/account/useSyncRefreshControl';
 import { CompareIndicator } from '@/components/compare/CompareIndicator';
 import { ProductListSkeleton } from '@/components/product/ProductCard';
+import { ProfilePrompt } from '@/components/profile/ProfilePrompt';
 import { ClosestMatchesHeader } from '@/components/recommendations/ClosestMatchesHeader';
 import { RecommendationCard } from '@/components/recommendations/RecommendationCard';
 import { RecommendationsFallback } from '@/components/recommendations/RecommendationsFallback';
 import { useRecommendations } from '@/components/recommendations/useRecommendations';
+import { useSyncRefreshControl } from '@/components/sync/useSyncRefreshControl';
 import { Chip } from '@/components/ui/Chip';
 import { ChipRow } from '@/components/ui/ChipRow';
 import { Notice } from '@/components/ui/Notice';

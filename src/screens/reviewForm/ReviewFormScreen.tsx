@@ -1,7 +1,7 @@
 import { useStore } from 'zustand';
 
 import { useStores } from '@/AppProvider';
-import { LoadingState } from '@/components/ui/LoadingState';
+import { LoadingState } from '@/components/loading/LoadingState';
 import { Screen } from '@/components/ui/Screen';
 import type { RootScreenProps } from '@/navigation/routes';
 import { useOwnReview, useOwnReviewsRefresh } from '@/store/ownReviews';

@@ -2,15 +2,16 @@ import { StarIcon } from 'phosphor-react-native/src/icons/Star';
 import { useState } from 'react';
 
 import type { ReviewSort } from '@/api/schema';
+import { PagedList } from '@/components/loading/PagedList';
 import { OwnReviewCard } from '@/components/reviews/OwnReviewCard';
 import { RatingSummaryCard } from '@/components/reviews/RatingSummaryCard';
 import { ReviewCard } from '@/components/reviews/ReviewCard';
 import { RatingSummarySkeleton, ReviewListSkeleton } from '@/components/reviews/ReviewSkeletons';
 import { useReviewActions } from '@/components/reviews/useReviewActions';
 import { WriteReviewButton } from '@/components/reviews/WriteReviewButton';
+import { OfflineNotice } from '@/components/sync/OfflineNotice';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Notice } from '@/components/ui/Notice';
-import { PagedList } from '@/components/ui/PagedList';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenTitle } from '@/components/ui/ScreenTitle';
 import { reviewsCopy as copy } from '@/copy/reviews';
@@ -18,7 +19,6 @@ import type { RootScreenProps } from '@/navigation/routes';
 import { useOwnReviewEntries, useOwnReviewsRefresh } from '@/store/ownReviews';
 import { useProductReviews, useReviewSummary } from '@/store/productReviews';
 import { useProduct } from '@/store/products';
-import { useIsOnline } from '@/store/syncStatus';
 import { useToday } from '@/store/today';
 
 import { ReviewFilterBar } from './ReviewFilterBar';
@@ -28,7 +28,6 @@ export function ReviewsScreen({ navigation, route }: RootScreenProps<'Reviews'>)
   const { productId } = route.params;
   const { product } = useProduct(productId);
   const today = useToday();
-  const isOnline = useIsOnline();
   const actions = useReviewActions();
   const hairFilter = useHairFilter();
   const [sort, setSort] = useState<ReviewSort>('newest');
@@ -48,7 +47,7 @@ export function ReviewsScreen({ navigation, route }: RootScreenProps<'Reviews'>)
   const header = (
     <>
       <ScreenTitle title={copy.title} />
-      {!isOnline && query.data && <Notice variant="offline" message={copy.cachedReviews} />}
+      {query.data && <OfflineNotice message={copy.cachedReviews} />}
       {summary.isPending && <RatingSummarySkeleton />}
       {summary.data && <RatingSummaryCard summary={summary.data} />}
       {ownEntries.map((entry) => (

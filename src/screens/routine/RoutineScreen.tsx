@@ -3,17 +3,15 @@ import { PlusIcon } from 'phosphor-react-native/src/icons/Plus';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { useAnimatedRef } from 'react-native-reanimated';
 
-import { NetworkError } from '@/api/errors';
 import { useStores } from '@/AppProvider';
 import { GuestState } from '@/components/account/GuestState';
-import { useSyncRefreshControl } from '@/components/account/useSyncRefreshControl';
+import { LoadingState } from '@/components/loading/LoadingState';
 import { StepsCardSkeleton } from '@/components/routine/StepsCard';
 import { useOpenNewRoutine } from '@/components/routine/useOpenNewRoutine';
-import { ErrorState } from '@/components/ui/ErrorState';
+import { useSyncRefreshControl } from '@/components/sync/useSyncRefreshControl';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import { Skeleton, SkeletonGroup } from '@/components/ui/Skeleton';
-import { getErrorMessage } from '@/copy/errors';
 import { describeStreak, routinesCopy as copy } from '@/copy/routines';
 import type { CalendarDate } from '@/domain/calendarDate';
 import { getRoutineDay } from '@/domain/routines/routineDay';
@@ -35,7 +33,7 @@ export function RoutineScreen(props: RoutineScreenProps) {
 
   if (isMember && isLoaded) return <RoutineOverview {...props} />;
   return (
-    <Screen title={copy.title}>{isMember ? <LoadState /> : <GuestState reason="routine" />}</Screen>
+    <Screen title={copy.title}>{isMember ? <RoutinesLoadingState /> : <GuestState reason="routine" />}</Screen>
   );
 }
 
@@ -81,22 +79,15 @@ function RoutineOverview({ navigation, route }: RoutineScreenProps) {
   );
 }
 
-function LoadState() {
+function RoutinesLoadingState() {
   const { refreshRoutines } = useStores().routines;
   const { fetchError } = useRoutinesLoadStatus();
 
-  if (fetchError) {
-    return (
-      <ErrorState
-        title={copy.loadFailed}
-        message={getErrorMessage(fetchError)}
-        offline={fetchError instanceof NetworkError}
-        onRetry={refreshRoutines}
-      />
-    );
-  }
-  return (
-    <>
+  return <LoadingState error={fetchError} errorTitle={copy.loadFailed} onRetry={refreshRoutines} skeleton={<RoutineSkeleton />} />;
+}
+
+function RoutineSkeleton() {
+  return (<>
       <SkeletonGroup>
         <Skeleton height={164} radius={radii.card} />
         <Skeleton width="70%" height={38} />

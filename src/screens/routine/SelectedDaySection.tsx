@@ -3,9 +3,9 @@ import { DropIcon } from 'phosphor-react-native/src/icons/Drop';
 import { DropSlashIcon } from 'phosphor-react-native/src/icons/DropSlash';
 import { PauseIcon } from 'phosphor-react-native/src/icons/Pause';
 
-import { SyncNotice } from '@/components/account/SyncNotice';
 import { DayChecklist } from '@/components/routine/DayChecklist';
 import { StepsCard } from '@/components/routine/StepsCard';
+import { SyncNotice } from '@/components/sync/SyncNotice';
 import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
 import { ListCard } from '@/components/ui/ListCard';

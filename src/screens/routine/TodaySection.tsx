@@ -1,6 +1,6 @@
-import { SyncNotice } from '@/components/account/SyncNotice';
 import { ProgressOffer } from '@/components/routine/ProgressOffer';
 import { ScheduleNotice } from '@/components/routine/ScheduleNotice';
+import { SyncNotice } from '@/components/sync/SyncNotice';
 import { findSuggestionTarget } from '@/domain/routines/productSteps';
 import { useTimeline } from '@/store/routines';
 

@@ -3,11 +3,11 @@ import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef } from 'react';
 
 import type { ProductSummary } from '@/api/schema';
-import { ProfilePrompt } from '@/components/account/ProfilePrompt';
 import { ScoredProductCard } from '@/components/catalog/ScoredProductCard';
+import { PagedList } from '@/components/loading/PagedList';
 import { ProductListSkeleton } from '@/components/product/ProductCard';
+import { ProfilePrompt } from '@/components/profile/ProfilePrompt';
 import { Notice } from '@/components/ui/Notice';
-import { PagedList } from '@/components/ui/PagedList';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import { searchCopy as copy } from '@/copy/search';
 import { useAuth } from '@/store/auth';

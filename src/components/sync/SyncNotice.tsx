@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { useSyncSummary } from '@/components/account/useSyncSummary';
 import { Notice } from '@/components/ui/Notice';
 import { syncStatusCopy } from '@/copy/syncStatus';
 import { useIsOnline } from '@/store/syncStatus';
+
+import { useSyncSummary } from './useSyncSummary';
 
 /** Shows failed changes, and waiting ones only while offline, so that a normal save shows nothing. */
 export function SyncNotice() {

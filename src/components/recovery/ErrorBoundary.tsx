@@ -1,7 +1,8 @@
 import { Component, type ReactNode } from 'react';
 
-import { ErrorRecovery } from '@/components/account/ErrorRecovery';
 import { UiProviders } from '@/components/ui/UiProviders';
+
+import { ErrorRecovery } from './ErrorRecovery';
 
 interface ErrorBoundaryProps {
   onError: (error: unknown) => void;

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { CurlPatternArt } from '@/components/art/CurlPatternArt';
 import { ButtonRow } from '@/components/ui/ButtonRow';
 import { Card } from '@/components/ui/Card';
+import type { IconComponent } from '@/components/ui/iconComponent';
 import { Text } from '@/components/ui/Text';
 import { Title } from '@/components/ui/Title';
 import { useIsNarrow } from '@/components/ui/useIsNarrow';
@@ -14,18 +15,24 @@ interface PromptCardProps {
   title: string;
   emphasis?: string;
   message: string;
+  /** Replaces the drawn strands. */
+  icon?: IconComponent;
   /** The card's buttons. */
   children: ReactNode;
 }
 
-export function PromptCard({ title, emphasis, message, children }: PromptCardProps) {
+export function PromptCard({ title, emphasis, message, icon: Icon, children }: PromptCardProps) {
   const isNarrow = useIsNarrow();
   return (
     <Card>
       <View style={styles.row}>
         {!isNarrow && (
           <View style={styles.art}>
-            <CurlPatternArt pattern="3B" size={48} color={colors.accentFill} />
+            {Icon ? (
+              <Icon size={34} color={colors.accentFill} weight="duotone" />
+            ) : (
+              <CurlPatternArt pattern="3B" size={48} color={colors.accentFill} />
+            )}
           </View>
         )}
         <View style={styles.text}>
@@ -44,6 +51,13 @@ export function PromptCard({ title, emphasis, message, children }: PromptCardPro
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md },
-  art: { padding: spacing.md, borderRadius: radii.tile, backgroundColor: colors.accentTint },
+  art: {
+    width: 72,
+    height: 72,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.tile,
+    backgroundColor: colors.accentTint,
+  },
   text: { flex: 1, gap: spacing.xxs },
 });

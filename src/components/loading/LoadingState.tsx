@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 import { NetworkError } from '@/api/errors';
 import type { Action } from '@/components/ui/action';
 import { ErrorState } from '@/components/ui/ErrorState';
-import { LoadErrorState } from '@/components/ui/LoadErrorState';
 import { Skeleton, SkeletonGroup } from '@/components/ui/Skeleton';
+import { getErrorMessage } from '@/copy/errors';
 import { radii } from '@/theme/layout';
 
 export interface LoadingStateProps {
@@ -12,17 +12,31 @@ export interface LoadingStateProps {
   onRetry: () => unknown;
   /** Defaults to the shape of a detail screen or a form. */
   skeleton?: ReactNode;
+  /** Names what failed to load. */
+  errorTitle?: string;
   /** Replaces the general wording of a network error. */
   offlineCopy?: { title: string; message: string; secondaryAction?: Action };
 }
 
 /** Replaces content that has not loaded: its skeleton, or its `error` with a retry button. */
-export function LoadingState({ error, onRetry, skeleton, offlineCopy }: LoadingStateProps) {
+export function LoadingState({
+  error,
+  onRetry,
+  skeleton,
+  errorTitle,
+  offlineCopy,
+}: LoadingStateProps) {
   if (!error) return skeleton ?? <DetailSkeleton />;
-  if (offlineCopy && error instanceof NetworkError) {
-    return <ErrorState offline {...offlineCopy} onRetry={() => void onRetry()} />;
-  }
-  return <LoadErrorState error={error} onRetry={onRetry} />;
+  const isOffline = error instanceof NetworkError;
+  return (
+    <ErrorState
+      title={errorTitle}
+      message={getErrorMessage(error)}
+      {...(isOffline && offlineCopy)}
+      offline={isOffline}
+      onRetry={() => void onRetry()}
+    />
+  );
 }
 
 function DetailSkeleton() {

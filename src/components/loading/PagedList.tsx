@@ -3,13 +3,14 @@ import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import type { ComponentType, ReactElement, ReactNode, Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useSyncRefreshControl } from '@/components/account/useSyncRefreshControl';
-import { LoadingState, type LoadingStateProps } from '@/components/ui/LoadingState';
-import { RetryNotice } from '@/components/ui/RetryNotice';
+import { useSyncRefreshControl } from '@/components/sync/useSyncRefreshControl';
 import { Text } from '@/components/ui/Text';
 import { useContentInsets } from '@/components/ui/useContentInsets';
-import { useNextPageLoader } from '@/components/ui/useNextPageLoader';
 import { spacing } from '@/theme/layout';
+
+import { LoadingState, type LoadingStateProps } from './LoadingState';
+import { RetryNotice } from './RetryNotice';
+import { useNextPageLoader } from './useNextPageLoader';
 
 interface PagedListProps<TItem> extends Pick<LoadingStateProps, 'offlineCopy'> {
   query: UseInfiniteQueryResult;

@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 
 import { useAppContext } from '@/AppProvider';
-import { PromptCard } from '@/components/account/PromptCard';
 import { Button } from '@/components/ui/Button';
+import { PromptCard } from '@/components/ui/PromptCard';
 import { Skeleton, SkeletonGroup } from '@/components/ui/Skeleton';
 import { commonCopy } from '@/copy/common';
 import { guestCopy } from '@/copy/guest';
