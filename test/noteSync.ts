@@ -57,7 +57,11 @@ function addNoteCollection(scope: AccountScope) {
     schema: noteSchema,
     getId: (note) => note.id,
     describeRecord: (note) => note.text,
-    photos: { purpose: 'progress', getIds: (note) => note.photoIds },
+    photos: {
+      purpose: 'progress',
+      getIds: (note) => note.photoIds,
+      replaceIds: (note, photoIds) => ({ ...note, photoIds }),
+    },
     fetchRecords: () => unwrapData(api.GET('/notes')),
     sendSave: (note) => unwrapData(api.PUT('/notes/{id}', { params: { path: note }, body: note })),
     sendDelete: (note) => api.DELETE('/notes/{id}', { params: { path: note } }),

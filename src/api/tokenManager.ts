@@ -28,8 +28,12 @@ export function createTokenManager(requestTokens: (refreshToken: string) => Prom
       await session.onTokensRefreshed({ accessToken, refreshToken });
       session.tokens = { accessToken, refreshToken };
     } catch (error) {
-      const isRejected = error instanceof ApiError && error.status === 401;
-      if (isRejected && session === currentSession) await session.onRefreshRejected();
+      if (!(error instanceof ApiError)) throw error;
+      if (error.status !== 401) {
+        // The caller would read an ApiError as the server's refusal of its own request.
+        throw new NetworkError(`The token refresh got status ${error.status}`, { cause: error });
+      }
+      if (session === currentSession) await session.onRefreshRejected();
       throw error;
     }
   }

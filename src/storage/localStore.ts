@@ -36,5 +36,3 @@ export function createLocalStore<TValue>(
       }),
   };
 }
-
-export type LocalStore<TValue> = ReturnType<typeof createLocalStore<TValue>>;

@@ -5,7 +5,7 @@ import { createMutex } from './mutex';
 /** Starts the keys, in any namespace, that may be deleted to make room for another write. */
 export const EVICTABLE_PREFIX = 'evictable/';
 
-/** A write failed even after eviction. The usual cause is a full store. */
+/** A write to the device failed. The usual cause is a full store. */
 export class StorageError extends Error {
   override readonly name = 'StorageError';
 }
@@ -30,16 +30,16 @@ export function openNamespace(storage: KeyValueStorage, name: string) {
       await storage.setItem(key, value);
     } catch {
       await removeKeys(await listKeys((other) => other.includes(`/${EVICTABLE_PREFIX}`)));
-      await storage.setItem(key, value).catch((cause: unknown) => {
-        throw new StorageError(`Failed to write a value of ${value.length} characters`, { cause });
-      });
+      await storage.setItem(key, value);
     }
   }
 
   function runWrite(write: () => Promise<void>) {
     return runExclusive(async () => {
       if (isClosed) throw new StorageError('Cannot write to a closed namespace');
-      await write();
+      await write().catch((cause: unknown) => {
+        throw new StorageError('Failed to write to the key-value store', { cause });
+      });
     });
   }
 

@@ -48,6 +48,13 @@ test('evicts only evictable records to make room for a write', async () => {
   expect(await evictableTable.readAllRecords()).toEqual([]);
 });
 
+test('rejects with StorageError when a removal fails', async () => {
+  const { storage, table } = createTable();
+  jest.spyOn(storage, 'multiRemove').mockRejectedValue(new Error('Failed to write manifest file.'));
+
+  await expect(table.removeRecords(['a'])).rejects.toThrow(StorageError);
+});
+
 test('clears a write that was requested just before the namespace closed', async () => {
   const { storage, namespace, table } = createTable();
 

@@ -28,8 +28,14 @@ export function createAccountScope(dependencies: AccountDependencies, userId: st
   const loadTasks = [mutationQueue.loadItems, photoSync.uploadQueue.loadItems];
   const syncTasks = [mutationQueue.flushItems, photoSync.uploadQueue.flushItems];
   const photoOwnerChecks: (() => boolean)[] = [];
+  let hasLoadFailed = false;
 
   const reportError = (error: unknown) => reportSyncError(services.crashReporter, error);
+
+  function handleLoadError(error: unknown) {
+    hasLoadFailed = true;
+    reportError(error);
+  }
 
   return {
     ...environment,
@@ -67,14 +73,14 @@ export function createAccountScope(dependencies: AccountDependencies, userId: st
     },
 
     async loadData() {
-      await Promise.all(loadTasks.map((task) => task().catch(reportError)));
+      await Promise.all(loadTasks.map((task) => task().catch(handleLoadError)));
     },
 
     /** Sends what is queued and refreshes every collection. Never rejects. */
     async synchronizeData() {
       await Promise.all(syncTasks.map((task) => task()));
-      // The cache alone cannot show that a photo is unused, since a record may have been unreadable.
-      if (photoOwnerChecks.every((isRefreshed) => isRefreshed())) {
+      // A photo is unused only if every record is known: the stored ones and the server's.
+      if (!hasLoadFailed && photoOwnerChecks.every((isRefreshed) => isRefreshed())) {
         await photoSync.deleteOrphanedPhotos().catch(reportError);
       }
     },

@@ -58,6 +58,17 @@ test('keeps a pending edit over a fetched record', async () => {
   expect(device.getRecords()).toEqual([{ ...note, text: 'edited' }]);
 });
 
+test('reports a waiting deletion as pending', async () => {
+  const note = createNote();
+  const server = createNoteServer([note]);
+  const { notes } = await launchDevice(server);
+  server.setOffline(true);
+
+  await notes.deleteRecord(note.id);
+
+  expect(notes.getSyncStatus(note.id)).toBe('pending');
+});
+
 test('keeps the changes acknowledged during a delayed GET', async () => {
   const [editedNote, deletedNote] = [createNote(), createNote()];
   const server = createNoteServer([editedNote, deletedNote]);

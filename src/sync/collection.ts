@@ -5,7 +5,12 @@ import { shallow } from 'zustand/vanilla/shallow';
 import { restartQueries } from '@/api/queryClient';
 import type { MediaPurpose } from '@/api/schema';
 
-import { buildEntries, listRecords, type CollectionEntries } from './collectionEntries';
+import {
+  buildEntries,
+  listRecords,
+  type CollectionEntries,
+  type SyncStatus,
+} from './collectionEntries';
 import { requireUserId, type SyncEnvironment } from './environment';
 import type { Mutation, MutationQueue } from './mutationQueue';
 import type { PhotoSync } from './photoSync';
@@ -22,7 +27,12 @@ export interface CollectionDefinition<TRecord> extends RecordCacheDefinition<TRe
   sendDelete?: (record: TRecord) => Promise<unknown>;
   /** Names the record for the member, in the list of unsent changes. */
   describeRecord: (record: TRecord) => string;
-  photos?: { purpose: MediaPurpose; getIds: (record: TRecord) => readonly string[] };
+  photos?: {
+    purpose: MediaPurpose;
+    getIds: (record: TRecord) => readonly string[];
+    /** Returns `record` with only `photoIds`. Without it, a discarded upload keeps its id. */
+    replaceIds?: (record: TRecord, photoIds: string[]) => TRecord;
+  };
   /** Returns the key prefixes of the queries to refetch once the server has accepted a change. */
   getAffectedQueryKeys?: (record: TRecord) => QueryKey[];
 }
@@ -107,6 +117,14 @@ export function createCollection<TRecord>(
     await mutationQueue.enqueueItem(getMutationKey(getId(record)), mutation);
   }
 
+  async function detachPhoto(photoId: string) {
+    const { records } = state.getState();
+    const record = records.find((candidate) => getPhotoIds(candidate).includes(photoId));
+    if (!record || !photos?.replaceIds) return;
+    const remainingIds = getPhotoIds(record).filter((id) => id !== photoId);
+    await enqueueMutation('save', photos.replaceIds(record, remainingIds));
+  }
+
   mutationQueue.registerHandler(name, { ...definition, sendMutation });
   mutationQueue.state.subscribe(({ items }) => {
     const ownItems = items.filter(
@@ -121,6 +139,7 @@ export function createCollection<TRecord>(
     photoSync.uploadQueue.state.subscribe(publishState);
     photoSync.registerOwner({
       subscribe: state.subscribe,
+      detachPhoto,
       getPhotoIds: () => state.getState().records.flatMap(getPhotoIds),
       getServerPhotos: () =>
         Array.from(cache.getRecordsById().values())
@@ -136,6 +155,13 @@ export function createCollection<TRecord>(
     /** Returns whether a fetch has succeeded since the account was opened. */
     isRefreshed: () => isRefreshed,
     getRecord: (id: string) => state.getState().entries.get(id)?.record,
+
+    /** Unlike an entry's status, covers a deletion that is waiting. */
+    getSyncStatus(id: string): SyncStatus {
+      const mutation = mutations.find(({ key }) => key === getMutationKey(id));
+      if (!mutation) return 'synced';
+      return mutation.error ? 'failed' : 'pending';
+    },
 
     async loadRecords() {
       await cache.loadRecords();
@@ -156,5 +182,3 @@ export function createCollection<TRecord>(
     discardMutation: (id: string) => mutationQueue.removeItem(getMutationKey(id)),
   };
 }
-
-export type Collection<TRecord> = ReturnType<typeof createCollection<TRecord>>;

@@ -7,6 +7,7 @@ import {
   createNote,
   createNoteServer,
   launchDevice,
+  REFUSED_TEXT,
   restartDevice,
   SAVE_NOTE_ROUTE,
 } from '@test/noteSync';
@@ -44,6 +45,21 @@ describe('persistence', () => {
 
     await expect(device.notes.saveRecord(createNote())).rejects.toThrow(StorageError);
     expect(device.getRecords()).toEqual([]);
+  });
+
+  test('continues past a refused edit when the store has no room for its error', async () => {
+    const server = createNoteServer();
+    const { notes, services } = await launchDevice(server);
+    const note = createNote();
+    server.setOffline(true);
+    await notes.saveRecord(createNote({ text: REFUSED_TEXT }));
+    await notes.saveRecord(note);
+
+    services.keyValueStorage.capacity = 0;
+    server.setOffline(false);
+    await advanceTime(MAX_RETRY_DELAY_MS);
+
+    expect(server.getNotes()).toEqual([note]);
   });
 
   test('sends the edits of an earlier run at launch', async () => {
@@ -195,6 +211,19 @@ describe('retries', () => {
     await advanceTime();
 
     expect(server.getNotes()).toEqual(savedNotes);
+  });
+
+  test('keeps an edit pending while the token refresh gets 500s', async () => {
+    const server = createNoteServer();
+    const device = await launchDevice(server);
+    const note = createNote();
+    server.expireAccessTokens();
+    server.setRoutes({ 'POST /auth/refresh': () => createErrorResponse(500, 'internal-error') });
+
+    await device.notes.saveRecord(note);
+    await advanceTime(10 * MAX_RETRY_DELAY_MS);
+
+    expect(device.getEntry(note.id)?.status).toBe('pending');
   });
 
   test('keeps an edit pending when the token refresh is rejected', async () => {

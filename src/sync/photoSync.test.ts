@@ -1,4 +1,5 @@
 import { REQUEST_TIMEOUT_MS, TRANSFER_TIMEOUT_MS } from '@/api/client';
+import { StorageError } from '@/storage/namespace';
 import { createErrorResponse } from '@test/fakeApi';
 import { UNREADABLE_PHOTO_URI } from '@test/fakes/fakePhotos';
 import {
@@ -27,6 +28,15 @@ function createOfflineServer() {
   const server = createNoteServer();
   server.setOffline(true);
   return server;
+}
+
+async function discardRefusedUpload() {
+  const server = createNoteServer();
+  server.handleOnce('POST /media', () => createErrorResponse(422, 'invalid-image'));
+  const { device, note } = await saveNoteWithPhoto(server);
+  await device.scope.unsentChanges.discardChange(device.getUnsentChanges()[0]!);
+  await advanceTime();
+  return { server, device, note };
 }
 
 describe('uploads', () => {
@@ -97,6 +107,12 @@ describe('uploads', () => {
     expect(device.getUnsentChanges()).toMatchObject([{ operation: 'upload' }]);
   });
 
+  test('removes a discarded upload from its record', async () => {
+    const { server, note } = await discardRefusedUpload();
+
+    expect(server.getNotes()).toEqual([{ ...note, photoIds: [] }]);
+  });
+
   test('does not upload the photo of a record that was deleted offline', async () => {
     const { server, device, note } = await saveNoteWithPhoto(createOfflineServer());
 
@@ -114,6 +130,13 @@ describe('local files', () => {
     const { scope } = await launchDevice(createNoteServer());
 
     expect(await scope.photoSync.importPhoto(UNREADABLE_PHOTO_URI)).toBeNull();
+  });
+
+  test('rejects with StorageError when the file cannot be written', async () => {
+    const { scope, services } = await launchDevice(createNoteServer());
+    jest.spyOn(services.photoStore, 'importPhoto').mockRejectedValue(new Error('ENOSPC'));
+
+    await expect(scope.photoSync.importPhoto(PICKED_URI)).rejects.toThrow(StorageError);
   });
 
   test('opens an uploaded photo offline', async () => {
@@ -156,6 +179,23 @@ describe('local files', () => {
     await advanceTime();
 
     expect(await device.listPhotoIds()).toEqual([]);
+  });
+
+  test('deletes the file of a discarded upload', async () => {
+    const { device } = await discardRefusedUpload();
+
+    expect(await device.listPhotoIds()).toEqual([]);
+  });
+
+  test('keeps the photo of a queued edit through a launch that cannot read the queue', async () => {
+    const { server, device, photoId } = await saveNoteWithPhoto(createOfflineServer());
+    const { keyValueStorage } = device.services;
+    jest.spyOn(keyValueStorage, 'multiGet').mockRejectedValue(new Error('SQLITE_BUSY'));
+
+    server.setOffline(false);
+    const restartedDevice = await restartDevice(server, device);
+
+    expect(await restartedDevice.listPhotoIds()).toEqual([photoId]);
   });
 
   test('keeps the photo of an open form during a sync', async () => {

@@ -3,6 +3,7 @@ import { createStore } from 'zustand/vanilla';
 
 import { createMultipartOptions, unwrapData } from '@/api/client';
 import type { MediaPurpose } from '@/api/schema';
+import { StorageError } from '@/storage/namespace';
 
 import type { SyncStatus } from './collectionEntries';
 import { reportSyncError, requireUserId, type SyncEnvironment } from './environment';
@@ -15,6 +16,8 @@ interface PhotoOwner {
   getPhotoIds: () => readonly string[];
   /** The photos of the records that the server has acknowledged. */
   getServerPhotos?: () => { id: string; purpose: MediaPurpose }[];
+  /** Saves the record that refers to the photo `id`, if there is one, without that photo. */
+  detachPhoto?: (id: string) => Promise<void>;
 }
 
 /**
@@ -56,11 +59,14 @@ export function createPhotoSync(environment: SyncEnvironment) {
     uploadStatuses = new Map(items.map(({ key, error }) => [key, error ? 'failed' : 'pending']));
   });
 
+  async function deletePhoto(id: string) {
+    await uploadQueue.removeItem(id);
+    await photoStore.deletePhoto(requireUserId(environment), id);
+  }
+
   async function deleteUnreferencedPhotos(ids: Iterable<string>) {
     for (const id of ids) {
-      if (isReferenced(id) || draftIds.has(id)) continue;
-      await uploadQueue.removeItem(id);
-      await photoStore.deletePhoto(requireUserId(environment), id);
+      if (!isReferenced(id) && !draftIds.has(id)) await deletePhoto(id);
     }
   }
 
@@ -96,10 +102,20 @@ export function createPhotoSync(environment: SyncEnvironment) {
     async importPhoto(sourceUri: string): Promise<string | null> {
       const id = services.generateId();
       draftIds.add(id);
-      const status = await photoStore.importPhoto(requireUserId(environment), id, sourceUri);
+      const status = await photoStore
+        .importPhoto(requireUserId(environment), id, sourceUri)
+        .catch((cause: unknown) => {
+          throw new StorageError('Failed to write a photo file', { cause });
+        });
       if (status === 'unreadable') return null;
       await uploadQueue.enqueueItem(id, id);
       return id;
+    },
+
+    /** Also deletes the photo, which would otherwise look synced on this device only. */
+    async discardUpload(id: string) {
+      for (const owner of owners) await owner.detachPhoto?.(id);
+      await deletePhoto(id);
     },
 
     /** Returns the local file's URI, else a URL. The member's own photos are downloaded first. */

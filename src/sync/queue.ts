@@ -3,6 +3,7 @@ import { createStore } from 'zustand/vanilla';
 
 import { ApiError, errorResponseSchema, isRetryableError } from '@/api/errors';
 import { createMutex } from '@/storage/mutex';
+import { ignoreStorageError } from '@/storage/namespace';
 import { openTable } from '@/storage/table';
 
 import { reportSyncError, type SyncEnvironment } from './environment';
@@ -72,6 +73,12 @@ export function createQueue<TPayload>(
     publishItems([...getOtherItems(item.key), item]);
   }
 
+  /** Publishes `item` even if the store is full. Otherwise it would block the queue indefinitely. */
+  async function recordFailure(item: Item) {
+    await table.writeRecord(item.key, item).catch(ignoreStorageError);
+    publishItems([...getOtherItems(item.key), item]);
+  }
+
   async function deleteItem(key: string) {
     await table.removeRecords([key]);
     publishItems(getOtherItems(key));
@@ -94,7 +101,7 @@ export function createQueue<TPayload>(
       const serverErrorCount = item.serverErrorCount + (error.status === 500 ? 1 : 0);
       const hasFailed = error.status !== 500 || serverErrorCount >= MAX_SERVER_ERROR_COUNT;
       const updatedItem = { ...item, serverErrorCount, error: hasFailed ? error : null };
-      await updateIfCurrent(item, () => writeItem(updatedItem));
+      await updateIfCurrent(item, () => recordFailure(updatedItem));
       if (!hasFailed) throw error;
       reportSyncError(services.crashReporter, error);
     }
@@ -148,8 +155,6 @@ export function createQueue<TPayload>(
     loadItems: () => runExclusive(async () => publishItems(await table.readAllRecords())),
   };
 }
-
-export type Queue<TPayload> = ReturnType<typeof createQueue<TPayload>>;
 
 /** Returns whether `error` counts against the item, as opposed to the session or the server. */
 function isItemError(error: unknown): error is ApiError {

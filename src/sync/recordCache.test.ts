@@ -66,3 +66,14 @@ test('keeps fetched records in memory when the store is full', async () => {
 
   expect([...cache.getRecordsById().values()]).toEqual(['2026-10-31']);
 });
+
+test('writes a record that found the store full at the next fetch', async () => {
+  const { cache, storage, listPartitionKeys } = createDateCache();
+  storage.capacity = 0;
+  await cache.setRecord('2026-10-31', '2026-10-31');
+
+  storage.capacity = Infinity;
+  await cache.replaceRecords(['2026-10-31'], new Set());
+
+  expect(listPartitionKeys()).toEqual(['user/dates/2026-10']);
+});

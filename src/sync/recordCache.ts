@@ -24,20 +24,28 @@ export function createRecordCache<TRecord>(
   const partitionTable = openTable(namespace, { name, version, schema: z.array(schema) });
   const completionTable = openTable(namespace, { name: 'fetched', version, schema: z.boolean() });
   const recordsById = new Map<string, TRecord>();
+  const failedPartitionKeys = new Set<string>();
   let isComplete = false;
 
+  async function writePartition(key: string, records: TRecord[]) {
+    try {
+      if (records.length > 0) await partitionTable.writeRecord(key, records);
+      else await partitionTable.removeRecords([key]);
+      failedPartitionKeys.delete(key);
+    } catch (error) {
+      failedPartitionKeys.add(key);
+      throw error;
+    }
+  }
+
+  /** Writes the partitions of `changedRecords`, and those whose last write failed. */
   async function writePartitions(changedRecords: TRecord[]) {
-    const partitions = new Map<string, TRecord[]>();
-    for (const record of changedRecords) partitions.set(getPartitionKey(record), []);
-    for (const record of recordsById.values())
+    const keys = [...failedPartitionKeys, ...changedRecords.map(getPartitionKey)];
+    const partitions = new Map(keys.map((key): [string, TRecord[]] => [key, []]));
+    for (const record of recordsById.values()) {
       partitions.get(getPartitionKey(record))?.push(record);
-    await Promise.all(
-      Array.from(partitions, ([key, records]) =>
-        records.length > 0
-          ? partitionTable.writeRecord(key, records)
-          : partitionTable.removeRecords([key]),
-      ),
-    );
+    }
+    await Promise.all(Array.from(partitions, ([key, records]) => writePartition(key, records)));
   }
 
   /** Sets each id to its record, or deletes it for `undefined`. Equal records are not rewritten. */

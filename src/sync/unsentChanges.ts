@@ -31,16 +31,15 @@ export function createUnsentChanges(mutationQueue: MutationQueue, photoSync: Pho
     state.setState({ changes: [...mutations, ...uploads] });
   }
 
-  const getQueue = ({ operation }: UnsentChange) =>
-    operation === 'upload' ? uploadQueue : mutationQueue;
-
   mutationQueue.state.subscribe(publishChanges);
   uploadQueue.state.subscribe(publishChanges);
   photoSync.references.subscribe(publishChanges);
 
   return {
     state,
-    retryChange: (change: UnsentChange) => getQueue(change).retryItem(change.key),
-    discardChange: (change: UnsentChange) => getQueue(change).removeItem(change.key),
+    retryChange: ({ operation, key }: UnsentChange) =>
+      operation === 'upload' ? uploadQueue.retryItem(key) : mutationQueue.retryItem(key),
+    discardChange: ({ operation, key }: UnsentChange) =>
+      operation === 'upload' ? photoSync.discardUpload(key) : mutationQueue.removeItem(key),
   };
 }
