@@ -5,7 +5,14 @@ import { z } from 'zod';
 
 import * as api from './schema';
 
-const functionsSchema = z.array(z.enum(api.ingredientFunctionValues));
+/** Drops the invalid items, for a list in which a newer server can send values that the app lacks. */
+function createLenientArraySchema<TItem>(itemSchema: z.ZodType<TItem>) {
+  return z
+    .array(itemSchema.nullable().catch(null))
+    .transform((items) => items.filter((item) => item !== null));
+}
+
+const functionsSchema = createLenientArraySchema(z.enum(api.ingredientFunctionValues));
 
 const scoringItemSchema = z.object({
   name: z.string(),
@@ -38,8 +45,8 @@ const scoringLabelSchema = z.object({
 export const labelAnalysisSchema = scoringLabelSchema.extend({
   ingredients: z.array(labelItemSchema),
   mayContain: z.array(labelItemSchema),
-  claimChecks: z.array(claimCheckSchema),
-  goalChecks: z.array(claimCheckSchema),
+  claimChecks: createLenientArraySchema(claimCheckSchema),
+  goalChecks: createLenientArraySchema(claimCheckSchema),
 }) satisfies z.ZodType<api.LabelAnalysis>;
 
 export const productSummarySchema = z.object({

@@ -42,6 +42,9 @@ export function createProductCache({ namespace, addLocalStore }: AccountScope) {
         .getState()
         .find((entry) => entry.barcode === barcode && entry.status !== 'rejected')?.id,
 
+    /** Does not count as a view of any product. */
+    listProducts: table.readAllRecords,
+
     /** Counts as a view of the product. */
     async readProduct(id: string): Promise<Product | undefined> {
       const product = await table.readRecord(id);

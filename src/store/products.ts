@@ -2,6 +2,7 @@ import { queryOptions, useQuery, type UseQueryResult } from '@tanstack/react-que
 
 import { unwrapData } from '@/api/client';
 import { hasErrorCode } from '@/api/errors';
+import { productSchema } from '@/api/recordSchemas';
 import type { Product } from '@/api/schema';
 import { useStores } from '@/AppProvider';
 import type { AccountScope } from '@/sync/accountScope';
@@ -33,7 +34,7 @@ export function createProductsStore(scope: AccountScope) {
     }
     try {
       const call = api.GET('/products/{productId}', { params: { path: { productId } } });
-      return await storeFetchedProduct(await unwrapData(call));
+      return await storeFetchedProduct(productSchema.parse(await unwrapData(call)));
     } catch (error) {
       if (hasErrorCode(error, 'not-found')) await cache.removeProduct(productId);
       throw error;
@@ -43,7 +44,7 @@ export function createProductsStore(scope: AccountScope) {
   async function fetchByBarcode(code: string) {
     try {
       const call = api.GET('/products/barcode/{code}', { params: { path: { code } } });
-      const product = await unwrapData(call);
+      const product = productSchema.parse(await unwrapData(call));
       queryClient.setQueryData(getProductQueryKey(product.id), product);
       return await storeFetchedProduct(product);
     } catch (error) {
@@ -59,6 +60,8 @@ export function createProductsStore(scope: AccountScope) {
         queryFn: () => loadProduct(productId),
         staleTime: PRODUCT_STALE_TIME_MS,
       }),
+
+    listCachedProducts: cache.listProducts,
 
     /** Returns a cached product with no request. Null means that the server has no such product. */
     async findByBarcode(barcode: string): Promise<Product | null> {
