@@ -23,6 +23,12 @@ test('loads the tokens that were saved', async () => {
   expect(await tokenStore.loadTokens()).toEqual(TOKENS);
 });
 
+test('loads the tokens that release 1.0.0 saved', async () => {
+  installKeychain().set('curlprint.tokens', '{"accessToken":"access","refreshToken":"refresh"}');
+
+  expect(await tokenStore.loadTokens()).toEqual(TOKENS);
+});
+
 test('saves both tokens in one keychain value', async () => {
   const keychain = installKeychain();
 
