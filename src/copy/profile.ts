@@ -1,4 +1,6 @@
-import type { AvoidGroup, Density, Goal, Porosity, Scalp, Thickness } from '@/api/schema';
+import type { AvoidGroup, Density, Goal, HairProfile, Porosity, Scalp, Thickness } from '@/api/schema';
+
+import { capitalizeText } from './format';
 
 export const porosityLabels: Record<Porosity, string> = {
   low: 'Low',
@@ -54,6 +56,12 @@ export const profileFieldLabels = {
 /** Returns "High porosity". */
 export function describePorosity(porosity: Porosity): string {
   return `${porosityLabels[porosity]} porosity`;
+}
+
+export const profileChangeDescription = 'Your hair profile';
+
+export function listAvoidLabels({ avoid, customAvoid }: HairProfile): string[] {
+  return [...avoid.map((group) => avoidGroupLabels[group]), ...customAvoid.map(capitalizeText)];
 }
 
 export const profilePromptCopy = {

@@ -37,7 +37,6 @@ export type WebSocketConnection = Pick<
 export interface KeyValueStorage {
   getItem(key: string): Promise<string | null>;
   setItem(key: string, value: string): Promise<void>;
-  removeItem(key: string): Promise<void>;
   getAllKeys(): Promise<readonly string[]>;
   multiGet(keys: readonly string[]): Promise<readonly (readonly [string, string | null])[]>;
   multiRemove(keys: readonly string[]): Promise<void>;
@@ -68,7 +67,7 @@ export interface PhotoPicker {
   pickPhotos(source: PhotoSource, maxCount: number): Promise<PhotoPickResult>;
 }
 
-export type PhotoImportStatus = 'imported' | 'unreadable';
+type PhotoImportStatus = 'imported' | 'unreadable';
 
 /** JPEG files that survive a restart, keyed by user id and media id. */
 export interface PhotoStore {

@@ -148,9 +148,9 @@ describe('a chosen sign-out', () => {
 
   test('stores nothing from a response that arrives afterwards', async () => {
     const user = createUser();
-    const { auth, fakeApi, services, getStores } = await createTestContext({ user });
+    const { auth, fakeApi, services, synchronizeData } = await createTestContext({ user });
     const sendResponse = fakeApi.delayNextResponse('GET /me/profile');
-    const refresh = getStores().profile.refreshProfile();
+    const refresh = synchronizeData();
 
     await auth.signOut();
     sendResponse();

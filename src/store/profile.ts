@@ -5,7 +5,7 @@ import { unwrapData } from '@/api/client';
 import { hairProfileSchema } from '@/api/recordSchemas';
 import type { HairProfile } from '@/api/schema';
 import { useStores } from '@/AppProvider';
-import { syncCopy } from '@/copy/sync';
+import { profileChangeDescription } from '@/copy/profile';
 import type { AccountScope } from '@/sync/accountScope';
 import type { CollectionState } from '@/sync/collection';
 
@@ -29,7 +29,7 @@ export function createProfileStore({ api, addCollection }: AccountScope) {
     version: 1,
     schema: hairProfileSchema,
     getId: () => PROFILE_ID,
-    describeRecord: () => syncCopy.profileDescription,
+    describeRecord: () => profileChangeDescription,
     async fetchRecords() {
       const profile = await unwrapData(api.GET('/me/profile'));
       return profile ? [profile] : [];
@@ -57,7 +57,7 @@ export function createProfileStore({ api, addCollection }: AccountScope) {
     });
   });
 
-  return { state, saveProfile: collection.saveRecord, refreshProfile: collection.refreshRecords };
+  return { state, saveProfile: collection.saveRecord };
 }
 
 export type ProfileStore = ReturnType<typeof createProfileStore>;

@@ -1,4 +1,3 @@
-import { useMemo } from 'react';
 import { createStore, useStore } from 'zustand';
 
 import type { ProductSummary } from '@/api/schema';
@@ -10,11 +9,6 @@ import type { ProfileStore } from './profile';
 import type { ScoringRulesStore } from './scoringRules';
 
 type ScorableProduct = Pick<ProductSummary, 'id' | 'updatedAt' | 'label'>;
-
-export interface ScoredProduct<TProduct = ProductSummary> {
-  product: TProduct;
-  productScore: ProductScore | null;
-}
 
 /** Memoizes scores for one model. It is not persisted: calculating is faster than reading. */
 function createScoreCache(model: ScoringModel | null) {
@@ -58,15 +52,4 @@ export function useScoringModel(): ScoringModel | null {
 export function useProductScore(product: ScorableProduct | null): ProductScore | null {
   const { getScore } = useStore(useStores().scores.state);
   return product && getScore(product);
-}
-
-/** The list form of `useProductScore`, for sorting and counting. Pass a stable `products`. */
-export function useScoredProducts<TProduct extends ScorableProduct>(
-  products: readonly TProduct[],
-): ScoredProduct<TProduct>[] {
-  const { getScore } = useStore(useStores().scores.state);
-  return useMemo(
-    () => products.map((product) => ({ product, productScore: getScore(product) })),
-    [products, getScore],
-  );
 }

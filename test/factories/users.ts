@@ -5,7 +5,7 @@ import type { HairProfile, User } from '@/api/schema';
 export function createUser(overrides: Partial<User> = {}): User {
   const id = randomUUID();
   const email = `member-${id.slice(0, 8)}@example.com`;
-  return { id, email, displayName: 'Amara', isEditor: false, ...overrides };
+  return { id, email, displayName: 'member', isEditor: false, ...overrides };
 }
 
 /** No scoring rule applies to the default profile, so every product scores 60. */

@@ -23,9 +23,6 @@ export function createFakeKeyValueStorage(
       }
       entries.set(key, value);
     },
-    removeItem: async (key) => {
-      entries.delete(key);
-    },
     getAllKeys: async () => [...entries.keys()],
     multiGet: async (keys) => keys.map((key) => [key, entries.get(key) ?? null]),
     multiRemove: async (keys) => keys.forEach((key) => entries.delete(key)),

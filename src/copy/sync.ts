@@ -1,3 +1,0 @@
-export const syncCopy = {
-  profileDescription: 'Your hair profile',
-};
