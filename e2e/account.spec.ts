@@ -32,7 +32,7 @@ test('acceptance 12: deleting the account signs out and empties the profile', as
   await expect(page.getByRole('alert')).toContainText('don’t match');
 
   await getButton(page, /Create an account/).tap();
-  await submitSignUp(page, { ...member, displayName: 'Amara' });
+  await submitSignUp(page, { ...member, displayName: 'Tester' });
   await expect(page.getByText('Step 1 of 5')).toBeVisible();
   await expect(page.getByRole('radio', { checked: true })).toHaveCount(0);
 });
@@ -85,7 +85,7 @@ test('a profile edit made offline survives a restart and syncs on reconnect', as
   await getButton(page, /^Avoid-list/).tap();
   await getField(page, 'Ingredient to avoid').fill('coconut, shea');
   await getButton(page, 'Save').tap();
-  await expect(getButton(page, 'Avoid-list, coconut, shea')).toBeVisible();
+  await expect(getButton(page, 'Avoid-list, Coconut, Shea')).toBeVisible();
   await app.restart();
   await network.goOnline();
 

@@ -1,11 +1,6 @@
-import type { Page } from '@playwright/test';
-
 import { expect, test } from './support/fixtures';
 import { getButton } from './support/locators';
-
-function getRecommendations(page: Page) {
-  return page.getByTestId('recommendations').getByRole('button', { name: /Score \d+/ });
-}
+import { getRecommendations } from './support/products';
 
 test('Home keeps its recommendations through an offline restart', async ({
   app,

@@ -1,5 +1,6 @@
 import { readData } from './support/accounts';
 import { expect, test } from './support/fixtures';
+import { getButton, getField } from './support/locators';
 import {
   chooseLabelPhoto,
   enterLabelText,
@@ -23,19 +24,19 @@ test('label photo: an unknown barcode ends in a score and a submission', async (
   const { api } = await app.openAsMember();
   await openScanner(page);
   await camera.showBarcode(barcode);
-  await page.getByRole('button', { name: 'Score its ingredients', exact: true }).tap();
+  await getButton(page, 'Score its ingredients').tap();
 
   await chooseLabelPhoto(page, panel);
-  await page.getByRole('button', { name: 'See my score' }).tap({ timeout: OCR_TIMEOUT_MS });
+  await getButton(page, 'See my score').tap({ timeout: OCR_TIMEOUT_MS });
 
   await expect(page.getByRole('img', { name: SCORE_NAME })).toBeVisible();
 
-  await page.getByRole('button', { name: 'Submit this product' }).tap();
-  await page.getByRole('textbox', { name: 'Product name' }).fill('Lantern Honey Balm');
-  await page.getByRole('textbox', { name: 'Brand' }).fill('Quayside');
+  await getButton(page, 'Submit this product').tap();
+  await getField(page, 'Product name').fill('Lantern Honey Balm');
+  await getField(page, 'Brand').fill('Quayside');
   await page.getByRole('radio', { name: 'Cream' }).tap();
   const uploadPromise = page.waitForResponse('**/media');
-  await page.getByRole('button', { name: 'Submit for review' }).tap();
+  await getButton(page, 'Submit for review').tap();
 
   await expect(page.getByText('Awaiting review', { exact: true }).last()).toBeVisible();
   const uploadedPhoto = await (await uploadPromise).json();
@@ -61,8 +62,8 @@ test('label photo: one chosen offline is read after a restart and a reconnect', 
 
   await network.goOnline();
 
-  await page.getByText('Ready for you to check').tap({ timeout: OCR_TIMEOUT_MS });
-  await expect(page.getByRole('textbox', { name: 'Ingredient list' })).toHaveValue(/Panthenol/);
+  await getButton(page, /Ready for you to check/).tap({ timeout: OCR_TIMEOUT_MS });
+  await expect(getField(page, 'Ingredient list')).toHaveValue(/Panthenol/);
 });
 
 test('label photo: a blurred one gets advice and leaves no recent scan', async ({ app, page }) => {
@@ -73,7 +74,7 @@ test('label photo: a blurred one gets advice and leaves no recent scan', async (
 
   await chooseLabelPhoto(page, panel);
   await expect(page.getByText('That photo is too blurry')).toBeVisible({ timeout: OCR_TIMEOUT_MS });
-  await page.getByRole('button', { name: 'Back', exact: true }).tap();
+  await getButton(page, 'Back').tap();
   await page.getByRole('radio', { name: 'Barcode' }).tap();
 
   await expect(page.getByRole('heading', { name: 'Scan your first bottle' })).toBeVisible();
@@ -84,9 +85,9 @@ test('scores a pasted list after a suggestion corrects it', async ({ app, page }
   await openScanner(page, 'Ingredients');
   await enterLabelText(page, LABEL_TEXT.replace('Panthenol', 'Panthen'));
 
-  await page.getByRole('button', { name: 'Replace Panthen with Panthenol', exact: true }).tap();
+  await getButton(page, 'Replace Panthen with Panthenol').tap();
   await expect(page.getByText('We recognize every name')).toBeVisible();
-  await page.getByRole('button', { name: 'See my score' }).tap();
+  await getButton(page, 'See my score').tap();
 
   await expect(page.getByRole('img', { name: SCORE_NAME })).toBeVisible();
 });
@@ -95,16 +96,16 @@ test('shows the score of an edited list in recent scans', async ({ app, page }) 
   await app.openAsMember();
   await openScanner(page, 'Ingredients');
   await enterLabelText(page, 'Water, Citric Acid');
-  await page.getByRole('button', { name: 'See my score' }).tap();
+  await getButton(page, 'See my score').tap();
 
-  await page.getByRole('button', { name: 'Edit list' }).tap();
-  await page.getByRole('textbox', { name: 'Ingredient list' }).fill(LABEL_TEXT);
-  await page.getByRole('button', { name: 'See my score' }).tap();
+  await getButton(page, 'Edit list').tap();
+  await getField(page, 'Ingredient list').fill(LABEL_TEXT);
+  await getButton(page, 'See my score').tap();
   await expect(page.getByRole('img', { name: SCORE_NAME })).toBeVisible();
-  await page.getByRole('button', { name: 'Back', exact: true }).tap();
+  await getButton(page, 'Back').tap();
   await page.getByRole('radio', { name: 'Barcode' }).tap();
 
-  await expect(page.getByRole('button', { name: /^Ingredient list/ })).toHaveAccessibleName(
+  await expect(getButton(page, /^Ingredient list/)).toHaveAccessibleName(
     `Ingredient list, 7 ingredients, ${SCORE_NAME}`,
   );
 });

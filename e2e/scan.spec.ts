@@ -2,6 +2,8 @@ import { writeFile } from 'node:fs/promises';
 
 import { runServerCommand } from './support/apiServer';
 import { expect, test } from './support/fixtures';
+import { getButton } from './support/locators';
+import { getRecommendations } from './support/products';
 import { getSampleProduct } from './support/sampleData';
 import { enterBarcode, openScanner } from './support/scanning';
 
@@ -22,9 +24,7 @@ test('acceptance 3: a scanned sulfate shampoo is marked to avoid', async ({
   // 60, +2 for glycerin, -3 for dimethicone and -25 for the avoid-list.
   await expect(page.getByRole('img', { name: 'Score 34, Avoid' })).toBeVisible();
   await expect(page.getByText('Contains sulfates, which you avoid')).toBeVisible();
-  await expect(
-    page.getByRole('button', { name: /^Sodium Laureth Sulfate, Red flag/ }),
-  ).toBeVisible();
+  await expect(getButton(page, /^Sodium Laureth Sulfate, Red flag/)).toBeVisible();
 });
 
 test('acceptance 10: manual entry works when the camera is denied', async ({ app, page }) => {
@@ -32,7 +32,7 @@ test('acceptance 10: manual entry works when the camera is denied', async ({ app
   await app.openAsMember();
   await openScanner(page);
   await expect(page.getByRole('heading', { name: 'Camera access is off' })).toBeVisible();
-  await expect(page.getByRole('button', { name: 'Open Settings' })).toBeVisible();
+  await expect(getButton(page, 'Open Settings')).toBeVisible();
 
   await enterBarcode(page, CREAM.barcode);
 
@@ -46,8 +46,9 @@ test('renders the score of a scanned product after one request', async ({
   network,
 }) => {
   await app.openAsMember();
+  // A first score shows that the launch has loaded the profile and the rule table.
+  await expect(getRecommendations(page)).toHaveCount(3);
   await openScanner(page);
-  await page.waitForLoadState('networkidle');
   const requests = network.recordRequests();
   // Every other GET is held, so the score cannot depend on one.
   await network.delayRoute('GET /(?!products/barcode/).+');
@@ -91,7 +92,7 @@ test('skips the code that is still in view after going back', async ({ app, page
   await openScanner(page);
   await camera.showBarcode(CREAM.barcode);
 
-  await page.getByRole('button', { name: 'Back', exact: true }).tap();
+  await getButton(page, 'Back').tap();
 
   await expect(page.getByText('Just scanned. Point at another barcode')).toBeVisible();
   await camera.showBarcode(SHAMPOO.barcode);
@@ -135,7 +136,7 @@ test('offline scan: resolves a queued barcode after a restart and a reconnect', 
   camera.hideBarcode();
   await app.restart();
   await openScanner(page);
-  await expect(page.getByText('Waiting to be looked up')).toBeVisible();
+  await expect(getButton(page, /Waiting to be looked up/)).toBeVisible();
 
   await network.goOnline();
 

@@ -1,5 +1,6 @@
 import { expect, test } from './support/fixtures';
-import { findProductCard, searchProducts } from './support/products';
+import { getButton } from './support/locators';
+import { findProductCard, openProduct, searchProducts } from './support/products';
 import { getSampleProduct } from './support/sampleData';
 
 test('acceptance 1: a guest searches without scores, and Scan asks them to sign in', async ({
@@ -23,9 +24,7 @@ test('a misspelled query finds similar names', async ({ app, page }) => {
   await searchProducts(page, 'honey silk smothing');
 
   await expect(page.getByText('No exact match. Showing similar names.')).toBeVisible();
-  await expect(
-    page.getByRole('button', { name: /^Honey Silk Smoothing Conditioner/ }),
-  ).toBeVisible();
+  await expect(getButton(page, /^Honey Silk Smoothing Conditioner/)).toBeVisible();
 });
 
 test('the avoid filter hides an avoided product until it is cleared', async ({ app, page }) => {
@@ -35,7 +34,7 @@ test('the avoid filter hides an avoided product until it is cleared', async ({ a
   await page.getByRole('checkbox', { name: 'Nothing I avoid' }).tap();
   await expect(card).toBeHidden();
 
-  await page.getByRole('button', { name: 'Clear filters' }).tap();
+  await getButton(page, 'Clear filters').tap();
   await expect(card).toBeVisible();
 });
 
@@ -55,4 +54,18 @@ test('scrolling loads more pages and mounts only the rows near the screen', asyn
   }).toPass();
 
   expect(await results.getByRole('img', { name: /^Score/ }).count()).toBeLessThan(30);
+});
+
+test('a viewed product is found after an offline restart', async ({ app, page, network }) => {
+  const shampoo = getSampleProduct('sulfateShampoo');
+  await app.openAsMember();
+  await openProduct(page, shampoo);
+  await network.goOffline();
+  await app.restart();
+
+  await searchProducts(page, 'daily moisture');
+
+  await expect(
+    page.getByRole('button', { name: `${shampoo.name}, ${shampoo.brand}` }),
+  ).toBeVisible();
 });

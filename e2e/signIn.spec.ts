@@ -10,7 +10,7 @@ import { getSampleProduct } from './support/sampleData';
 
 function createSignUpRequest() {
   return {
-    displayName: 'Nia',
+    displayName: 'Newcomer',
     email: `${randomUUID()}@example.com`,
     password: 'twist out tuesday',
   };
@@ -31,6 +31,20 @@ test('acceptance 2: a new member completes profile setup, sees the summary and o
   await expect(page.getByRole('tab', { name: 'Home', selected: true })).toBeVisible();
   const recommendations = page.getByTestId('recommendations');
   await expect(recommendations.getByRole('button', { name: 'Great match' })).toHaveCount(3);
+});
+
+test('profile setup opens after sign-up without waiting for a request', async ({
+  app,
+  page,
+  network,
+}) => {
+  await network.delayRoute('GET /me/profile');
+  await app.openSignedOut();
+  await getButton(page, 'Create account').tap();
+
+  await submitSignUp(page, createSignUpRequest());
+
+  await expect(page.getByText('Step 1 of 5')).toBeVisible();
 });
 
 test('a member resets the password with the emailed code', async ({ app, page }) => {

@@ -1,6 +1,7 @@
 import { openFromMe } from '../support/accountSteps';
 import { expect, test } from '../support/fixtures';
 import { getButton, getField, getSheetButton } from '../support/locators';
+import { createErrorResponse } from '../support/network';
 import { saveScreenshot } from '../support/screenshots';
 
 test('Me and its pages', async ({ app, page }) => {
@@ -32,10 +33,7 @@ test('Me and its pages', async ({ app, page }) => {
 test('unsent changes', async ({ app, page, network }) => {
   await app.openAsMember();
   await openFromMe(page, /^Hair profile/);
-  await network.failRoute('PUT /me/profile', {
-    status: 422,
-    json: { code: 'validation-failed', message: '', fields: [], productId: null },
-  });
+  await network.failRoute('PUT /me/profile', createErrorResponse(422, 'validation-failed'));
   await getButton(page, /^Goals/).tap();
   await page.getByRole('checkbox', { name: 'Definition' }).tap();
   const stopFailing = await network.failRoute('PUT /me/profile');

@@ -1,17 +1,13 @@
-import type { Page } from '@playwright/test';
-
 import { createMember } from '../support/accounts';
 import { pickCompareProduct } from '../support/compare';
 import { openFavorites, saveSampleFavorite, selectForCompare } from '../support/favorites';
 import { expect, test } from '../support/fixtures';
 import { getButton } from '../support/locators';
+import { createErrorResponse } from '../support/network';
 import { openProduct } from '../support/products';
 import { getSampleProduct } from '../support/sampleData';
 import { saveScreenshot } from '../support/screenshots';
-
-function scrollToHeading(page: Page, name: string) {
-  return page.getByRole('heading', { name }).evaluate((heading) => heading.scrollIntoView());
-}
+import { scrollToHeading } from '../support/scrolling';
 
 test('two to four products', async ({ app, page, network }) => {
   const member = await createMember({ profile: { avoid: ['sulfates'] } });
@@ -52,10 +48,7 @@ test('a guest, one product, and a product that is gone', async ({ app, page, net
   await pickCompareProduct(page, getSampleProduct('ingredientsUnknown'));
   await saveScreenshot(page, 'compare-guest');
 
-  await network.failRoute('GET /products/*', {
-    status: 404,
-    json: { code: 'not-found', message: '', fields: [], productId: null },
-  });
+  await network.failRoute('GET /products/*', createErrorResponse(404, 'not-found'));
   await app.restart();
   await getButton(page, 'Compare 2 products').tap();
   await expect(getButton(page, 'Remove it')).toHaveCount(2);

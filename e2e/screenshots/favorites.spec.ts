@@ -8,6 +8,7 @@ import {
 } from '../support/favorites';
 import { expect, test } from '../support/fixtures';
 import { getButton, getField, getSheetButton } from '../support/locators';
+import { createErrorResponse } from '../support/network';
 import { saveScreenshot } from '../support/screenshots';
 
 async function createMemberWithFavorites() {
@@ -73,10 +74,7 @@ test('offline, pending and failed changes', async ({ app, page, network }) => {
   await saveScreenshot(page, 'favorites-offline-product');
   await getButton(page, 'Back').tap();
 
-  await network.failRoute('PUT /favorites/*', {
-    status: 404,
-    json: { code: 'not-found', message: '', fields: [], productId: null },
-  });
+  await network.failRoute('PUT /favorites/*', createErrorResponse(404, 'not-found'));
   await network.goOnline();
   await expect(page.getByText('Couldn’t sync', { exact: true })).toBeVisible();
   await saveScreenshot(page, 'favorites-failed');

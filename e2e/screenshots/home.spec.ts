@@ -1,19 +1,16 @@
-import type { Page } from '@playwright/test';
-
 import { expect, test } from '../support/fixtures';
 import { getButton } from '../support/locators';
-import { TEST_LOGINS } from '../support/sampleData';
+import { createErrorResponse } from '../support/network';
+import { getSampleProduct, TEST_LOGINS } from '../support/sampleData';
+import { enterBarcode, openScanner } from '../support/scanning';
 import { saveScreenshot } from '../support/screenshots';
-
-async function showRecommendations(page: Page) {
-  await page.getByTestId('recommendations').evaluate((section) => section.scrollIntoView());
-}
+import { scrollToHeading, scrollToTop } from '../support/scrolling';
 
 test('a member with routines and progress', async ({ app, page, network }) => {
   await app.openAs(TEST_LOGINS.member);
   await expect(getButton(page, 'See all')).toBeVisible();
   await saveScreenshot(page, 'home');
-  await showRecommendations(page);
+  await scrollToTop(page.getByTestId('recommendations'));
   await saveScreenshot(page, 'home-recommendations');
 
   await getButton(page, 'See all').tap();
@@ -38,16 +35,25 @@ test('a first day, from loading to an empty catalog', async ({ app, page, networ
   await network.failRoute('GET /recommendations', { status: 200, json });
   await app.restart();
   await expect(page.getByText('No picks yet')).toBeVisible();
-  await showRecommendations(page);
+  await scrollToTop(page.getByTestId('recommendations'));
   await saveScreenshot(page, 'home-empty-catalog');
 
-  await network.failRoute('GET /recommendations', {
-    status: 503,
-    json: { code: 'service-unavailable', message: '', fields: [], productId: null },
-  });
+  await network.failRoute('GET /recommendations', createErrorResponse(503, 'service-unavailable'));
   await app.restart();
   await expect(page.getByText('Your picks didn’t load')).toBeVisible();
   await saveScreenshot(page, 'home-error');
+});
+
+test('recent scans', async ({ app, page }) => {
+  await app.openAsMember({ profile: { avoid: ['sulfates'] } });
+  await openScanner(page);
+  for (const key of ['sulfateShampoo', 'greatMatchCream']) {
+    await enterBarcode(page, getSampleProduct(key).barcode);
+    await getButton(page, 'Back').tap();
+  }
+  await getButton(page, 'Close').tap();
+  await scrollToHeading(page, 'Recent scans');
+  await saveScreenshot(page, 'home-recent-scans');
 });
 
 test('closest matches', async ({ app, page }) => {

@@ -1,4 +1,8 @@
+import type { ErrorCode } from '@/api/schema';
+
 import { expect, test } from '../support/fixtures';
+import { getButton, getField } from '../support/locators';
+import { createErrorResponse } from '../support/network';
 import { getSampleProduct } from '../support/sampleData';
 import {
   chooseLabelPhoto,
@@ -22,7 +26,7 @@ test('label: from a photo to a score', async ({ app, page, network }) => {
   await app.openAsMember({ profile: { avoid: ['sulfates'] } });
   await openScanner(page);
   await enterBarcode(page, UNKNOWN_BARCODE);
-  await page.getByRole('button', { name: 'Score its ingredients', exact: true }).tap();
+  await getButton(page, 'Score its ingredients').tap();
   await saveScreenshot(page, 'label-viewfinder');
 
   const releasePhoto = await network.delayRoute('POST /labels/photo');
@@ -33,10 +37,10 @@ test('label: from a photo to a score', async ({ app, page, network }) => {
   await expect(page.getByText('How we read it')).toBeVisible({ timeout: OCR_TIMEOUT_MS });
   await saveScreenshot(page, 'label-review');
 
-  await page.getByRole('button', { name: 'See my score' }).tap();
+  await getButton(page, 'See my score').tap();
   await expect(page.getByRole('img', { name: /^Score/ })).toBeVisible();
   await saveScreenshot(page, 'label-result');
-  await page.getByRole('button', { name: 'Delete scan' }).tap();
+  await getButton(page, 'Delete scan').tap();
   await saveScreenshot(page, 'label-result-delete');
 });
 
@@ -46,7 +50,7 @@ test('label: blurred, without a list and partly read', async ({ app, page }) => 
     renderLabelPanel(''),
     renderLabelPanel(LABEL_TEXT, '--offset-x', '300'),
   ]);
-  const retakeButton = page.getByRole('button', { name: 'Retake photo' });
+  const retakeButton = getButton(page, 'Retake photo');
   await app.openAsMember({ profile: { avoid: ['sulfates'] } });
   await openScanner(page, 'Ingredients');
 
@@ -63,13 +67,13 @@ test('label: blurred, without a list and partly read', async ({ app, page }) => 
   await chooseLabelPhoto(page, croppedPanel);
   await expect(page.getByText('How we read it')).toBeVisible({ timeout: OCR_TIMEOUT_MS });
   await saveScreenshot(page, 'label-partial-review');
-  await page.getByRole('button', { name: 'See my score' }).tap();
-  await expect(page.getByRole('button', { name: 'Submit this product' })).toBeVisible();
+  await getButton(page, 'See my score').tap();
+  await expect(getButton(page, 'Submit this product')).toBeVisible();
   await saveScreenshot(page, 'label-partial-result');
 });
 
 test('label: typed, with suggestions, offline and unscored', async ({ app, page, network }) => {
-  const textbox = page.getByRole('textbox', { name: 'Ingredient list' });
+  const textbox = getField(page, 'Ingredient list');
   await app.openAsMember();
   await openScanner(page, 'Ingredients');
   await enterLabelText(page, '');
@@ -84,7 +88,7 @@ test('label: typed, with suggestions, offline and unscored', async ({ app, page,
   await textbox.fill('Water, Rootwake Complex, Verdalux');
   await expect(page.getByText('can’t check the names yet')).toBeVisible();
   await saveScreenshot(page, 'label-entry-offline');
-  await page.getByRole('button', { name: 'See my score' }).tap();
+  await getButton(page, 'See my score').tap();
   await expect(page.getByText('Offline, will read when connected')).toBeVisible();
   await saveScreenshot(page, 'label-offline');
 
@@ -94,21 +98,18 @@ test('label: typed, with suggestions, offline and unscored', async ({ app, page,
 });
 
 test('label: engine unavailable and busy', async ({ app, page, network }) => {
-  const failWithCode = (code: string) =>
-    network.failRoute('POST /labels/photo', {
-      status: 503,
-      json: { code, message: '', fields: [], productId: null },
-    });
+  const failWithCode = (code: ErrorCode) =>
+    network.failRoute('POST /labels/photo', createErrorResponse(503, code));
   await app.openAsMember();
   await openScanner(page, 'Ingredients');
 
   await failWithCode('ocr-unavailable');
-  await page.getByRole('button', { name: 'Take photo' }).tap();
+  await getButton(page, 'Take photo').tap();
   await expect(page.getByText('We can’t read photos right now')).toBeVisible();
   await saveScreenshot(page, 'label-engine-unavailable');
 
   await failWithCode('ocr-busy');
-  await page.getByRole('button', { name: 'Try again' }).tap();
+  await getButton(page, 'Try again').tap();
   await expect(page.getByText('We’re reading a lot of photos')).toBeVisible();
   await saveScreenshot(page, 'label-engine-busy');
 });

@@ -1,26 +1,18 @@
 import type { Page } from '@playwright/test';
 
 import { expect, test } from '../support/fixtures';
+import { getButton } from '../support/locators';
+import { createErrorResponse } from '../support/network';
 import { findProductCard, openProduct } from '../support/products';
 import { getSampleProduct } from '../support/sampleData';
 import { saveScreenshot } from '../support/screenshots';
+import { scrollToHeading } from '../support/scrolling';
 
-const ERROR_BODY = { message: 'Simulated', fields: [], productId: null };
-
-/** The default `topMargin` clears the floating header of Product detail. */
-async function scrollToHeading(page: Page, name: string, topMargin = '120px') {
-  await page.getByRole('heading', { name }).evaluate((heading: HTMLElement, margin) => {
-    heading.style.scrollMarginTop = margin;
-    heading.scrollIntoView();
-  }, topMargin);
-}
-
-async function tapButton(page: Page, name: string | RegExp) {
-  await page.getByRole('button', { name, exact: true }).tap();
-}
+/** Clears the floating header of Product detail. */
+const HEADER_MARGIN = 120;
 
 async function closeSheet(page: Page) {
-  await tapButton(page, 'Close');
+  await getButton(page, 'Close').tap();
   await expect(page.getByRole('dialog')).toBeHidden();
 }
 
@@ -31,32 +23,32 @@ test('a great match', async ({ app, page }) => {
   await openProduct(page, getSampleProduct('greatMatchCream'));
   await saveScreenshot(page, 'product-great-match');
 
-  await tapButton(page, 'See how it adds up');
+  await getButton(page, 'See how it adds up').tap();
   await saveScreenshot(page, 'product-breakdown');
   await closeSheet(page);
-  await scrollToHeading(page, 'For your goals');
+  await scrollToHeading(page, 'For your goals', HEADER_MARGIN);
   await saveScreenshot(page, 'product-claims');
-  await scrollToHeading(page, 'What’s really inside');
+  await scrollToHeading(page, 'What’s really inside', HEADER_MARGIN);
   await saveScreenshot(page, 'product-ingredients');
-  await tapButton(page, /^Butyrospermum/);
+  await getButton(page, /^Butyrospermum/).tap();
   await saveScreenshot(page, 'product-ingredient-sheet');
   await closeSheet(page);
-  await tapButton(page, /Not recognized$/);
+  await getButton(page, /Not recognized$/).tap();
   await saveScreenshot(page, 'product-ingredient-unknown');
   await closeSheet(page);
-  await scrollToHeading(page, 'What members say');
+  await scrollToHeading(page, 'What members say', HEADER_MARGIN);
   await saveScreenshot(page, 'product-reviews');
 
-  await tapButton(page, 'Back');
+  await getButton(page, 'Back').tap();
   await openProduct(page, getSampleProduct('longName'));
   await saveScreenshot(page, 'product-long-name');
-  await tapButton(page, /^Save Hibiscus, Marshmallow Root/);
-  await tapButton(page, 'Add to Compare');
-  await expect(page.getByRole('button', { name: /^Compare 1/ })).toBeVisible();
+  await getButton(page, /^Save Hibiscus, Marshmallow Root/).tap();
+  await getButton(page, 'Add to Compare').tap();
+  await expect(getButton(page, /^Compare 1/)).toBeVisible();
   await saveScreenshot(page, 'product-saved');
 
-  await tapButton(page, /^Compare 1/);
-  await page.getByRole('button', { name: 'Add a second' }).first().tap();
+  await getButton(page, /^Compare 1/).tap();
+  await getButton(page, 'Add a second').first().tap();
   await expect(page.getByRole('heading', { name: 'From the catalog' })).toBeVisible();
   await saveScreenshot(page, 'product-picker');
 });
@@ -66,25 +58,25 @@ test('an avoided product and the scoring rules', async ({ app, page }) => {
     profile: { scalp: 'dry', avoid: ['sulfates'], customAvoid: ['mineral oil'] },
   });
   await openProduct(page, getSampleProduct('sulfateShampoo'));
-  await expect(page.getByRole('button', { name: 'See 3 better matches' })).toBeVisible();
+  await expect(getButton(page, 'See 3 better matches')).toBeVisible();
   await saveScreenshot(page, 'product-avoided');
 
-  await tapButton(page, 'See 3 better matches');
+  await getButton(page, 'See 3 better matches').tap();
   await expect(page.getByRole('heading', { name: 'Better matches for you' })).toBeInViewport();
   await saveScreenshot(page, 'product-better-matches');
-  await tapButton(page, /^Sodium Laureth Sulfate/);
+  await getButton(page, /^Sodium Laureth Sulfate/).tap();
   await saveScreenshot(page, 'product-ingredient-avoided');
   await closeSheet(page);
-  await tapButton(page, 'See how it adds up');
+  await getButton(page, 'See how it adds up').tap();
   await saveScreenshot(page, 'product-breakdown-avoided');
 
-  await tapButton(page, 'How scores work');
+  await getButton(page, 'How scores work').tap();
   await saveScreenshot(page, 'how-scores-work');
-  await scrollToHeading(page, 'For other hair', '8px');
+  await scrollToHeading(page, 'For other hair');
   await saveScreenshot(page, 'how-scores-work-rules');
-  await scrollToHeading(page, 'Order matters', '8px');
+  await scrollToHeading(page, 'Order matters');
   await saveScreenshot(page, 'how-scores-work-avoid-list');
-  await scrollToHeading(page, 'Ingredient flags', '8px');
+  await scrollToHeading(page, 'Ingredient flags');
   await saveScreenshot(page, 'how-scores-work-flags');
 });
 
@@ -97,12 +89,12 @@ test('products without a score, and may-contain items', async ({ app, page }) =>
   ] as const) {
     await openProduct(page, getSampleProduct(key));
     await saveScreenshot(page, name);
-    await tapButton(page, 'Back');
+    await getButton(page, 'Back').tap();
   }
 
   await openProduct(page, getSampleProduct('mayContain'));
   await saveScreenshot(page, 'product-may-contain');
-  await scrollToHeading(page, 'May contain');
+  await scrollToHeading(page, 'May contain', HEADER_MARGIN);
   await saveScreenshot(page, 'product-may-contain-items');
 });
 
@@ -127,7 +119,7 @@ test('loading and offline', async ({ app, page, network }) => {
   await card.tap();
   await expect(page.getByRole('heading', { name: 'You’re offline' })).toBeVisible();
   await saveScreenshot(page, 'product-offline-not-cached');
-  await tapButton(page, 'Back');
+  await getButton(page, 'Back').tap();
 
   await network.goOnline();
   const releaseRequests = await network.delayRoute('GET /products/*');
@@ -144,19 +136,13 @@ test('a server error and a removed product', async ({ app, page, network }) => {
   await app.openAsMember();
   const card = await findProductCard(page, getSampleProduct('greatMatchCream'));
 
-  await network.failRoute('GET /products/*', {
-    status: 500,
-    json: { ...ERROR_BODY, code: 'internal-error' },
-  });
+  await network.failRoute('GET /products/*', createErrorResponse(500, 'internal-error'));
   await card.tap();
   await expect(page.getByRole('heading', { name: 'That didn’t load' })).toBeVisible();
   await saveScreenshot(page, 'product-error');
 
-  await network.failRoute('GET /products/*', {
-    status: 404,
-    json: { ...ERROR_BODY, code: 'not-found' },
-  });
-  await tapButton(page, 'Try again');
+  await network.failRoute('GET /products/*', createErrorResponse(404, 'not-found'));
+  await getButton(page, 'Try again').tap();
   await expect(page.getByRole('heading', { name: 'We can’t find this product' })).toBeVisible();
   await saveScreenshot(page, 'product-not-found');
 });

@@ -61,6 +61,6 @@ test('the hair profile and an offline edit', async ({ app, page, network }) => {
   await page.getByRole('radio', { name: 'Low porosity' }).tap();
   await saveScreenshot(page, 'profile-edit');
   await getButton(page, 'Save').tap();
-  await expect(getButton(page, 'Review changes')).toBeVisible();
+  await expect(page.getByText('1 change waiting to sync').last()).toBeVisible();
   await saveScreenshot(page, 'profile-overview-offline');
 });

@@ -1,4 +1,6 @@
 import { expect, test } from '../support/fixtures';
+import { getButton, getField } from '../support/locators';
+import { createErrorResponse } from '../support/network';
 import { getSampleProduct } from '../support/sampleData';
 import { enterBarcode, openScanner, UNKNOWN_BARCODE } from '../support/scanning';
 import { saveScreenshot } from '../support/screenshots';
@@ -16,42 +18,44 @@ test('scan: viewfinder, lookups and recent scans', async ({ app, page, camera, n
   releaseLookup();
   await expect(page.getByText('This one is new to us')).toBeVisible();
   await saveScreenshot(page, 'scan-not-found');
-  await page.getByRole('button', { name: 'Scan again' }).tap();
+  await getButton(page, 'Scan again').tap();
 
   for (const key of ['longName', 'ingredientsUnknown', 'sulfateShampoo', 'greatMatchCream']) {
     await camera.showBarcode(getSampleProduct(key).barcode);
-    await page.getByRole('button', { name: 'Back', exact: true }).tap();
+    await getButton(page, 'Back').tap();
   }
   await expect(page.getByText('Just scanned')).toBeVisible();
   await page.getByRole('switch', { name: 'Flashlight' }).tap();
   await saveScreenshot(page, 'scan-repeat');
   camera.hideBarcode();
 
-  await page.getByRole('button', { name: 'See all' }).tap();
+  await getButton(page, 'See all').tap();
   await saveScreenshot(page, 'scan-recent');
-  await page.getByRole('button', { name: 'Clear recent scans' }).tap();
+  await getButton(page, 'Clear recent scans').tap();
   await saveScreenshot(page, 'scan-recent-clear');
 });
 
 test('scan: offline, server failure and manual entry', async ({ app, page, network }) => {
   await app.openAsMember();
   await openScanner(page);
-  const json = { code: 'internal-error', message: '', fields: [], productId: null };
-  const stopFailing = await network.failRoute('GET /products/barcode/*', { status: 500, json });
+  const stopFailing = await network.failRoute(
+    'GET /products/barcode/*',
+    createErrorResponse(500, 'internal-error'),
+  );
   await enterBarcode(page, UNKNOWN_BARCODE);
   await expect(page.getByText('We couldn’t look that up')).toBeVisible();
   await saveScreenshot(page, 'scan-server-failure');
 
   await network.goOffline();
   stopFailing();
-  await page.getByRole('button', { name: 'Try again' }).tap();
+  await getButton(page, 'Try again').tap();
   await expect(page.getByText('Offline, will look up when connected')).toBeVisible();
   await saveScreenshot(page, 'scan-offline');
-  await page.getByRole('button', { name: 'Keep scanning' }).tap();
+  await getButton(page, 'Keep scanning').tap();
 
-  await page.getByRole('button', { name: 'Enter barcode' }).tap();
+  await getButton(page, 'Enter barcode').tap();
   await saveScreenshot(page, 'scan-manual-entry');
-  await page.getByRole('textbox', { name: 'Barcode' }).fill('2 990000 000018');
+  await getField(page, 'Barcode').fill('2 990000 000018');
   await page.keyboard.press('Enter');
   await expect(page.getByText('check digit')).toBeVisible();
   await saveScreenshot(page, 'scan-manual-entry-error');

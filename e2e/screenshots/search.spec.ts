@@ -1,11 +1,8 @@
 import { expect, test } from '../support/fixtures';
-import { searchProducts } from '../support/products';
+import { getButton } from '../support/locators';
+import { createErrorResponse } from '../support/network';
+import { getRecommendations, searchProducts } from '../support/products';
 import { saveScreenshot } from '../support/screenshots';
-
-const SERVER_ERROR = {
-  status: 500,
-  json: { code: 'internal-error', message: 'Simulated', fields: [], productId: null },
-};
 
 test('results and filters', async ({ app, page }) => {
   await app.openAsMember({ profile: { avoid: ['sulfates'] } });
@@ -24,10 +21,10 @@ test('results and filters', async ({ app, page }) => {
   await saveScreenshot(page, 'search-no-match');
 
   await searchProducts(page, 'daily moisture shampoo');
-  await page.getByRole('button', { name: 'Any score' }).tap();
+  await getButton(page, 'Any score').tap();
   await saveScreenshot(page, 'search-score-filter');
   await page.getByRole('radio', { name: 'Score 75+' }).tap();
-  await page.getByRole('button', { name: 'Category' }).tap();
+  await getButton(page, 'Category').tap();
   await saveScreenshot(page, 'search-category-filter');
   await page.getByRole('radio', { name: 'Gel' }).tap();
   await expect(page.getByText('Nothing fits those filters')).toBeVisible();
@@ -50,6 +47,7 @@ test('a member without a profile', async ({ app, page }) => {
 
 test('loading, errors and offline', async ({ app, page, network }) => {
   await app.openAsMember();
+  await expect(getRecommendations(page)).toHaveCount(3);
   const results = page.getByTestId('search-results');
   const releaseRequests = await network.delayRoute('GET /products');
   await searchProducts(page, '');
@@ -59,13 +57,16 @@ test('loading, errors and offline', async ({ app, page, network }) => {
 
   await network.goOffline();
   await saveScreenshot(page, 'search-offline-cached');
-  await searchProducts(page, 'gel');
+  await searchProducts(page, 'oil');
+  await expect(page.getByText('the matches saved on your phone')).toBeVisible();
+  await saveScreenshot(page, 'search-offline-matches');
+  await searchProducts(page, 'shampoo');
   await expect(page.getByRole('heading', { name: 'You’re offline' })).toBeVisible();
   await saveScreenshot(page, 'search-offline');
   await network.goOnline();
   await expect(results.getByRole('img').first()).toBeVisible();
 
-  await network.failRoute('GET /products', SERVER_ERROR);
+  await network.failRoute('GET /products', createErrorResponse(500, 'internal-error'));
   await results.getByRole('progressbar').scrollIntoViewIfNeeded();
   await page.getByText('More products didn’t load').waitFor();
   await results.evaluate((list) => (list.scrollTop = list.scrollHeight));

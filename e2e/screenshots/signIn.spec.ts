@@ -12,9 +12,9 @@ test('Welcome and sign-up', async ({ app, page }) => {
 
   await getButton(page, 'Create account').tap();
   await saveScreenshot(page, 'auth-sign-up');
-  await submitSignUp(page, { displayName: '', email: 'amara@example', password: 'short' });
+  await submitSignUp(page, { displayName: '', email: 'tester@example', password: 'short' });
   await saveScreenshot(page, 'auth-sign-up-invalid');
-  await submitSignUp(page, { ...member, displayName: 'Amara' });
+  await submitSignUp(page, { ...member, displayName: 'Tester' });
   await expect(page.getByText('That email already has an account')).toBeVisible();
   await saveScreenshot(page, 'auth-sign-up-email-taken');
 });

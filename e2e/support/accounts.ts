@@ -65,7 +65,7 @@ export async function signIn({ email, password }: SignInRequest): Promise<Accoun
 }
 
 export async function createMember({
-  displayName = 'Amara',
+  displayName = 'Tester',
   profile = {},
 }: MemberOptions = {}): Promise<Account> {
   const credentials = {

@@ -2,10 +2,11 @@ import type { Page } from '@playwright/test';
 
 import type { AuthResponse, SignInRequest } from '@/api/schema';
 
-import { API_BASE_URL_KEY, TOKENS_KEY } from '../../dev/preview/storageKeys';
 import { createMember, createSession, type MemberOptions } from './accounts';
+import { getButton } from './locators';
 import { getRunVariable } from './runEnvironment';
 import { TEST_LOGINS } from './sampleData';
+import { API_BASE_URL_KEY, TOKENS_KEY } from '../../dev/preview/storageKeys';
 
 const SAFE_AREA_INSETS = { top: 47, bottom: 34 };
 const LAUNCH_TIMEOUT_MS = 90_000;
@@ -46,7 +47,7 @@ export function createAppDriver(page: Page) {
     openSignedOut: () => launchApp({}),
     async openAsGuest() {
       await launchApp({});
-      await page.getByRole('button', { name: 'Continue as guest' }).tap();
+      await getButton(page, 'Continue as guest').tap();
     },
     openAs,
     /** Creates a member with a hair profile and returns the account. */

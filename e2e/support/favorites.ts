@@ -6,7 +6,7 @@ import { createApiClient, readData, type Account } from './accounts';
 import { getButton } from './locators';
 import { getSampleProduct } from './sampleData';
 
-export function fetchSampleProduct(key: string) {
+function fetchSampleProduct(key: string) {
   const params = { path: { code: getSampleProduct(key).barcode } };
   return readData(createApiClient().GET('/products/barcode/{code}', { params }));
 }

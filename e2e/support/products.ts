@@ -28,3 +28,8 @@ export async function openProduct(page: Page, product: ProductReference) {
   await card.tap();
   await page.getByRole('heading', { name: product.name }).waitFor();
 }
+
+/** The recommended products on Home. */
+export function getRecommendations(page: Page) {
+  return page.getByTestId('recommendations').getByRole('button', { name: /Score \d+/ });
+}

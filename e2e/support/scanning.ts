@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 
-import { type Page, test } from '@playwright/test';
+import { test, type Page } from '@playwright/test';
 
 import { runServerCommand } from './apiServer';
+import { getButton, getField } from './locators';
 import { choosePhotos } from './photos';
 
 /** Valid, and never in the catalog: a test that submits a product needs a barcode of its own. */
@@ -18,18 +19,18 @@ export async function openScanner(page: Page, mode?: 'Ingredients') {
 }
 
 export async function enterBarcode(page: Page, text: string) {
-  await page.getByRole('button', { name: 'Enter barcode' }).tap();
-  await page.getByRole('textbox', { name: 'Barcode' }).fill(text);
-  await page.getByRole('button', { name: 'Look it up' }).tap();
+  await getButton(page, 'Enter barcode').tap();
+  await getField(page, 'Barcode').fill(text);
+  await getButton(page, 'Look it up').tap();
 }
 
 export async function enterLabelText(page: Page, text: string) {
-  await page.getByRole('button', { name: 'Paste or type' }).tap();
-  await page.getByRole('textbox', { name: 'Ingredient list' }).fill(text);
+  await getButton(page, 'Paste or type').tap();
+  await getField(page, 'Ingredient list').fill(text);
 }
 
 export function chooseLabelPhoto(page: Page, photo: Buffer) {
-  return choosePhotos(page.getByRole('button', { name: 'Choose photo' }), [photo]);
+  return choosePhotos(getButton(page, 'Choose photo'), [photo]);
 }
 
 /** Returns a JPEG of `text` on a bottle. `styleArgs` are options of `dev.label_panel`. */

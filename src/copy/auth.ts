@@ -12,7 +12,6 @@ export const credentialsCopy = {
   displayNameRequired: 'Enter a name to go by.',
   formatPasswordHint: (minLength: number) => `At least ${minLength} characters.`,
   formatTooShort: (minLength: number) => `Use at least ${minLength} characters.`,
-  formatTooLong: (maxLength: number) => `Use ${maxLength} characters or fewer.`,
 };
 
 export const signInCopy = {

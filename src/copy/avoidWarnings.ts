@@ -12,6 +12,12 @@ export function getAvoidEntryName(criterion: AvoidCriterion): string {
   return avoidGroupLabels[criterion.group].toLowerCase();
 }
 
+/** Returns "Sulfates" or "May contain silicones". */
+export function formatViolationLabel({ criterion, isMayContain }: AvoidViolation): string {
+  const entryName = getAvoidEntryName(criterion);
+  return isMayContain ? `May contain ${entryName}` : capitalizeText(entryName);
+}
+
 /** Sulfonates violate the "sulfates" entry although they are not sulfates. */
 export function isSulfonateViolation(criterion: AvoidCriterion, items: readonly ScoringItem[]) {
   return (

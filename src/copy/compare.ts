@@ -1,11 +1,9 @@
 import type { HairProfile } from '@/api/schema';
-import { getAvoidEntryName } from '@/copy/avoidWarnings';
 import { summarizeScore } from '@/copy/score';
 import { MAX_COMPARE_COUNT, type ComparisonOutcome } from '@/domain/comparison';
-import type { AvoidViolation } from '@/domain/score/explainScore';
 import type { IngredientFlag } from '@/domain/score/flagIngredients';
 
-import { capitalizeText, formatCount, joinWords } from './format';
+import { formatCount, joinWords } from './format';
 
 const ADD_LABELS = ['Add a product', 'Add a second', 'Add a third', 'Add a fourth'];
 const PRICE_TIER_LABELS = ['Budget', 'Mid-range', 'Premium'];
@@ -60,12 +58,6 @@ export const compareCopy = {
   ingredientsTitle: 'First five ingredients',
   formatAvoidedNames: (names: string) => `You avoid: ${names}`,
 };
-
-/** Returns "Sulfates" or "May contain silicones". */
-export function formatViolationLabel({ criterion, isMayContain }: AvoidViolation): string {
-  const entryName = getAvoidEntryName(criterion);
-  return isMayContain ? `May contain ${entryName}` : capitalizeText(entryName);
-}
 
 export function describeOutcome(outcome: ComparisonOutcome, profile: HairProfile) {
   const hair = `your ${profile.curlPattern} hair`;

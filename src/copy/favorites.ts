@@ -28,8 +28,11 @@ export const favoritesCopy = {
   removeAction: 'Remove from favorites',
   removed: 'Removed from favorites',
   inRoutine: 'In routine',
-  offline: 'You’re offline. Changes sync later.',
-  keptInAccount: 'Your favorites are safe in your account.',
+  loadFailed: 'Your favorites didn’t load',
+  offline: {
+    title: 'You’re offline',
+    message: 'Your favorites are safe in your account. We’ll load them as soon as you’re back.',
+  },
   swipeHint: 'Swipe left on a product to remove it.',
   sortTitle: 'Sort by',
   describeSort: (sortLabel: string) => `Sort by: ${sortLabel}`,
@@ -72,7 +75,6 @@ export const favoriteNoteCopy = {
   describeAction: (action: string, name: string) => `${action} for ${name}`,
   save: 'Save note',
   formatNote: (note: string) => `“${note.replace(/\s+/g, ' ')}”`,
-  formatTooLong: (maxLength: number) => `Keep your note to ${formatNumber(maxLength)} characters.`,
 };
 
 export const favoriteFilterLabels: Record<FavoriteFilter, string> = {

@@ -3,7 +3,6 @@ import type { User } from '@/api/schema';
 const MAX_GREETING_NAME_LENGTH = 14;
 
 export const homeCopy = {
-  offline: 'You’re offline. Changes sync later.',
   scanCard: {
     overline: 'Takes seconds',
     title: 'Scan your first bottle',

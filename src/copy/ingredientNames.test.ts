@@ -4,7 +4,6 @@ import {
   createUnknownIngredient,
 } from '@test/factories/labels';
 
-import { formatOrdinal } from './format';
 import {
   formatFunctions,
   formatIngredientNames,
@@ -61,10 +60,3 @@ describe('formatIngredientNames', () => {
 test('formatFunctions capitalizes the first label only', () => {
   expect(formatFunctions(['oil', 'emollient', 'uv-filter'])).toBe('Oil, emollient, UV filter');
 });
-
-test.each(['1st', '2nd', '3rd', '4th', '11th', '12th', '13th', '20th', '21st', '102nd', '112th'])(
-  'formatOrdinal gives %s',
-  (expected) => {
-    expect(formatOrdinal(parseInt(expected, 10))).toBe(expected);
-  },
-);

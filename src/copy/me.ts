@@ -10,8 +10,14 @@ const unitOptions: { value: LengthUnit; label: string; 'aria-label': string }[] 
 export const meCopy = {
   overline: 'Me',
   openProfile: 'See and edit your answers',
-  favorites: { title: 'Favorites', subtitle: 'Saved products' },
-  progress: { title: 'Progress', subtitle: 'Your timeline' },
+  describeFavorites: (count: number) => ({
+    title: 'Favorites',
+    subtitle: count > 0 ? formatCount(count, 'product') : 'Saved products',
+  }),
+  describeProgress: (count: number) => ({
+    title: 'Progress',
+    subtitle: count > 0 ? formatCount(count, 'entry', 'entries') : 'Your timeline',
+  }),
   editorTitle: 'Editor tools',
   editorQueue: { title: 'Editor queue', subtitle: 'Submissions and reported reviews' },
   editorDictionary: {

@@ -1,4 +1,12 @@
-import type { AvoidGroup, Density, Goal, HairProfile, Porosity, Scalp, Thickness } from '@/api/schema';
+import type {
+  AvoidGroup,
+  Density,
+  Goal,
+  HairProfile,
+  Porosity,
+  Scalp,
+  Thickness,
+} from '@/api/schema';
 
 import { capitalizeText } from './format';
 

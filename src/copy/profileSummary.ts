@@ -1,6 +1,5 @@
 import type { Goal, HairProfile, Porosity, Scalp } from '@/api/schema';
 import {
-  avoidGroupLabels,
   densityLabels,
   goalLabels,
   porosityLabels,
@@ -11,6 +10,8 @@ import {
 import { curlPatternHints } from '@/copy/profileSetup';
 import { getCurlFamily, type CurlFamily, type ProductWeight } from '@/domain/profile/analysis';
 import type { ProfileStep } from '@/domain/profile/steps';
+
+import { listAvoidLabels } from './profile';
 
 const curlFamilyNouns: Record<CurlFamily, string> = {
   wavy: 'waves',
@@ -73,10 +74,6 @@ export const profileSummaryCopy = {
   describeStrands: ({ density, thickness }: HairProfile) =>
     `${densityLabels[density]} density, ${thicknessLabels[thickness].toLowerCase()} strands`,
   describeScalp: ({ scalp }: HairProfile) => `${scalpLabels[scalp]} scalp`,
-  listAvoidLabels: ({ avoid, customAvoid }: HairProfile) => [
-    ...avoid.map((group) => avoidGroupLabels[group]),
-    ...customAvoid,
-  ],
 };
 
 const stepLabels: Record<ProfileStep, string> = {
@@ -97,7 +94,7 @@ export const hairProfileCopy = {
     porosity: porosityLabels[profile.porosity],
     hairAndScalp: `${profileSummaryCopy.describeStrands(profile)}, ${profileSummaryCopy.describeScalp(profile).toLowerCase()}`,
     goals: profile.goals.map((goal) => goalLabels[goal]).join(', '),
-    avoid: profileSummaryCopy.listAvoidLabels(profile).join(', ') || 'Nothing',
+    avoid: listAvoidLabels(profile).join(', ') || 'Nothing',
   }),
   editLabel: 'Edit profile',
   save: 'Save',

@@ -7,7 +7,6 @@ import { joinWords } from './format';
 
 export const recommendationsCopy = {
   formatTitle: (curlPattern: CurlPattern) => `Picked for your ${curlPattern} hair`,
-  seeAll: 'See all',
   subtitle: 'Ranked by your score, without your favorites or anything you avoid.',
   allCategories: 'All',
   missingCategories: 'For your routine',

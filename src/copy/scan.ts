@@ -75,7 +75,6 @@ export const lookupCopy = {
 
 export const recentScansCopy = {
   title: 'Recent scans',
-  seeAll: 'See all',
   partlyRead: 'Partly read',
   statuses: {
     notFound: 'New to us · Score its ingredients',

@@ -8,6 +8,7 @@ export const searchCopy = {
   placeholder: 'Product or brand',
   fuzzyMatch: 'No exact match. Showing similar names.',
   offlineResults: 'You’re offline. These are your last results.',
+  deviceResults: 'You’re offline. These are the matches saved on your phone.',
   nextPageFailed: 'More products didn’t load',
   describeResultCount: (count: number, hasMore: boolean) =>
     `${hasMore ? 'More than ' : ''}${formatCount(count, 'product')}`,
@@ -27,7 +28,7 @@ export const searchCopy = {
   },
   offline: {
     title: 'You’re offline',
-    message: 'Search needs a connection. We’ll try again as soon as you’re back.',
+    message: 'Nothing on your phone matches. We’ll search again once you’re back.',
   },
   openFavorites: 'Browse your favorites',
 };

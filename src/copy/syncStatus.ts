@@ -12,6 +12,7 @@ export const syncStatusCopy = {
   title: 'Sync',
   subtitle: 'These changes are on this phone, and not yet in your account.',
   offline: 'You’re offline. Changes send by themselves once you’re back.',
+  offlineSummary: 'Offline. Changes sync later.',
   syncNow: 'Sync now',
   empty: {
     title: 'All synced',

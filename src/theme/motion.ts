@@ -3,7 +3,6 @@ export const motion = {
   pressSpring: { damping: 30, stiffness: 420, mass: 0.7 },
   entryOffset: 12,
   transitionDurationMs: 280,
-  staggerDelayMs: 50,
   dialDurationMs: 900,
   pulseDurationMs: 800,
 } as const;

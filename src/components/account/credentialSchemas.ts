@@ -1,7 +1,9 @@
 import { z } from 'zod';
 
 import { INPUT_LIMITS } from '@/api/limits';
+import { createTextSchema } from '@/components/forms/createTextSchema';
 import { credentialsCopy as copy } from '@/copy/auth';
+import { commonCopy } from '@/copy/common';
 
 const { password, displayName } = INPUT_LIMITS.SignUpRequest;
 
@@ -15,7 +17,9 @@ export const emailSchema = z
   .min(1, copy.emailRequired)
   .regex(EMAIL_PATTERN, copy.emailInvalid);
 
-const passwordSchema = z.string().max(password.maxLength, copy.formatTooLong(password.maxLength));
+const passwordSchema = z
+  .string()
+  .max(password.maxLength, commonCopy.describeMaxLength(password.maxLength));
 
 export const currentPasswordSchema = passwordSchema.min(1, copy.passwordRequired);
 
@@ -24,8 +28,7 @@ export const newPasswordSchema = passwordSchema.min(
   copy.formatTooShort(password.minLength),
 );
 
-export const displayNameSchema = z
-  .string()
-  .trim()
-  .min(displayName.minLength, copy.displayNameRequired)
-  .max(displayName.maxLength, copy.formatTooLong(displayName.maxLength));
+export const displayNameSchema = createTextSchema(displayName).min(
+  displayName.minLength,
+  copy.displayNameRequired,
+);

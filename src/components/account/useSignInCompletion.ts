@@ -21,16 +21,22 @@ export function useSignInCompletion(): (action: () => void) => void {
   const isMember = useAuth().status === 'member';
   const profileStatus = useProfile().status;
   const wasMemberRef = useRef(isMember);
+  const wasOnSignUpRef = useRef(false);
   const deferredActionRef = useRef<(() => void) | null>(null);
 
   const advanceSignIn = useEffectEvent(() => {
-    if (isMember && profileStatus === 'loading') return;
+    const routeName = navigation?.getCurrentRoute()?.name;
+    if (!isMember) wasOnSignUpRef.current = routeName === 'SignUp';
+    // A new account has no profile. Waiting for the fetch to confirm that would show Home first.
+    const isProfileMissing = wasOnSignUpRef.current || profileStatus === 'missing';
+    if (isMember && !isProfileMissing && profileStatus === 'loading') return;
+
     const isNewSession = isMember && !wasMemberRef.current;
     wasMemberRef.current = isMember;
 
-    if (isNewSession && profileStatus === 'missing') {
+    if (isNewSession && isProfileMissing) {
       navigation?.navigate('ProfileSetup');
-    } else if (!SIGN_IN_ROUTE_NAMES.has(navigation?.getCurrentRoute()?.name)) {
+    } else if (!SIGN_IN_ROUTE_NAMES.has(routeName)) {
       const deferredAction = deferredActionRef.current;
       deferredActionRef.current = null;
       if (isMember) deferredAction?.();

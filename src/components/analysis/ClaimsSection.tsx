@@ -1,6 +1,5 @@
 import type { LabelAnalysis } from '@/api/schema';
-import { ListCard } from '@/components/ui/ListCard';
-import { SectionHeader } from '@/components/ui/SectionHeader';
+import { ListSection } from '@/components/ui/ListSection';
 import { Text } from '@/components/ui/Text';
 import { claimsCopy as copy, describeClaimCheck } from '@/copy/claims';
 
@@ -10,19 +9,16 @@ export function ClaimsSection({ label }: { label: LabelAnalysis }) {
   if (label.claimChecks.length === 0) return null;
 
   return (
-    <>
-      <SectionHeader title={copy.title} />
-      <ListCard>
-        {label.claimChecks.map((check) => (
-          <CheckRow
-            key={check.claim}
-            title={<Text variant="quote">{copy.formatClaim(check.claim)}</Text>}
-            status={check.status}
-            statusLabel={copy.statusLabels[check.status]}
-            evidence={describeClaimCheck(check, label)}
-          />
-        ))}
-      </ListCard>
-    </>
+    <ListSection title={copy.title}>
+      {label.claimChecks.map((check) => (
+        <CheckRow
+          key={check.claim}
+          title={<Text variant="quote">{copy.formatClaim(check.claim)}</Text>}
+          status={check.status}
+          statusLabel={copy.statusLabels[check.status]}
+          evidence={describeClaimCheck(check, label)}
+        />
+      ))}
+    </ListSection>
   );
 }

@@ -1,6 +1,5 @@
 import type { ClaimStatus, Goal, LabelAnalysis } from '@/api/schema';
-import { ListCard } from '@/components/ui/ListCard';
-import { SectionHeader } from '@/components/ui/SectionHeader';
+import { ListSection } from '@/components/ui/ListSection';
 import { Text } from '@/components/ui/Text';
 import { describeClaimCheck, goalNotesCopy as copy } from '@/copy/claims';
 import { goalLabels } from '@/copy/profile';
@@ -19,20 +18,17 @@ export function GoalNotesSection({ label, goals }: { label: LabelAnalysis; goals
   if (notes.length === 0) return null;
 
   return (
-    <>
-      <SectionHeader title={copy.title} detail={copy.detail} />
-      <ListCard>
-        {notes.map(({ goal, status, evidence }) => (
-          <CheckRow
-            key={goal}
-            title={<Text variant="heading">{goalLabels[goal]}</Text>}
-            status={status}
-            statusLabel={copy.statusLabels[status]}
-            evidence={evidence}
-          />
-        ))}
-      </ListCard>
-    </>
+    <ListSection title={copy.title} detail={copy.detail}>
+      {notes.map(({ goal, status, evidence }) => (
+        <CheckRow
+          key={goal}
+          title={<Text variant="heading">{goalLabels[goal]}</Text>}
+          status={status}
+          statusLabel={copy.statusLabels[status]}
+          evidence={evidence}
+        />
+      ))}
+    </ListSection>
   );
 }
 

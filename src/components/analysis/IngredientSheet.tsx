@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import type { LabelItem } from '@/api/schema';
 import { FlagIcon } from '@/components/product/FlagIcon';
 import { Badge } from '@/components/ui/Badge';
-import { ChipRow } from '@/components/ui/ChipRow';
+import { BadgeRow } from '@/components/ui/BadgeRow';
 import { DividedList } from '@/components/ui/Divider';
 import { ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
@@ -55,11 +55,11 @@ export function IngredientSheet({
         <View style={styles.section}>
           <SectionHeader variant="overline" title={copy.whatItDoes} />
           {item.explanation !== null && <Text>{item.explanation}</Text>}
-          <ChipRow wrap>
+          <BadgeRow>
             {item.functions.map((name) => (
               <Badge key={name} label={functionLabels[name]} />
             ))}
-          </ChipRow>
+          </BadgeRow>
         </View>
       )}
       <View style={styles.section}>

@@ -11,10 +11,11 @@ import { radii, shadows, spacing } from '@/theme/layout';
 interface EmptyStateArtProps {
   icon?: IconComponent;
   tone?: Tone;
+  size: number;
 }
 
 /** A wave, a coil and a zigzag on a tinted disc, with an optional icon that names the subject. */
-export function EmptyStateArt({ icon: Icon, tone = 'accent' }: EmptyStateArtProps) {
+export function EmptyStateArt({ icon: Icon, tone = 'accent', size }: EmptyStateArtProps) {
   const { tint, graphic } = tones[tone];
   const sideStrandProps = {
     y: 42,
@@ -25,7 +26,7 @@ export function EmptyStateArt({ icon: Icon, tone = 'accent' }: EmptyStateArtProp
   };
   return (
     <View aria-hidden>
-      <Svg width={148} height={148}>
+      <Svg width={size} height={size} viewBox="0 0 148 148">
         <Circle cx={74} cy={74} r={74} fill={tint} opacity={0.55} />
         <Circle cx={74} cy={74} r={62} fill={tint} stroke={graphic} strokeOpacity={0.14} />
         <Strand {...sideStrandProps} shape={STRAND_SHAPES['2B']} x={28} />
@@ -41,8 +42,8 @@ export function EmptyStateArt({ icon: Icon, tone = 'accent' }: EmptyStateArtProp
         <Strand {...sideStrandProps} shape={STRAND_SHAPES['4B']} x={92} />
       </Svg>
       {Icon && (
-        <View style={styles.iconBadge}>
-          <Icon size={22} color={graphic} weight="duotone" />
+        <View style={[styles.iconBadge, { padding: size / 12 }]}>
+          <Icon size={20} color={graphic} weight="duotone" />
         </View>
       )}
     </View>
@@ -54,7 +55,6 @@ const styles = StyleSheet.create({
     position: 'absolute',
     right: -spacing.xs,
     bottom: -spacing.xs,
-    padding: spacing.md,
     borderRadius: radii.capsule,
     backgroundColor: colors.card,
     boxShadow: shadows.floating,

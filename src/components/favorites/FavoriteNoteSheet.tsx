@@ -6,6 +6,7 @@ import { z } from 'zod';
 import { INPUT_LIMITS } from '@/api/limits';
 import type { Favorite } from '@/api/schema';
 import { useStores } from '@/AppProvider';
+import { createTextSchema } from '@/components/forms/createTextSchema';
 import { Button } from '@/components/ui/Button';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { Sheet } from '@/components/ui/Sheet';
@@ -13,10 +14,8 @@ import { UnsavedChangesSheet } from '@/components/ui/UnsavedChangesSheet';
 import { getErrorMessage } from '@/copy/errors';
 import { favoriteNoteCopy as copy } from '@/copy/favorites';
 
-const { maxLength } = INPUT_LIMITS.FavoriteInput.note;
-const noteSchema = z.object({
-  note: z.string().trim().max(maxLength, copy.formatTooLong(maxLength)),
-});
+const NOTE_LIMITS = INPUT_LIMITS.FavoriteInput.note;
+const noteSchema = z.object({ note: createTextSchema(NOTE_LIMITS) });
 
 interface FavoriteNoteSheetProps {
   favorite: Favorite;
@@ -55,7 +54,7 @@ export function FavoriteNoteSheet({ favorite, onClose }: FavoriteNoteSheetProps)
           label={copy.title}
           placeholder={copy.placeholder}
           hint={copy.hint}
-          characterLimit={maxLength}
+          characterLimit={NOTE_LIMITS.maxLength}
           multiline
         />
         <Button label={copy.save} loading={formState.isSubmitting} onPress={saveNote} />

@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { LabelItem, LabelPreview } from '@/api/schema';
 import { Badge, type BadgeProps } from '@/components/ui/Badge';
+import { BadgeRow } from '@/components/ui/BadgeRow';
 import { Card } from '@/components/ui/Card';
 import { joinLabels } from '@/components/ui/joinLabels';
 import { SectionHeader } from '@/components/ui/SectionHeader';
@@ -21,7 +22,7 @@ export const LabelPreviewCard = memo(function LabelPreviewCard(props: { preview:
   const hasUnknownName = [...ingredients, ...mayContain].some(isUnknown);
 
   const renderNames = (items: LabelItem[]) => (
-    <View style={styles.names}>
+    <BadgeRow>
       {items.map((item, index) => (
         <Badge
           key={index}
@@ -30,7 +31,7 @@ export const LabelPreviewCard = memo(function LabelPreviewCard(props: { preview:
           {...(doubtfulNameSet.has(item.name) && getMarkerProps(item))}
         />
       ))}
-    </View>
+    </BadgeRow>
   );
 
   return (
@@ -76,6 +77,5 @@ function getMarkerProps(item: LabelItem): Partial<BadgeProps> {
 }
 
 const styles = StyleSheet.create({
-  names: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
   confirmation: { flexDirection: 'row', alignItems: 'center', gap: 6 },
 });

@@ -41,7 +41,7 @@ interface LabelScanFormProps {
 export function LabelScanForm({ target, retakeAction, onSaved }: LabelScanFormProps) {
   const { goBack } = useNavigation();
   const { labelScans } = useStores();
-  const showErrorToast = useErrorToast();
+  const showError = useErrorToast();
   const scan = useLabelScan(target.scanId);
   const draft = scan && 'text' in scan ? scan : undefined;
   const photoId = scan?.status === 'unreadable' ? undefined : scan?.photoId;
@@ -65,7 +65,7 @@ export function LabelScanForm({ target, retakeAction, onSaved }: LabelScanFormPr
       allowLeaving();
       onSaved?.(scanId);
     } catch (error) {
-      showErrorToast(error);
+      showError(error);
     }
   }
 

@@ -7,6 +7,7 @@ import { ProductImage } from '@/components/product/ProductImage';
 import { RatingLabel } from '@/components/product/RatingLabel';
 import { ScoreBadge } from '@/components/product/ScoreBadge';
 import { Badge, type BadgeProps } from '@/components/ui/Badge';
+import { BadgeRow } from '@/components/ui/BadgeRow';
 import { Card, PressableCard } from '@/components/ui/Card';
 import { joinLabels } from '@/components/ui/joinLabels';
 import type { PressableProps } from '@/components/ui/Pressable';
@@ -18,11 +19,14 @@ import { spacing } from '@/theme/layout';
 
 const IMAGE_WIDTH = '27%';
 const IMAGE_MIN_HEIGHT = 90;
+const IMAGE_MAX_HEIGHT = 128;
 
 interface ProductCardProps extends Omit<PressableProps, 'aria-label' | 'children' | 'style'> {
   product: ProductSummary;
   score?: ProductScore;
   badges?: readonly BadgeProps[];
+  /** A red line under the badges. */
+  warning?: string;
   /** A line under the badges, such as a private note or the reason for a recommendation. */
   caption?: string;
   /** A 44-point control at the top right. It is the card's sibling, so that buttons do not nest. */
@@ -35,6 +39,7 @@ export function ProductCard({
   product,
   score,
   badges = [],
+  warning,
   caption,
   trailingAction,
   secondaryAction,
@@ -47,7 +52,7 @@ export function ProductCard({
     <View>
       <PressableCard
         {...props}
-        aria-label={joinLabels(describeProduct(product, score), ...badgeLabels, caption)}
+        aria-label={joinLabels(describeProduct(product, score), warning, ...badgeLabels, caption)}
         style={styles.card}
       >
         <ProductImage product={product} style={styles.image} />
@@ -60,7 +65,7 @@ export function ProductCard({
               {product.name}
             </Text>
           </View>
-          <View style={[styles.badges, footerStyle]}>
+          <BadgeRow style={footerStyle}>
             {score && <ScoreBadge score={score} />}
             {unscoredReason && <Badge tone="grey" label={unscoredReasonLabels[unscoredReason]} />}
             {!score?.matchLevel && !unscoredReason && (
@@ -72,7 +77,12 @@ export function ProductCard({
             {badges.map((badge) => (
               <Badge key={badge.label} {...badge} />
             ))}
-          </View>
+          </BadgeRow>
+          {Boolean(warning) && (
+            <Text variant="caption" color="red" numberOfLines={2} style={footerStyle}>
+              {warning}
+            </Text>
+          )}
           {Boolean(caption) && (
             <Text variant="caption" color="secondary" numberOfLines={2} style={footerStyle}>
               {caption}
@@ -105,17 +115,10 @@ export function ProductListSkeleton({ rowCount = 4 }: { rowCount?: number }) {
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', padding: 10 },
-  image: { width: IMAGE_WIDTH, minHeight: IMAGE_MIN_HEIGHT },
+  image: { width: IMAGE_WIDTH, minHeight: IMAGE_MIN_HEIGHT, maxHeight: IMAGE_MAX_HEIGHT },
   details: { flex: 1, justifyContent: 'center', gap: spacing.sm, paddingVertical: spacing.xs },
   heading: { gap: spacing.xxs },
   besideAction: { paddingRight: spacing.xxl },
-  badges: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    columnGap: spacing.sm,
-    rowGap: 6,
-  },
   trailingAction: { position: 'absolute', top: spacing.sm, right: spacing.xs },
   secondaryAction: { position: 'absolute', bottom: spacing.sm, right: spacing.xs },
 });

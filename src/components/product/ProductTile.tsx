@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { ProductSummary } from '@/api/schema';
 import { describeProduct } from '@/components/product/describeProduct';
@@ -18,27 +18,26 @@ interface ProductTileProps {
   onPress: () => void;
   score?: ProductScore;
   /** A line under the name, such as the reason for a recommendation. */
-  caption?: string;
+  caption: string;
   /** A 44-point control at the top right. It is the tile's sibling, so that buttons do not nest. */
-  trailingAction?: ReactNode;
-  /** Replaces the default, under which the tiles of a row share its width equally. */
-  style?: StyleProp<ViewStyle>;
+  trailingAction: ReactNode;
 }
 
+/** The tiles of a row share its width equally. */
 export function ProductTile({
   product,
   onPress,
   score,
   caption,
   trailingAction,
-  style = styles.tile,
 }: ProductTileProps) {
   const textProps = { numberOfLines: 3, maxFontSizeMultiplier: maxFontScales.title };
   return (
-    <View style={style}>
+    <View style={styles.tile}>
       <Pressable
         aria-label={joinLabels(describeProduct(product, score), caption)}
         onPress={onPress}
+        style={styles.content}
       >
         <ProductImage product={product} style={styles.image} />
         <View style={styles.score}>
@@ -50,11 +49,9 @@ export function ProductTile({
         <Text {...textProps} variant="captionStrong">
           {product.name}
         </Text>
-        {Boolean(caption) && (
-          <Text {...textProps} variant="caption" color="accent" style={styles.caption}>
-            {caption}
-          </Text>
-        )}
+        <Text {...textProps} variant="caption" color="secondary" style={styles.caption}>
+          {caption}
+        </Text>
       </Pressable>
       <View style={styles.trailingAction}>{trailingAction}</View>
     </View>
@@ -63,9 +60,11 @@ export function ProductTile({
 
 const styles = StyleSheet.create({
   tile: { flex: 1 },
+  content: { flexGrow: 1 },
   image: { width: '100%', aspectRatio: 0.88, marginBottom: 6, paddingTop: spacing.gutter },
   score: { position: 'absolute', top: 6, left: 6 },
   scoreBadge: { backgroundColor: colors.card },
-  caption: { marginTop: spacing.xxs },
+  // Aligns the captions of a row whose names differ in length.
+  caption: { marginTop: 'auto', paddingTop: spacing.xs },
   trailingAction: { position: 'absolute', top: -spacing.xs, right: -spacing.xs },
 });

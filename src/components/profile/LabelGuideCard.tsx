@@ -1,14 +1,14 @@
 import { MinusIcon } from 'phosphor-react-native/src/icons/Minus';
 import { PlusIcon } from 'phosphor-react-native/src/icons/Plus';
 import { ProhibitIcon } from 'phosphor-react-native/src/icons/Prohibit';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import type { HairProfile } from '@/api/schema';
-import { Badge, type BadgeProps } from '@/components/ui/Badge';
+import { BadgeGroup } from '@/components/ui/BadgeGroup';
 import { Card } from '@/components/ui/Card';
-import { SectionHeader } from '@/components/ui/SectionHeader';
 import { Text } from '@/components/ui/Text';
 import { functionLabels } from '@/copy/ingredients';
+import { listAvoidLabels } from '@/copy/profile';
 import { profileSummaryCopy as copy } from '@/copy/profileSummary';
 import { listScoredFunctions } from '@/domain/profile/analysis';
 import { useScoringModel } from '@/store/scores';
@@ -16,7 +16,7 @@ import { spacing } from '@/theme/layout';
 
 /** What raises and lowers a product's score for the member's profile. */
 export function LabelGuideCard({ profile }: { profile: HairProfile }) {
-  const avoidLabels = copy.listAvoidLabels(profile);
+  const avoidLabels = listAvoidLabels(profile);
   return (
     <Card style={styles.card}>
       <ScoredFunctions />
@@ -56,27 +56,6 @@ function ScoredFunctions() {
   );
 }
 
-interface BadgeGroupProps extends Pick<BadgeProps, 'tone' | 'icon'> {
-  title: string;
-  labels: string[];
-}
-
-function BadgeGroup({ title, labels, tone, icon }: BadgeGroupProps) {
-  if (labels.length === 0) return null;
-  return (
-    <View style={styles.group}>
-      <SectionHeader variant="overline" title={title} />
-      <View style={styles.badges}>
-        {labels.map((label) => (
-          <Badge key={label} label={label} tone={tone} icon={icon} />
-        ))}
-      </View>
-    </View>
-  );
-}
-
 const styles = StyleSheet.create({
   card: { gap: spacing.lg },
-  group: { gap: spacing.sm },
-  badges: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
 });

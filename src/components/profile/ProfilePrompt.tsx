@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMutation } from '@tanstack/react-query';
+import { CloudSlashIcon } from 'phosphor-react-native/src/icons/CloudSlash';
 
-import { useAppContext } from '@/AppProvider';
+import { useManualSync } from '@/components/sync/useManualSync';
 import { Button } from '@/components/ui/Button';
 import { PromptCard } from '@/components/ui/PromptCard';
 import { Skeleton, SkeletonGroup } from '@/components/ui/Skeleton';
@@ -56,15 +56,15 @@ function SetupCard() {
 }
 
 function RetryCard() {
-  const { mutate, isPending } = useMutation({ mutationFn: useAppContext().synchronizeData });
+  const { startSync, isSyncing } = useManualSync();
   return (
-    <PromptCard {...copy.unavailable}>
+    <PromptCard {...copy.unavailable} icon={CloudSlashIcon}>
       <Button
         compact
         variant="secondary"
         label={commonCopy.retry}
-        loading={isPending}
-        onPress={mutate}
+        loading={isSyncing}
+        onPress={startSync}
       />
     </PromptCard>
   );

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { SparkleIcon } from 'phosphor-react-native/src/icons/Sparkle';
 import type { ReactNode } from 'react';
 
 import { RetryNotice } from '@/components/loading/RetryNotice';
@@ -27,7 +28,7 @@ export function RecommendationsFallback({ result, skeleton }: RecommendationsFal
     return <RetryNotice title={copy.failed} error={result.error} onRetry={result.refetch} />;
   }
   return (
-    <PromptCard title={copy.empty.title} message={copy.empty.message}>
+    <PromptCard icon={SparkleIcon} title={copy.empty.title} message={copy.empty.message}>
       <Button
         compact
         variant="secondary"

@@ -2,22 +2,20 @@ import { useNavigation } from '@react-navigation/native';
 
 import { Notice } from '@/components/ui/Notice';
 import { syncStatusCopy } from '@/copy/syncStatus';
-import { useIsOnline } from '@/store/syncStatus';
 
+import { OfflineNotice } from './OfflineNotice';
 import { useSyncSummary } from './useSyncSummary';
 
-/** Shows failed changes, and waiting ones only while offline, so that a normal save shows nothing. */
+/** Shows failed changes, or else that the device is offline. A normal save shows nothing. */
 export function SyncNotice() {
   const { navigate } = useNavigation();
   const { status, message } = useSyncSummary();
-  const isOnline = useIsOnline();
-  if (status === 'synced' || (status === 'waiting' && isOnline)) return null;
 
-  return (
-    <Notice
-      variant={status === 'failed' ? 'error' : 'offline'}
-      message={message}
-      action={{ label: syncStatusCopy.review, onPress: () => navigate('SyncStatus') }}
-    />
-  );
+  if (status !== 'failed') {
+    return (
+      <OfflineNotice message={status === 'waiting' ? message : syncStatusCopy.offlineSummary} />
+    );
+  }
+  const action = { label: syncStatusCopy.review, onPress: () => navigate('SyncStatus') };
+  return <Notice variant="error" message={message} action={action} />;
 }

@@ -1,16 +1,16 @@
-import { useMutation } from '@tanstack/react-query';
 import { RefreshControl } from 'react-native';
 
-import { useAppContext } from '@/AppProvider';
 import { colors } from '@/theme/colors';
 
-/** Returns a `refreshControl` that sends what is queued and refreshes what is shown. */
+import { useManualSync } from './useManualSync';
+
+/** Returns the `refreshControl` of a list or a `Screen`. */
 export function useSyncRefreshControl() {
-  const { mutate, isPending } = useMutation({ mutationFn: useAppContext().synchronizeData });
+  const { startSync, isSyncing } = useManualSync();
   return (
     <RefreshControl
-      refreshing={isPending}
-      onRefresh={mutate}
+      refreshing={isSyncing}
+      onRefresh={startSync}
       tintColor={colors.accent}
       colors={[colors.accent]}
     />

@@ -11,7 +11,6 @@ interface CheckboxProps {
   checked: boolean;
   onChange: (checked: boolean) => void;
   haptic?: HapticType;
-  disabled?: boolean;
 }
 
 export function Checkbox({ checked, onChange, haptic = 'selection', ...props }: CheckboxProps) {

@@ -7,6 +7,7 @@ import { FadeIn } from '@/components/ui/FadeIn';
 import type { IconComponent } from '@/components/ui/iconComponent';
 import { Text } from '@/components/ui/Text';
 import { Title } from '@/components/ui/Title';
+import { useIsShort } from '@/components/ui/useIsShort';
 import type { Tone } from '@/theme/colors';
 import { spacing } from '@/theme/layout';
 
@@ -30,9 +31,10 @@ export function EmptyState({
   action,
   secondaryAction,
 }: EmptyStateProps) {
+  const isShort = useIsShort();
   return (
-    <FadeIn style={styles.container}>
-      <EmptyStateArt icon={icon} tone={tone} />
+    <FadeIn style={[styles.container, isShort && styles.compact]}>
+      <EmptyStateArt icon={icon} tone={tone} size={isShort ? 104 : 148} />
       <View style={styles.column}>
         <Title variant="headline" align="center" emphasis={emphasis}>
           {title}
@@ -55,6 +57,7 @@ const styles = StyleSheet.create({
     gap: spacing.gutter,
     paddingVertical: spacing.xl,
   },
+  compact: { gap: spacing.md, paddingVertical: spacing.sm },
   column: { width: '100%', maxWidth: 310, gap: spacing.sm },
   action: {
     minWidth: 220,

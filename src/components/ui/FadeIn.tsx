@@ -14,13 +14,11 @@ const TIMING_CONFIG = { duration: motion.transitionDurationMs, easing: Easing.ou
 
 interface FadeInProps {
   children: ReactNode;
-  /** The block's index among its siblings, which staggers their entry. */
-  index?: number;
   style?: StyleProp<ViewStyle>;
 }
 
 /** Fades and raises its children on mount. Reanimated skips the animation under Reduce Motion. */
-export function FadeIn({ children, index = 0, style }: FadeInProps) {
+export function FadeIn({ children, style }: FadeInProps) {
   const progress = useSharedValue(0);
   const entryStyle = useAnimatedStyle(() => ({
     opacity: progress.get(),
@@ -28,8 +26,8 @@ export function FadeIn({ children, index = 0, style }: FadeInProps) {
   }));
 
   useEffect(() => {
-    progress.set(withDelay(index * motion.staggerDelayMs, withTiming(1, TIMING_CONFIG)));
-  }, [index, progress]);
+    progress.set(withTiming(1, TIMING_CONFIG));
+  }, [progress]);
 
   return <Animated.View style={[style, entryStyle]}>{children}</Animated.View>;
 }

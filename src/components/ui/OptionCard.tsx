@@ -21,7 +21,6 @@ interface OptionCardProps {
   layout?: 'row' | 'tile';
   icon?: IconComponent;
   art?: ReactNode;
-  disabled?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 

@@ -1,11 +1,21 @@
+import type { ReactNode } from 'react';
+
 import { CheckIndicator } from '@/components/ui/Checkbox';
 import { DividedList } from '@/components/ui/Divider';
 import type { IconComponent } from '@/components/ui/iconComponent';
 import { ListRow } from '@/components/ui/ListRow';
 import { Sheet, type SheetProps } from '@/components/ui/Sheet';
 
+interface Option<Value> {
+  value: Value;
+  label: string;
+  hint?: string;
+  icon?: IconComponent;
+  leading?: ReactNode;
+}
+
 interface OptionSheetProps<Value> extends Omit<SheetProps, 'children' | 'icon' | 'iconTone'> {
-  options: readonly { value: Value; label: string; hint?: string; icon?: IconComponent }[];
+  options: readonly Option<Value>[];
   value: Value | undefined;
   onChange: (value: Value) => void;
 }
@@ -33,6 +43,7 @@ export function OptionSheet<Value>({
             title={option.label}
             subtitle={option.hint}
             icon={option.icon}
+            leading={option.leading}
             trailing={<CheckIndicator checked={option.value === value} />}
             haptic="selection"
             onPress={() => selectValue(option.value)}

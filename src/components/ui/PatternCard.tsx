@@ -3,15 +3,15 @@ import { StyleSheet, View } from 'react-native';
 import Svg from 'react-native-svg';
 
 import type { CurlPattern } from '@/api/schema';
-import { DarkBackground } from '@/components/art/DarkBackground';
 import { Strand } from '@/components/art/Strand';
 import { STRAND_SHAPES } from '@/components/art/strandGeometry';
+import { DarkCard } from '@/components/ui/DarkCard';
 import { Text } from '@/components/ui/Text';
 import { Title } from '@/components/ui/Title';
 import { useIsNarrow } from '@/components/ui/useIsNarrow';
 import { artColors } from '@/theme/artColors';
 import { colors } from '@/theme/colors';
-import { radii, spacing } from '@/theme/layout';
+import { spacing } from '@/theme/layout';
 
 const STRAND_WIDTH = 28;
 const ART_HEIGHT = 120;
@@ -42,8 +42,7 @@ export function PatternCard({
   const isNarrow = useIsNarrow();
   const strands = isNarrow ? STRANDS.slice(0, -1) : STRANDS;
   return (
-    <View style={styles.card}>
-      <DarkBackground />
+    <DarkCard style={styles.card}>
       <View style={styles.header}>
         <View style={styles.text}>
           {overline !== undefined && (
@@ -78,18 +77,12 @@ export function PatternCard({
         </Svg>
       </View>
       {children}
-    </View>
+    </DarkCard>
   );
 }
 
 const styles = StyleSheet.create({
-  card: {
-    gap: spacing.lg,
-    padding: spacing.gutter,
-    borderRadius: radii.card,
-    backgroundColor: colors.dark,
-    overflow: 'hidden',
-  },
+  card: { gap: spacing.lg },
   header: { flexDirection: 'row', gap: spacing.sm },
   text: { flex: 1, justifyContent: 'center', gap: spacing.xs },
   art: { marginTop: -spacing.gutter, marginRight: -spacing.sm },

@@ -64,6 +64,7 @@ export function Screen({
       {hasHeader && (
         <ScreenHeader headerTitle={isTitleCollapsed ? title : undefined} {...headerProps} />
       )}
+      <View style={[styles.divider, isTitleCollapsed && styles.visibleDivider]} />
       {body === 'list' ? (
         <View style={styles.listBody}>
           {largeTitle && <View style={styles.fixedTitle}>{largeTitle}</View>}
@@ -93,6 +94,8 @@ export function Screen({
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.page },
   topFade: { position: 'absolute', top: 0, width: '100%', height: 240 },
+  divider: { height: 1, marginTop: -1 },
+  visibleDivider: { backgroundColor: colors.border },
   listBody: { flex: 1 },
   fixedTitle: {
     paddingTop: spacing.xs,

@@ -7,6 +7,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { commonCopy } from '@/copy/common';
 import { sizes, spacing } from '@/theme/layout';
+import { maxFontScales } from '@/theme/typography';
 
 export interface ScreenHeaderProps {
   onBack?: () => void;
@@ -15,6 +16,8 @@ export interface ScreenHeaderProps {
   headerLabel?: string;
   /** One line beside the back button. `headerLabel` takes precedence. */
   headerTitle?: string;
+  /** A line under `headerTitle`. */
+  headerSubtitle?: ReactNode;
   actions?: ReactNode;
 }
 
@@ -23,6 +26,7 @@ export function ScreenHeader({
   onClose,
   headerLabel,
   headerTitle,
+  headerSubtitle,
   actions,
 }: ScreenHeaderProps) {
   return (
@@ -34,9 +38,16 @@ export function ScreenHeader({
         {onClose && <IconButton icon={XIcon} aria-label={commonCopy.close} onPress={onClose} />}
       </View>
       {headerLabel === undefined ? (
-        <Text variant="heading" numberOfLines={1} style={styles.text}>
-          {headerTitle}
-        </Text>
+        <View style={styles.text}>
+          <Text
+            variant="heading"
+            numberOfLines={1}
+            maxFontSizeMultiplier={maxFontScales.fixedLayout}
+          >
+            {headerTitle}
+          </Text>
+          {headerSubtitle}
+        </View>
       ) : (
         <Text variant="overline" color="secondary" align="center" style={styles.text}>
           {headerLabel}

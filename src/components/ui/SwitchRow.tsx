@@ -16,7 +16,6 @@ interface SwitchRowProps {
   icon?: IconComponent;
   value: boolean;
   onChange: (value: boolean) => void;
-  disabled?: boolean;
 }
 
 /** The whole row is the switch, which gives it a full touch target and one screen-reader stop. */

@@ -12,7 +12,7 @@ import {
 
 export type IngredientFlag = 'green' | 'amber' | 'red' | 'grey';
 
-export type FlagReason =
+type FlagReason =
   | { kind: 'avoided'; criterion: AvoidCriterion }
   | { kind: 'losesPoints' }
   | { kind: 'caution'; ingredientFunction: IngredientFunction }

@@ -1,16 +1,15 @@
 import type { HairProfile, ProductSummary } from '@/api/schema';
 import { useCompareActions } from '@/components/compare/useCompareActions';
 import { ProfilePrompt } from '@/components/profile/ProfilePrompt';
+import { OfflineNotice } from '@/components/sync/OfflineNotice';
 import { Button } from '@/components/ui/Button';
 import { FeatureCard } from '@/components/ui/FeatureCard';
-import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import { useToast } from '@/components/ui/useToast';
 import { commonCopy } from '@/copy/common';
 import { compareCopy as copy, describeOutcome } from '@/copy/compare';
 import { compareProducts, MIN_COMPARE_COUNT, type ComparisonOutcome } from '@/domain/comparison';
 import { useScoringModel } from '@/store/scores';
-import { useIsOnline } from '@/store/syncStatus';
 
 import { ComparisonTable, ComparisonTableSkeleton } from './ComparisonTable';
 import { LeadingIngredientsSection } from './LeadingIngredientsSection';
@@ -30,7 +29,6 @@ export function Comparison({ productIds, pickedProducts, onAdd }: ComparisonProp
   );
   const { addProducts, removeProducts } = useCompareActions();
   const model = useScoringModel();
-  const isOnline = useIsOnline();
   const showToast = useToast();
   if (isLoading) return <ComparisonTableSkeleton columnCount={productIds.length} />;
 
@@ -48,7 +46,7 @@ export function Comparison({ productIds, pickedProducts, onAdd }: ComparisonProp
 
   return (
     <>
-      {!isOnline && products.length > 0 && <Notice variant="offline" message={copy.offline} />}
+      {products.length > 0 && <OfflineNotice message={copy.offline} />}
       {unavailableProducts.map((product) => (
         <UnavailableProductNotice
           key={product.productId}

@@ -4,6 +4,7 @@ import type { ProductSummary } from '@/api/schema';
 import { FavoriteButton } from '@/components/favorites/FavoriteButton';
 import { FlagIcon } from '@/components/product/FlagIcon';
 import { ProductImage } from '@/components/product/ProductImage';
+import { BadgeRow } from '@/components/ui/BadgeRow';
 import { joinLabels } from '@/components/ui/joinLabels';
 import { ListRow } from '@/components/ui/ListRow';
 import { ListSection } from '@/components/ui/ListSection';
@@ -46,15 +47,16 @@ function ProductIngredients({ product, model }: { product: ProductSummary; model
     <View style={styles.product}>
       <ListRow
         title={product.name}
+        maxTitleLineCount={2}
         subtitle={product.brand}
         leading={<ProductImage product={product} size={44} />}
         trailing={<FavoriteButton product={product} />}
       />
-      <View style={styles.ingredients}>
+      <BadgeRow>
         {leadingItems.map((flaggedItem) => (
           <IngredientTag key={flaggedItem.position} flaggedItem={flaggedItem} />
         ))}
-      </View>
+      </BadgeRow>
       {leadingItems.length === 0 && (
         <Text variant="caption" color="secondary">
           {unscoredReasonLabels['ingredients-unknown']}
@@ -88,7 +90,6 @@ function IngredientTag({ flaggedItem: { item, flag } }: { flaggedItem: FlaggedIt
 
 const styles = StyleSheet.create({
   product: { paddingBottom: spacing.lg },
-  ingredients: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
   tag: {
     maxWidth: '100%',
     flexDirection: 'row',

@@ -6,13 +6,10 @@ import type { Favorite } from '@/api/schema';
 import { useStores } from '@/AppProvider';
 import { ScoredProductCard } from '@/components/catalog/ScoredProductCard';
 import { useRemoveFavorite } from '@/components/favorites/useRemoveFavorite';
-import { listSyncBadges } from '@/components/progress/listSyncBadges';
+import { listSyncBadges } from '@/components/sync/syncBadges';
 import type { BadgeProps } from '@/components/ui/Badge';
 import { IconButton } from '@/components/ui/IconButton';
-import { formatViolationLabel } from '@/copy/compare';
 import { favoriteNoteCopy as noteCopy, favoritesCopy as copy } from '@/copy/favorites';
-import { explainScore } from '@/domain/score/explainScore';
-import { useScoringModel } from '@/store/scores';
 import { useIsOnline } from '@/store/syncStatus';
 import { colors } from '@/theme/colors';
 
@@ -29,7 +26,6 @@ interface FavoriteRowProps {
 export function FavoriteRow({ favorite, isInRoutine, onEditNote }: FavoriteRowProps) {
   const { product, note } = favorite;
   const removeFavorite = useRemoveFavorite();
-  const violationBadges = useViolationBadges(favorite);
   const syncBadges = useSyncBadges(favorite);
   const noteLabel = note ? noteCopy.edit : noteCopy.add;
 
@@ -42,7 +38,7 @@ export function FavoriteRow({ favorite, isInRoutine, onEditNote }: FavoriteRowPr
     <SwipeToRemove onRemove={() => removeFavorite(product.id)}>
       <ScoredProductCard
         product={product}
-        badges={[...violationBadges, ...(isInRoutine ? [ROUTINE_BADGE] : []), ...syncBadges]}
+        badges={[...(isInRoutine ? [ROUTINE_BADGE] : []), ...syncBadges]}
         caption={note && noteCopy.formatNote(note)}
         accessibilityActions={[
           { name: 'editNote', label: noteLabel },
@@ -61,12 +57,6 @@ export function FavoriteRow({ favorite, isInRoutine, onEditNote }: FavoriteRowPr
       />
     </SwipeToRemove>
   );
-}
-
-function useViolationBadges({ product }: Favorite): BadgeProps[] {
-  const model = useScoringModel();
-  const violations = model ? explainScore(product.label, model).violations : [];
-  return violations.map((violation) => ({ label: formatViolationLabel(violation), tone: 'red' }));
 }
 
 /** A waiting change is marked only while offline, so that a normal save does not flicker. */

@@ -28,7 +28,7 @@ export function FavoritesOverview() {
   const [isScrolledPastTitle, setIsScrolledPastTitle] = useState(false);
   const stopSelecting = useCallback(() => setIsSelecting(false), []);
 
-  // A covered screen stays mounted, and its selection would intercept Android's back button.
+  // A covered screen stays mounted, and would still be selecting on return.
   useEffect(() => navigation.addListener('blur', stopSelecting), [navigation, stopSelecting]);
 
   const searchButton = searchText === null && (

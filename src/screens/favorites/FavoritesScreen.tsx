@@ -2,14 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import { HeartIcon } from 'phosphor-react-native/src/icons/Heart';
 import { useStore } from 'zustand';
 
-import { NetworkError } from '@/api/errors';
 import { useStores } from '@/AppProvider';
 import { GuestState } from '@/components/account/GuestState';
+import { LoadingState } from '@/components/loading/LoadingState';
 import { ProductListSkeleton } from '@/components/product/ProductCard';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { ErrorState } from '@/components/ui/ErrorState';
 import { Screen } from '@/components/ui/Screen';
-import { getErrorMessage } from '@/copy/errors';
 import { favoritesCopy as copy } from '@/copy/favorites';
 import type { TabStackScreenProps } from '@/navigation/routes';
 import { useAuth } from '@/store/auth';
@@ -39,11 +37,12 @@ function FavoritesFallback() {
     const openSearch = () => navigate('Tabs', { screen: 'SearchTab' });
     return <EmptyState {...emptyCopy} icon={HeartIcon} action={{ label, onPress: openSearch }} />;
   }
-  if (!fetchError) return <ProductListSkeleton />;
   return (
-    <ErrorState
-      offline={fetchError instanceof NetworkError}
-      message={`${getErrorMessage(fetchError)} ${copy.keptInAccount}`}
+    <LoadingState
+      error={fetchError}
+      errorTitle={copy.loadFailed}
+      offlineCopy={copy.offline}
+      skeleton={<ProductListSkeleton />}
       onRetry={refreshFavorites}
     />
   );

@@ -5,11 +5,9 @@ import { ProfilePrompt } from '@/components/profile/ProfilePrompt';
 import { SyncNotice } from '@/components/sync/SyncNotice';
 import { Chip } from '@/components/ui/Chip';
 import { ChipRow } from '@/components/ui/ChipRow';
-import { Notice } from '@/components/ui/Notice';
 import { ScreenTitle } from '@/components/ui/ScreenTitle';
 import { favoriteFilterLabels, favoritesCopy as copy } from '@/copy/favorites';
 import { formatNumber } from '@/copy/format';
-import { useIsOnline } from '@/store/syncStatus';
 import { spacing } from '@/theme/layout';
 
 import { SummaryCard } from './SummaryCard';
@@ -23,7 +21,6 @@ interface ListHeaderProps {
 
 export function ListHeader({ view, isCompact }: ListHeaderProps) {
   const { allFavorites, groups, setFilter } = view;
-  const isOnline = useIsOnline();
   const hasScores = allFavorites.some(({ productScore }) => productScore !== null);
   // The summary card selects the avoided group, so its chip shows only while it is selected.
   const chipGroups = groups.filter(({ filter }) => filter !== 'avoided' || filter === view.filter);
@@ -33,7 +30,7 @@ export function ListHeader({ view, isCompact }: ListHeaderProps) {
       {!isCompact && (
         <>
           <ScreenTitle title={copy.title} />
-          {isOnline ? <SyncNotice /> : <Notice variant="offline" message={copy.offline} />}
+          <SyncNotice />
           <ProfilePrompt />
           {hasScores && (
             <SummaryCard favorites={allFavorites} onShowAvoided={() => setFilter('avoided')} />

@@ -3,11 +3,10 @@ import { useNavigation } from '@react-navigation/native';
 import { RetryNotice } from '@/components/loading/RetryNotice';
 import { Notice } from '@/components/ui/Notice';
 import { SectionHeader } from '@/components/ui/SectionHeader';
-import { categoryLabels } from '@/copy/catalog';
 import { homeCopy } from '@/copy/home';
 import { useProductSearch } from '@/store/productSearch';
 
-import { ProductTileRow, ProductTileRowSkeleton, TILE_COUNT } from './ProductTileRow';
+import { FeaturedProducts, FeaturedProductsSkeleton, TILE_COUNT } from './FeaturedProducts';
 
 const copy = homeCopy.catalog;
 
@@ -18,22 +17,20 @@ export function CatalogSection() {
   return (
     <>
       <SectionHeader title={copy.title} action={{ label: copy.browse, onPress: openSearch }} />
-      <CatalogTiles />
+      <CatalogProducts />
     </>
   );
 }
 
-function CatalogTiles() {
+function CatalogProducts() {
   const { data, error, isPending, refetch } = useProductSearch('');
 
-  if (isPending) return <ProductTileRowSkeleton />;
+  if (isPending) return <FeaturedProductsSkeleton />;
   if (!data) {
     return <RetryNotice title={copy.failed} error={error} onRetry={refetch} />;
   }
   if (data.products.length === 0) return <Notice message={copy.empty} />;
 
-  const tiles = data.products
-    .slice(0, TILE_COUNT)
-    .map((product) => ({ product, caption: categoryLabels[product.category] }));
-  return <ProductTileRow tiles={tiles} />;
+  const items = data.products.slice(0, TILE_COUNT).map((product) => ({ product }));
+  return <FeaturedProducts items={items} />;
 }

@@ -42,9 +42,9 @@ async function renderHome({ recommended = [], closestMatches = [], ...options }:
 }
 
 test('greets a member by first name', async () => {
-  await renderHome({ user: createUser({ displayName: 'Amara Osei' }) });
+  await renderHome({ user: createUser({ displayName: 'Tester Two' }) });
 
-  expect(screen.getByRole('heading', { name: 'Hello, Amara' })).toBeOnTheScreen();
+  expect(screen.getByRole('heading', { name: 'Hello, Tester' })).toBeOnTheScreen();
 });
 
 test('announces a wash day', async () => {

@@ -7,21 +7,20 @@ import { TodayCard } from '@/components/routine/TodayCard';
 import { SyncNotice } from '@/components/sync/SyncNotice';
 import { useSyncRefreshControl } from '@/components/sync/useSyncRefreshControl';
 import { IconButton } from '@/components/ui/IconButton';
-import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { formatDate } from '@/copy/dates';
 import { favoritesCopy } from '@/copy/favorites';
-import { getHomeTitle, homeCopy } from '@/copy/home';
+import { getHomeTitle } from '@/copy/home';
 import type { TabStackScreenProps } from '@/navigation/routes';
 import { useAuth } from '@/store/auth';
 import { useProfile } from '@/store/profile';
 import { useIsWashDay } from '@/store/routines';
-import { useIsOnline } from '@/store/syncStatus';
 import { useToday } from '@/store/today';
 
 import { CatalogSection } from './CatalogSection';
 import { FirstScanCard } from './FirstScanCard';
 import { HowItWorksSection } from './HowItWorksSection';
+import { RecentScansSection } from './RecentScansSection';
 import { RecommendationsSection } from './RecommendationsSection';
 
 export function HomeScreen({ navigation }: TabStackScreenProps<'Home'>) {
@@ -57,15 +56,16 @@ export function HomeScreen({ navigation }: TabStackScreenProps<'Home'>) {
 
 function MemberSections({ onOpenProgress }: { onOpenProgress: () => void }) {
   const isProfileMissing = useProfile().status === 'missing';
-  const isOnline = useIsOnline();
+
   return (
     <>
-      {isOnline ? <SyncNotice /> : <Notice variant="offline" message={homeCopy.offline} />}
+      <SyncNotice />
       <ProfilePrompt />
       {isProfileMissing && <CatalogSection />}
       <TodayCard />
       <RecommendationsSection />
       <FirstScanCard />
+      <RecentScansSection />
       <LatestProgressSection onOpenTimeline={onOpenProgress} />
     </>
   );

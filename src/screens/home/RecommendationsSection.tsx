@@ -2,17 +2,17 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
 import { ClosestMatchesHeader } from '@/components/recommendations/ClosestMatchesHeader';
-import { RecommendationCard } from '@/components/recommendations/RecommendationCard';
 import { RecommendationsFallback } from '@/components/recommendations/RecommendationsFallback';
 import { useRecommendations } from '@/components/recommendations/useRecommendations';
 import { SectionHeader } from '@/components/ui/SectionHeader';
+import { commonCopy } from '@/copy/common';
 import { getRecommendationReason, recommendationsCopy as copy } from '@/copy/recommendations';
 import { partitionRecommendations, type Recommendation } from '@/domain/recommendations';
 import { useMissingCategories } from '@/store/routines';
 import { useScoringModel } from '@/store/scores';
 import { spacing } from '@/theme/layout';
 
-import { ProductTileRow, ProductTileRowSkeleton, TILE_COUNT } from './ProductTileRow';
+import { FeaturedProducts, FeaturedProductsSkeleton, TILE_COUNT } from './FeaturedProducts';
 
 /** Three products: the great matches, and the closest ones if there are too few of those. */
 export function RecommendationsSection() {
@@ -24,14 +24,14 @@ export function RecommendationsSection() {
   const title = copy.formatTitle(profile.curlPattern);
   const recommendations = result.recommendations.slice(0, TILE_COUNT);
   const { greatMatches, closestMatches } = partitionRecommendations(recommendations);
-  const seeAllAction = { label: copy.seeAll, onPress: () => navigate('Recommendations') };
+  const seeAllAction = { label: commonCopy.seeAll, onPress: () => navigate('Recommendations') };
 
   return (
     <View testID="recommendations" style={styles.section}>
       {recommendations.length === 0 && (
         <>
           <SectionHeader title={title} />
-          <RecommendationsFallback result={result} skeleton={<ProductTileRowSkeleton />} />
+          <RecommendationsFallback result={result} skeleton={<FeaturedProductsSkeleton />} />
         </>
       )}
       {greatMatches.length > 0 && (
@@ -50,20 +50,12 @@ export function RecommendationsSection() {
   );
 }
 
-/** Tiles if they fill their row, and otherwise full-width cards. */
 function RecommendationGroup({ recommendations }: { recommendations: Recommendation[] }) {
-  if (recommendations.length < TILE_COUNT) {
-    return recommendations.map((recommendation) => (
-      <RecommendationCard key={recommendation.product.id} recommendation={recommendation} />
-    ));
-  }
-
-  const tiles = recommendations.map((recommendation) => ({
+  const items = recommendations.map((recommendation) => ({
     product: recommendation.product,
-    score: recommendation.productScore,
     caption: getRecommendationReason(recommendation),
   }));
-  return <ProductTileRow tiles={tiles} />;
+  return <FeaturedProducts items={items} />;
 }
 
 const styles = StyleSheet.create({

@@ -2,27 +2,22 @@ import { ProhibitIcon } from 'phosphor-react-native/src/icons/Prohibit';
 import { StyleSheet, View } from 'react-native';
 
 import { PointsBadge } from '@/components/analysis/PointsBadge';
-import { Badge, type BadgeProps } from '@/components/ui/Badge';
+import { BadgeGroup } from '@/components/ui/BadgeGroup';
 import { Card } from '@/components/ui/Card';
 import { Divider } from '@/components/ui/Divider';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { Text } from '@/components/ui/Text';
-import { capitalizeText } from '@/copy/format';
 import { howScoresWorkCopy } from '@/copy/howScoresWork';
-import { avoidGroupLabels } from '@/copy/profile';
+import { avoidGroupLabels, listAvoidLabels } from '@/copy/profile';
 import type { ScoringModel } from '@/domain/score/scoringModel';
 import { spacing } from '@/theme/layout';
 
 const copy = howScoresWorkCopy.avoidList;
 
 export function AvoidListSection({ model: { rules, profile } }: { model: ScoringModel }) {
-  const { avoid = [], customAvoid = [] } = profile ?? {};
-  const selectedNames = [
-    ...avoid.map((group) => avoidGroupLabels[group]),
-    ...customAvoid.map(capitalizeText),
-  ];
+  const selectedNames = profile ? listAvoidLabels(profile) : [];
   const availableNames = rules.avoidGroups
-    .filter(({ group }) => !avoid.includes(group))
+    .filter(({ group }) => !profile?.avoid.includes(group))
     .map(({ group }) => avoidGroupLabels[group]);
   const capSentences = rules.avoidGroups.flatMap(({ group, scoreCap }) =>
     scoreCap === null ? [] : copy.describeCap(avoidGroupLabels[group], scoreCap),
@@ -39,17 +34,15 @@ export function AvoidListSection({ model: { rules, profile } }: { model: Scoring
           </Text>
         </View>
         <Divider />
-        {selectedNames.length > 0 && (
-          <EntryGroup
-            title={copy.selectedEntries}
-            names={selectedNames}
-            tone="red"
-            icon={ProhibitIcon}
-          />
-        )}
-        <EntryGroup
+        <BadgeGroup
+          title={copy.selectedEntries}
+          labels={selectedNames}
+          tone="red"
+          icon={ProhibitIcon}
+        />
+        <BadgeGroup
           title={copy.availableEntries}
-          names={[...availableNames, copy.customTerm]}
+          labels={[...availableNames, copy.customTerm]}
           tone="grey"
         />
       </Card>
@@ -57,27 +50,7 @@ export function AvoidListSection({ model: { rules, profile } }: { model: Scoring
   );
 }
 
-interface EntryGroupProps extends Pick<BadgeProps, 'tone' | 'icon'> {
-  title: string;
-  names: string[];
-}
-
-function EntryGroup({ title, names, ...badgeProps }: EntryGroupProps) {
-  return (
-    <View role="group" aria-label={title} style={styles.group}>
-      <SectionHeader variant="overline" title={title} />
-      <View style={styles.badges}>
-        {names.map((name, index) => (
-          <Badge key={index} {...badgeProps} label={name} />
-        ))}
-      </View>
-    </View>
-  );
-}
-
 const styles = StyleSheet.create({
   penalty: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md },
   penaltyText: { flex: 1 },
-  group: { gap: spacing.sm },
-  badges: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
 });

@@ -4,11 +4,10 @@ import { UNSCORED_REASON_ICONS } from '@/components/analysis/UnscoredCard';
 import { FlagIcon } from '@/components/product/FlagIcon';
 import { ProfilePrompt } from '@/components/profile/ProfilePrompt';
 import { ErrorState } from '@/components/ui/ErrorState';
-import { ListCard } from '@/components/ui/ListCard';
 import { ListRow } from '@/components/ui/ListRow';
+import { ListSection } from '@/components/ui/ListSection';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
-import { SectionHeader } from '@/components/ui/SectionHeader';
 import { flagLabels, unscoredReasonLabels } from '@/copy/catalog';
 import { howScoresWorkCopy as copy } from '@/copy/howScoresWork';
 import { INGREDIENT_FLAGS } from '@/domain/score/countFlags';
@@ -52,36 +51,30 @@ export function HowScoresWorkScreen({ navigation }: RootScreenProps<'HowScoresWo
 function FlagsSection({ rules }: { rules: ScoringRules }) {
   const descriptions = copy.flags.describeFlags(rules);
   return (
-    <>
-      <SectionHeader title={copy.flags.title} />
-      <ListCard>
-        {INGREDIENT_FLAGS.map((flag) => (
-          <ListRow
-            key={flag}
-            leading={<FlagIcon flag={flag} size={26} />}
-            title={flagLabels[flag]}
-            subtitle={descriptions[flag]}
-          />
-        ))}
-      </ListCard>
-    </>
+    <ListSection title={copy.flags.title}>
+      {INGREDIENT_FLAGS.map((flag) => (
+        <ListRow
+          key={flag}
+          leading={<FlagIcon flag={flag} size={26} />}
+          title={flagLabels[flag]}
+          subtitle={descriptions[flag]}
+        />
+      ))}
+    </ListSection>
   );
 }
 
 function UnscoredReasonsSection() {
   return (
-    <>
-      <SectionHeader title={copy.unscored.title} />
-      <ListCard>
-        {unscoredReasonValues.map((reason) => (
-          <ListRow
-            key={reason}
-            icon={UNSCORED_REASON_ICONS[reason]}
-            title={unscoredReasonLabels[reason]}
-            subtitle={copy.unscored.hints[reason]}
-          />
-        ))}
-      </ListCard>
-    </>
+    <ListSection title={copy.unscored.title}>
+      {unscoredReasonValues.map((reason) => (
+        <ListRow
+          key={reason}
+          icon={UNSCORED_REASON_ICONS[reason]}
+          title={unscoredReasonLabels[reason]}
+          subtitle={copy.unscored.hints[reason]}
+        />
+      ))}
+    </ListSection>
   );
 }

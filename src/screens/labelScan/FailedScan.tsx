@@ -21,13 +21,13 @@ interface FailedScanProps {
 
 export function FailedScan({ scan, retakeAction, editAction }: FailedScanProps) {
   const { addPhoto } = useStores().labelScans;
-  const showErrorToast = useErrorToast();
+  const showError = useErrorToast();
   const message = getErrorCodeMessage(scan.errorCode);
   useAnnouncement(message);
 
   const retryAction = {
     label: commonCopy.retry,
-    onPress: () => void addPhoto(getScanTarget(scan), scan.photoId).catch(showErrorToast),
+    onPress: () => void addPhoto(getScanTarget(scan), scan.photoId).catch(showError),
   };
   // Every other failure is caused by the photo, so the same one would fail again.
   const isEngineUnavailable = scan.errorCode === 'ocr-unavailable';

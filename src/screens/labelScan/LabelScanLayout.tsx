@@ -20,14 +20,14 @@ interface LabelScanLayoutProps extends Partial<ScreenTitleProps> {
 export function LabelScanLayout({ scanId, children, ...screenProps }: LabelScanLayoutProps) {
   const { goBack } = useNavigation();
   const { removeScan } = useStores().labelScans;
-  const showErrorToast = useErrorToast();
+  const showError = useErrorToast();
   const [isConfirming, setIsConfirming] = useState(false);
   const copy = labelScanCopy.removal;
 
   function deleteScan() {
     setIsConfirming(false);
     goBack();
-    removeScan(scanId).catch(showErrorToast);
+    removeScan(scanId).catch(showError);
   }
 
   return (

@@ -47,11 +47,11 @@ export function LabelScanResult({ scan, onEdit }: { scan: AnalyzedScan; onEdit: 
 function SubmitButton({ scan }: { scan: AnalyzedScan }) {
   const { navigate } = useNavigation();
   const { copyPhoto } = useStores().labelScans;
-  const showErrorToast = useErrorToast();
+  const showError = useErrorToast();
   const { barcode, productId, productName, photoId, text: labelText } = scan;
   const photoCopy = useMutation({
     mutationFn: async () => photoId && copyPhoto(photoId),
-    onError: showErrorToast,
+    onError: showError,
   });
 
   function openForm(panelPhotoId: string | undefined) {

@@ -47,10 +47,10 @@ test('changes the display name', async () => {
   await renderMe({ user, routes: { 'PATCH /me': ({ body }) => ({ ...user, ...body }) } });
   await pressButton(/^Display name/);
 
-  await fillFields({ 'Display name': 'Nia' });
+  await fillFields({ 'Display name': 'Newcomer' });
   await pressButton('Save name');
 
-  expect(await screen.findByRole('heading', { name: 'Nia' })).toBeOnTheScreen();
+  expect(await screen.findByRole('heading', { name: 'Newcomer' })).toBeOnTheScreen();
 });
 
 test('signs out after a confirmation', async () => {

@@ -1,18 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
-import { CaretRightIcon } from 'phosphor-react-native/src/icons/CaretRight';
-import { StyleSheet, View } from 'react-native';
 
 import { ProfileCard } from '@/components/profile/ProfileCard';
 import { ProfilePrompt } from '@/components/profile/ProfilePrompt';
+import { DarkCardLink } from '@/components/ui/DarkCard';
 import { joinLabels } from '@/components/ui/joinLabels';
 import { Pressable } from '@/components/ui/Pressable';
-import { Text } from '@/components/ui/Text';
 import { meCopy } from '@/copy/me';
 import { describePorosity } from '@/copy/profile';
 import { profileSummaryCopy } from '@/copy/profileSummary';
 import { useProfile } from '@/store/profile';
-import { colors } from '@/theme/colors';
-import { spacing } from '@/theme/layout';
 
 export function ProfileLink() {
   const { navigate } = useNavigation();
@@ -31,18 +27,8 @@ export function ProfileLink() {
       onPress={() => navigate('HairProfile')}
     >
       <ProfileCard profile={profile}>
-        <View style={styles.action}>
-          <Text variant="label" color="onDarkSecondary" style={styles.actionLabel}>
-            {meCopy.openProfile}
-          </Text>
-          <CaretRightIcon size={16} color={colors.onDarkSecondary} />
-        </View>
+        <DarkCardLink label={meCopy.openProfile} />
       </ProfileCard>
     </Pressable>
   );
 }
-
-const styles = StyleSheet.create({
-  action: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  actionLabel: { flex: 1 },
-});

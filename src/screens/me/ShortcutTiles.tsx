@@ -8,6 +8,8 @@ import type { IconComponent } from '@/components/ui/iconComponent';
 import { joinLabels } from '@/components/ui/joinLabels';
 import { Text } from '@/components/ui/Text';
 import { meCopy as copy } from '@/copy/me';
+import { useFavorites } from '@/store/favorites';
+import { useProgressEntries } from '@/store/progress';
 import { spacing } from '@/theme/layout';
 
 interface ShortcutTilesProps {
@@ -16,10 +18,12 @@ interface ShortcutTilesProps {
 }
 
 export function ShortcutTiles({ onOpenFavorites, onOpenProgress }: ShortcutTilesProps) {
+  const favoritesText = copy.describeFavorites(useFavorites().length);
+  const progressText = copy.describeProgress(useProgressEntries().length);
   return (
     <View style={styles.row}>
-      <ShortcutTile {...copy.favorites} icon={HeartIcon} onPress={onOpenFavorites} />
-      <ShortcutTile {...copy.progress} icon={ChartLineUpIcon} onPress={onOpenProgress} />
+      <ShortcutTile {...favoritesText} icon={HeartIcon} onPress={onOpenFavorites} />
+      <ShortcutTile {...progressText} icon={ChartLineUpIcon} onPress={onOpenProgress} />
     </View>
   );
 }

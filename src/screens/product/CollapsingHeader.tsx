@@ -6,12 +6,15 @@ import { CompareIndicator } from '@/components/compare/CompareIndicator';
 import { FavoriteButton } from '@/components/favorites/FavoriteButton';
 import { ScoreBadge } from '@/components/product/ScoreBadge';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { useIsNarrow } from '@/components/ui/useIsNarrow';
 import { useProductScore } from '@/store/scores';
 import { colors } from '@/theme/colors';
 
 import { useHeroLayout } from './useHeroLayout';
 
 const FADE_DISTANCE = 60;
+/** The window width that fits the match level between the buttons. */
+const MIN_MATCH_LABEL_WIDTH = 320;
 
 interface CollapsingHeaderProps {
   product: ProductSummary;
@@ -29,6 +32,7 @@ export function CollapsingHeader({
   onBack,
 }: CollapsingHeaderProps) {
   const score = useProductScore(product);
+  const isNarrow = useIsNarrow(MIN_MATCH_LABEL_WIDTH);
   const { topInset, headerHeight, heroHeight } = useHeroLayout();
   const opaqueOffset = heroHeight - headerHeight;
   const backgroundStyle = useAnimatedStyle(() => ({
@@ -46,10 +50,13 @@ export function CollapsingHeader({
       <ScreenHeader
         onBack={onBack}
         headerTitle={isCollapsed ? product.name : undefined}
+        headerSubtitle={
+          isCollapsed &&
+          score && <ScoreBadge score={score} compact={isNarrow} style={styles.score} />
+        }
         actions={
           <>
-            {isCollapsed && score && <ScoreBadge compact score={score} />}
-            {!isCollapsed && <CompareIndicator />}
+            <CompareIndicator />
             <FavoriteButton product={product} variant="light" />
           </>
         }
@@ -60,6 +67,7 @@ export function CollapsingHeader({
 
 const styles = StyleSheet.create({
   header: { position: 'absolute', zIndex: 1, width: '100%' },
+  score: { paddingHorizontal: 0, paddingVertical: 0, backgroundColor: 'transparent' },
   background: {
     borderBottomWidth: 1,
     borderBottomColor: colors.divider,

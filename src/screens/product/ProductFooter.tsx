@@ -1,17 +1,14 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { ProductSummary } from '@/api/schema';
 import { CompareButton } from '@/components/compare/CompareButton';
 import { AddToRoutineButton } from '@/components/routine/AddToRoutineButton';
 import { ScreenFooter } from '@/components/ui/ScreenFooter';
+import { useIsNarrow } from '@/components/ui/useIsNarrow';
 import { spacing } from '@/theme/layout';
 
-/** The screen width that holds both labels on one line, at the default text size. */
-const MIN_LABELED_WIDTH = 360;
-
 export function ProductFooter({ product }: { product: ProductSummary }) {
-  const { width, fontScale } = useWindowDimensions();
-  const isNarrow = width < MIN_LABELED_WIDTH * fontScale;
+  const isNarrow = useIsNarrow();
   return (
     <ScreenFooter>
       <View style={styles.row}>

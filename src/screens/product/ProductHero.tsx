@@ -7,6 +7,9 @@ import { radii, spacing } from '@/theme/layout';
 
 import { useHeroLayout } from './useHeroLayout';
 
+/** Keeps a wide jar clear of the header's buttons. */
+const IMAGE_INSET = 100;
+
 interface ProductHeroProps {
   product: ProductSummary;
   scrollOffset: SharedValue<number>;
@@ -33,6 +36,7 @@ const styles = StyleSheet.create({
   container: { transformOrigin: 'bottom' },
   image: {
     paddingBottom: spacing.xs,
+    paddingHorizontal: IMAGE_INSET,
     borderRadius: 0,
     borderBottomLeftRadius: radii.sheet,
     borderBottomRightRadius: radii.sheet,

@@ -1,25 +1,24 @@
 import { useState } from 'react';
 
 import { productCategoryValues, type ProductCategory } from '@/api/schema';
+import { ScoredProductCard } from '@/components/catalog/ScoredProductCard';
 import { CompareIndicator } from '@/components/compare/CompareIndicator';
 import { ProductListSkeleton } from '@/components/product/ProductCard';
 import { ProfilePrompt } from '@/components/profile/ProfilePrompt';
 import { ClosestMatchesHeader } from '@/components/recommendations/ClosestMatchesHeader';
-import { RecommendationCard } from '@/components/recommendations/RecommendationCard';
 import { RecommendationsFallback } from '@/components/recommendations/RecommendationsFallback';
 import { useRecommendations } from '@/components/recommendations/useRecommendations';
+import { OfflineNotice } from '@/components/sync/OfflineNotice';
 import { useSyncRefreshControl } from '@/components/sync/useSyncRefreshControl';
 import { Chip } from '@/components/ui/Chip';
 import { ChipRow } from '@/components/ui/ChipRow';
-import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { categoryLabels } from '@/copy/catalog';
-import { recommendationsCopy as copy } from '@/copy/recommendations';
+import { getRecommendationReason, recommendationsCopy as copy } from '@/copy/recommendations';
 import { partitionRecommendations, type Recommendation } from '@/domain/recommendations';
 import type { RootScreenProps } from '@/navigation/routes';
 import { useMissingCategories } from '@/store/routines';
 import { useScoringModel } from '@/store/scores';
-import { useIsOnline } from '@/store/syncStatus';
 
 interface CategoryFilter {
   label: string;
@@ -77,7 +76,6 @@ export function RecommendationsScreen({ navigation }: RootScreenProps<'Recommend
 
 function RecommendationList({ categories }: Pick<CategoryFilter, 'categories'>) {
   const result = useRecommendations(categories);
-  const isOnline = useIsOnline();
   const { greatMatches, closestMatches } = partitionRecommendations(result.recommendations);
 
   if (result.recommendations.length === 0) {
@@ -85,7 +83,7 @@ function RecommendationList({ categories }: Pick<CategoryFilter, 'categories'>) 
   }
   return (
     <>
-      {!isOnline && <Notice variant="offline" message={copy.offline} />}
+      <OfflineNotice message={copy.offline} />
       {greatMatches.map(renderRecommendation)}
       {closestMatches.length > 0 && <ClosestMatchesHeader />}
       {closestMatches.map(renderRecommendation)}
@@ -94,5 +92,7 @@ function RecommendationList({ categories }: Pick<CategoryFilter, 'categories'>) 
 }
 
 function renderRecommendation(recommendation: Recommendation) {
-  return <RecommendationCard key={recommendation.product.id} recommendation={recommendation} />;
+  const { product } = recommendation;
+  const caption = getRecommendationReason(recommendation);
+  return <ScoredProductCard key={product.id} product={product} caption={caption} />;
 }

@@ -8,7 +8,7 @@ import { fillFields, pressButton } from '@test/userActions';
 
 import { ResetPasswordScreen } from './ResetPasswordScreen';
 
-const EMAIL = 'amara@example.com';
+const EMAIL = 'tester@example.com';
 
 async function requestCode() {
   const context = await createTestContext({ status: 'signedOut' });

@@ -1,22 +1,19 @@
 import { KeyboardIcon } from 'phosphor-react-native/src/icons/Keyboard';
-import { useWindowDimensions } from 'react-native';
 
+import { getScanKey, RecentScanRow, THUMBNAIL_SIZE } from '@/components/scans/RecentScanRow';
 import { Button } from '@/components/ui/Button';
 import { DividedList } from '@/components/ui/Divider';
 import { ListRow } from '@/components/ui/ListRow';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { Skeleton, SkeletonGroup } from '@/components/ui/Skeleton';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
+import { useIsShort } from '@/components/ui/useIsShort';
 import { formatBarcode } from '@/copy/barcode';
 import { commonCopy } from '@/copy/common';
 import { recentScansCopy, scanCopy as copy } from '@/copy/scan';
 import { useRecentScans, type RecentScan } from '@/store/recentScans';
 
 import { PanelHeading } from './PanelHeading';
-import { getScanKey, RecentScanRow, THUMBNAIL_SIZE } from './RecentScanRow';
-
-/** In a shorter window, relative to the text size, a second row would crowd the viewfinder. */
-const MIN_HEIGHT_FOR_TWO_ROWS = 740;
 
 interface BarcodeControlsProps {
   /** Without a camera, its explanation takes the room of the recent scans. */
@@ -37,8 +34,8 @@ export function BarcodeControls({
   onOpenScan,
 }: BarcodeControlsProps) {
   const scans = useRecentScans();
-  const { height, fontScale } = useWindowDimensions();
-  const rowCount = height / fontScale < MIN_HEIGHT_FOR_TWO_ROWS ? 1 : 2;
+  // In a short window a second row would crowd the viewfinder.
+  const rowCount = useIsShort() ? 1 : 2;
   const pendingRow = pendingBarcode !== null && (
     <PendingLookupRow barcode={pendingBarcode} onCancel={onCancelLookup} />
   );
@@ -68,7 +65,7 @@ export function BarcodeControls({
       <SectionHeader
         variant="overline"
         title={recentScansCopy.title}
-        action={{ label: recentScansCopy.seeAll, onPress: onShowAllScans }}
+        action={{ label: commonCopy.seeAll, onPress: onShowAllScans }}
       />
       <DividedList>
         {pendingRow}

@@ -2,6 +2,7 @@ import { TrashIcon } from 'phosphor-react-native/src/icons/Trash';
 import { useState } from 'react';
 
 import { useStores } from '@/AppProvider';
+import { getScanKey, RecentScanRow } from '@/components/scans/RecentScanRow';
 import { Button } from '@/components/ui/Button';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { DividedList } from '@/components/ui/Divider';
@@ -9,8 +10,6 @@ import { Sheet } from '@/components/ui/Sheet';
 import { useErrorToast } from '@/components/ui/useErrorToast';
 import { recentScansCopy as copy } from '@/copy/scan';
 import { useRecentScans, type RecentScan } from '@/store/recentScans';
-
-import { getScanKey, RecentScanRow } from './RecentScanRow';
 
 interface RecentScansSheetProps {
   visible: boolean;
@@ -21,13 +20,13 @@ interface RecentScansSheetProps {
 export function RecentScansSheet({ visible, onOpenScan, onClose }: RecentScansSheetProps) {
   const { recentScans, labelScans } = useStores();
   const scans = useRecentScans();
-  const showErrorToast = useErrorToast();
+  const showError = useErrorToast();
   const [isConfirming, setIsConfirming] = useState(false);
 
   function clearScans() {
     setIsConfirming(false);
     onClose();
-    Promise.all([recentScans.clearScans(), labelScans.clearScans()]).catch(showErrorToast);
+    Promise.all([recentScans.clearScans(), labelScans.clearScans()]).catch(showError);
   }
 
   return (

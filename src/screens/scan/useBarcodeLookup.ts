@@ -16,10 +16,10 @@ export type UnresolvedLookup = Exclude<BarcodeLookupResult, { status: 'found' }>
 export function useBarcodeLookup() {
   const { recentScans } = useStores();
   const openProduct = useOpenProduct();
-  const showErrorToast = useErrorToast();
+  const showError = useErrorToast();
   const mutation = useMutation({
     mutationFn: recentScans.lookUpBarcode,
-    onError: showErrorToast,
+    onError: showError,
   });
   const { data: result, variables: barcode, mutate, reset } = mutation;
 

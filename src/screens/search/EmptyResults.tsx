@@ -34,11 +34,14 @@ export function NoMatch({ queryText }: { queryText: string }) {
   const { overline, title, emphasis, message, scan, score, submit } = copy.noMatch;
   const parsedQuery = parseBarcode(queryText);
   const barcode = parsedQuery.isValid ? parsedQuery.barcode : undefined;
+  const name = barcode ? undefined : queryText;
   const scanBarcode = useMemberAction('scan', () => navigate('Scan'));
   const scoreIngredients = useMemberAction('scan', () =>
     navigate('Scan', { mode: 'ingredients', barcode }),
   );
-  const submitProduct = useMemberAction('submit', () => navigate('SubmitProduct', { barcode }));
+  const submitProduct = useMemberAction('submit', () =>
+    navigate('SubmitProduct', { barcode, name }),
+  );
 
   return (
     <FadeIn style={styles.noMatch}>

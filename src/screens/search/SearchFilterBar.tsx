@@ -1,9 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { SparkleIcon } from 'phosphor-react-native/src/icons/Sparkle';
+import { SquaresFourIcon } from 'phosphor-react-native/src/icons/SquaresFour';
 import { useState } from 'react';
 
 import { productCategoryValues, type ScoringRules } from '@/api/schema';
 import { useMemberAction } from '@/components/account/useMemberAction';
+import { ProductImage } from '@/components/product/ProductImage';
 import { Chip } from '@/components/ui/Chip';
 import { ChipRow } from '@/components/ui/ChipRow';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
@@ -20,8 +22,12 @@ import { useScoringModel } from '@/store/scores';
 const TOP_MIN_SCORE = 90;
 
 const CATEGORY_OPTIONS = [
-  { value: undefined, label: copy.allCategories },
-  ...productCategoryValues.map((value) => ({ value, label: categoryLabels[value] })),
+  { value: undefined, label: copy.allCategories, icon: SquaresFourIcon },
+  ...productCategoryValues.map((category) => {
+    const label = categoryLabels[category];
+    const leading = <ProductImage product={{ brand: label, category, imageUrl: null }} size={38} />;
+    return { value: category, label, leading };
+  }),
 ];
 
 interface SearchFilterBarProps {

@@ -2,11 +2,13 @@ import { useNavigation, useScrollToTop } from '@react-navigation/native';
 import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef } from 'react';
 
+import { NetworkError } from '@/api/errors';
 import type { ProductSummary } from '@/api/schema';
 import { ScoredProductCard } from '@/components/catalog/ScoredProductCard';
 import { PagedList } from '@/components/loading/PagedList';
 import { ProductListSkeleton } from '@/components/product/ProductCard';
 import { ProfilePrompt } from '@/components/profile/ProfilePrompt';
+import { OfflineNotice } from '@/components/sync/OfflineNotice';
 import { Notice } from '@/components/ui/Notice';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import { searchCopy as copy } from '@/copy/search';
@@ -15,6 +17,7 @@ import { useProductSearch, type SearchFilters } from '@/store/productSearch';
 import { useIsOnline } from '@/store/syncStatus';
 
 import { NoFilteredMatch, NoMatch } from './EmptyResults';
+import { useOfflineResults } from './useOfflineResults';
 
 interface SearchResultsProps {
   queryText: string;
@@ -24,8 +27,12 @@ interface SearchResultsProps {
 
 export function SearchResults({ queryText, filters, onResetFilters }: SearchResultsProps) {
   const search = useProductSearch(queryText, filters);
-  const { products = [], isFuzzyMatch, pageCount } = search.data ?? {};
   const isOnline = useIsOnline();
+  const hasServerResults = search.data !== undefined && !search.isPlaceholderData;
+  const isUnreachable = !hasServerResults && (!isOnline || search.error instanceof NetworkError);
+  const offlineResults = useOfflineResults(queryText, filters, isUnreachable);
+  const serverResults = isUnreachable ? undefined : search.data;
+  const { products = offlineResults, isFuzzyMatch, pageCount } = serverResults ?? {};
   const favoritesAction = useFavoritesAction();
   const listRef = useRef<FlashListRef<ProductSummary>>(null);
   const hasResults = products.length > 0;
@@ -44,7 +51,7 @@ export function SearchResults({ queryText, filters, onResetFilters }: SearchResu
       ref={listRef}
       testID="search-results"
       query={search}
-      items={search.data?.products}
+      items={products}
       renderItem={(product) => <ScoredProductCard product={product} />}
       Skeleton={ProductListSkeleton}
       nextPageErrorTitle={copy.nextPageFailed}
@@ -59,7 +66,8 @@ export function SearchResults({ queryText, filters, onResetFilters }: SearchResu
       }
       header={
         <>
-          {!isOnline && hasResults && <Notice variant="offline" message={copy.offlineResults} />}
+          {hasResults && isUnreachable && <Notice variant="offline" message={copy.deviceResults} />}
+          {hasResults && !isUnreachable && <OfflineNotice message={copy.offlineResults} />}
           {isFuzzyMatch && <Notice message={copy.fuzzyMatch} />}
           {!queryText && hasResults && <ProfilePrompt />}
         </>

@@ -1,8 +1,11 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { createTestContext, type TestContextOptions } from '@test/createTestContext';
+import { createFavorite } from '@test/factories/favorites';
+import { createIngredients, createLabel } from '@test/factories/labels';
 import { createProductPage } from '@test/factories/productPages';
 import { createBarcode, createProduct } from '@test/factories/products';
+import { createProfile } from '@test/factories/users';
 import { createErrorResponse } from '@test/fakeApi';
 import type { RouteHandler } from '@test/fakeApi/server';
 import { renderScreen } from '@test/renderWithApp';
@@ -20,6 +23,7 @@ async function renderSearch(
   const context = await createTestContext({
     ...options,
     routes: {
+      ...options.routes,
       [SEARCH_ROUTE]: handleSearch,
       'GET /products/count': () => ({ publishedCount: 1200 }),
     },
@@ -39,6 +43,16 @@ describe('results', () => {
     await renderSearch();
 
     expect(await screen.findByText('60 · OK')).toBeOnTheScreen();
+  });
+
+  test('name the avoid-list entry that a product violates', async () => {
+    const serum = createProduct({ label: createLabel(createIngredients('Water', 'Dimethicone')) });
+
+    await renderSearch(() => createProductPage([serum]), {
+      profile: createProfile({ avoid: ['silicones'] }),
+    });
+
+    expect(await screen.findByText('Silicones')).toBeOnTheScreen();
   });
 
   test('open Product detail', async () => {
@@ -178,6 +192,58 @@ describe('no match', () => {
     await pressText(label);
 
     expect(onNavigate).toHaveBeenCalledWith(routeName, params);
+  });
+
+  test('a submission starts with the searched name', async () => {
+    const { onNavigate } = await renderSearch(({ query }) =>
+      createProductPage(query.get('q') ? [] : [CREAM]),
+    );
+    await enterText('Moon Mist');
+
+    await pressText('Submit this product');
+
+    expect(onNavigate).toHaveBeenCalledWith('SubmitProduct', { name: 'Moon Mist' });
+  });
+});
+
+describe('offline', () => {
+  const GEL = createFavorite({ name: 'Flaxseed Gel', category: 'gel' });
+  const MASK = createFavorite({ name: 'Flaxseed Mask', category: 'mask' });
+
+  async function searchOffline(text: string) {
+    const { context } = await renderSearch(undefined, {
+      routes: { 'GET /favorites': () => [GEL, MASK] },
+    });
+    await screen.findByText('Twist Cream');
+    await act(() => context.setOnline(false));
+    await enterText(text);
+    await screen.findByText(/the matches saved on your phone/);
+  }
+
+  test('lists the stored products that match the text', async () => {
+    await searchOffline('flax gel');
+
+    expect(screen.getByText('Flaxseed Gel')).toBeOnTheScreen();
+    expect(screen.queryByText('Flaxseed Mask')).toBeNull();
+  });
+
+  test('applies the category filter', async () => {
+    await searchOffline('flax');
+
+    await pressText('Category');
+    await pressText('Mask');
+
+    expect(await screen.findByText('1 product')).toBeOnTheScreen();
+    expect(screen.getByText('Flaxseed Mask')).toBeOnTheScreen();
+  });
+
+  test('applies the score filter', async () => {
+    await searchOffline('flax');
+
+    await pressText('Any score');
+    await pressText('Score 75+');
+
+    expect(await screen.findByText(/Nothing on your phone matches/)).toBeOnTheScreen();
   });
 });
 

@@ -8,7 +8,7 @@ import { fillFields, pressButton } from '@test/userActions';
 
 import { SignInScreen } from './SignInScreen';
 
-const EMAIL = 'amara@example.com';
+const EMAIL = 'tester@example.com';
 
 async function renderSignIn(routes: Routes = {}) {
   const user = createUser({ email: EMAIL });
@@ -24,7 +24,7 @@ async function submitForm({ email = EMAIL, password = TEST_PASSWORD } = {}) {
 test('accepts an email with capitals and surrounding spaces', async () => {
   const { context } = await renderSignIn();
 
-  await submitForm({ email: ' Amara@Example.com ' });
+  await submitForm({ email: ' Tester@Example.com ' });
 
   await waitFor(() => expect(context.auth.state.getState().status).toBe('member'));
 });

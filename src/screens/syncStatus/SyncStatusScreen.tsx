@@ -1,18 +1,17 @@
-import { useMutation } from '@tanstack/react-query';
 import { ArrowsClockwiseIcon } from 'phosphor-react-native/src/icons/ArrowsClockwise';
 import { CloudCheckIcon } from 'phosphor-react-native/src/icons/CloudCheck';
 
-import { useAppContext } from '@/AppProvider';
+import { OfflineNotice } from '@/components/sync/OfflineNotice';
+import { useManualSync } from '@/components/sync/useManualSync';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ListRow } from '@/components/ui/ListRow';
 import { ListSection } from '@/components/ui/ListSection';
-import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { syncStatusCopy as copy } from '@/copy/syncStatus';
 import type { RootScreenProps } from '@/navigation/routes';
-import { useIsOnline, useUnsentChanges } from '@/store/syncStatus';
+import { useUnsentChanges } from '@/store/syncStatus';
 import type { UnsentChange } from '@/sync/unsentChanges';
 
 import { ChangeRow } from './ChangeRow';
@@ -22,8 +21,7 @@ const MAX_WAITING_ROW_COUNT = 30;
 
 export function SyncStatusScreen({ navigation }: RootScreenProps<'SyncStatus'>) {
   const changes = useUnsentChanges();
-  const isOnline = useIsOnline();
-  const { mutate, isPending } = useMutation({ mutationFn: useAppContext().synchronizeData });
+  const { startSync, isSyncing } = useManualSync();
   const isSynced = changes.length === 0;
 
   return (
@@ -36,12 +34,12 @@ export function SyncStatusScreen({ navigation }: RootScreenProps<'SyncStatus'>) 
           label={copy.syncNow}
           variant="secondary"
           icon={ArrowsClockwiseIcon}
-          loading={isPending}
-          onPress={mutate}
+          loading={isSyncing}
+          onPress={startSync}
         />
       }
     >
-      {!isOnline && <Notice variant="offline" message={copy.offline} />}
+      <OfflineNotice message={copy.offline} />
       {isSynced && <EmptyState {...copy.empty} icon={CloudCheckIcon} tone="green" />}
       <FailedChanges changes={changes.filter(({ error }) => error)} />
       <WaitingChanges changes={changes.filter(({ error }) => !error)} />

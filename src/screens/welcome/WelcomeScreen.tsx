@@ -1,4 +1,4 @@
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { useAppContext } from '@/AppProvider';
 import { StrandHero } from '@/components/art/StrandHero';
@@ -9,20 +9,24 @@ import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import { Title } from '@/components/ui/Title';
 import { useBottomInset } from '@/components/ui/useContentInsets';
+import { useIsShort } from '@/components/ui/useIsShort';
 import { guestCopy } from '@/copy/guest';
 import { welcomeCopy as copy } from '@/copy/welcome';
 import type { RootScreenProps } from '@/navigation/routes';
 import { useAuth } from '@/store/auth';
 import { spacing } from '@/theme/layout';
 
-/** Below this window height, smaller text leaves room for the art. */
-const REGULAR_LAYOUT_HEIGHT = 740;
-
 export function WelcomeScreen({ navigation }: RootScreenProps<'Welcome'>) {
   const { auth } = useAppContext();
   const { signOutReason } = useAuth();
   const bottomInset = useBottomInset();
-  const isCompact = useWindowDimensions().height < REGULAR_LAYOUT_HEIGHT;
+  const isShort = useIsShort();
+  const signUpAction = {
+    label: guestCopy.createAccount,
+    onPress: () => navigation.navigate('SignUp'),
+  };
+  const signInAction = { label: guestCopy.signIn, onPress: () => navigation.navigate('SignIn') };
+  const hasAccount = signOutReason === 'sessionExpired';
 
   return (
     <ScrollView
@@ -36,7 +40,7 @@ export function WelcomeScreen({ navigation }: RootScreenProps<'Welcome'>) {
           <Text variant="overline" color="secondary">
             {copy.overline}
           </Text>
-          <Title variant={isCompact ? 'title' : 'display'} emphasis={copy.emphasis}>
+          <Title variant={isShort ? 'title' : 'display'} emphasis={copy.emphasis}>
             {copy.title}
           </Title>
           {signOutReason ? (
@@ -45,18 +49,14 @@ export function WelcomeScreen({ navigation }: RootScreenProps<'Welcome'>) {
               {...copy.signOutNotices[signOutReason]}
             />
           ) : (
-            <Text variant={isCompact ? 'small' : 'body'} color="secondary">
+            <Text variant={isShort ? 'small' : 'body'} color="secondary">
               {copy.message}
             </Text>
           )}
         </View>
         <View style={styles.group}>
-          <Button label={guestCopy.createAccount} onPress={() => navigation.navigate('SignUp')} />
-          <Button
-            label={guestCopy.signIn}
-            variant="secondary"
-            onPress={() => navigation.navigate('SignIn')}
-          />
+          <Button {...(hasAccount ? signInAction : signUpAction)} />
+          <Button {...(hasAccount ? signUpAction : signInAction)} variant="secondary" />
           <Button label={copy.continueAsGuest} variant="link" onPress={auth.continueAsGuest} />
         </View>
       </FadeIn>

@@ -32,7 +32,7 @@ const STATUS_ICONS = {
   analyzed: { icon: ListBulletsIcon, tone: 'accent' },
 } as const;
 
-export function RecentScanRow({ scan, onPress }: { scan: RecentScan; onPress: () => void }) {
+export function RecentScanRow({ scan, onPress }: { scan: RecentScan; onPress?: () => void }) {
   const model = useScoringModel();
   const label = getLabel(scan);
   const score = label && model && calculateScore(label, model);
