@@ -18,7 +18,9 @@ export async function createRoutine(
   { name = 'Wash day', steps = [{}] }: { name?: string; steps?: Partial<RoutineStep>[] } = {},
 ): Promise<string[]> {
   const validFrom = getRelativeDate(0);
-  const body = { name, steps: steps.map((step) => createStep({ validFrom, ...step })) };
+  const savedSteps = steps.map((step) => createStep({ validFrom, ...step }));
+  const stepEditDates = Object.fromEntries(savedSteps.map((step) => [step.id, step.validFrom]));
+  const body = { name, steps: savedSteps, stepEditDates, today: validFrom };
   await api.PUT('/routines/{routineId}', { params: { path: { routineId: randomUUID() } }, body });
   return body.steps.map(({ id }) => id);
 }

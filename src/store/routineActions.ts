@@ -1,8 +1,8 @@
 // An action that reads records before it writes runs under a mutex, so that no edit is lost.
 
-import type { Routine, WashScheduleInput } from '@/api/schema';
+import type { WashScheduleInput } from '@/api/schema';
 import { getLaterDate, toCalendarDate, toEpochDay, type CalendarDate } from '@/domain/calendarDate';
-import { applyStepChanges, type StepDraft } from '@/domain/routines/stepChanges';
+import { applyStepChanges, listEditedStepIds, type StepDraft } from '@/domain/routines/stepChanges';
 import type { StepCompletion, Timeline } from '@/domain/routines/timeline';
 import {
   getLatestWashSchedule,
@@ -11,25 +11,23 @@ import {
 } from '@/domain/routines/washDays';
 import { createMutex } from '@/storage/mutex';
 
-import { getCompletionId, type RoutineCollections } from './routineCollections';
+import { getCompletionId, type RoutineCollections, type StoredRoutine } from './routineCollections';
 
 export function createRoutineActions(collections: RoutineCollections, generateId: () => string) {
   const { routines } = collections;
   const runExclusive = createMutex();
 
-  /** Archives the versions that `drafts` end, and returns the steps for the caller to save. */
-  async function archiveReplacedSteps(routine: Routine, drafts: readonly StepDraft[]) {
-    const { steps, archivedSteps } = applyStepChanges(routine, drafts, toCalendarDate(new Date()));
+  async function saveSteps(routine: StoredRoutine, drafts: readonly StepDraft[]) {
+    const today = toCalendarDate(new Date());
+    const { steps, archivedSteps } = applyStepChanges(routine, drafts, today);
+    const editDates = listEditedStepIds(routine.steps, steps).map((id) => [id, today] as const);
+    const stepEditDates = { ...Object.fromEntries(editDates), ...routine.stepEditDates };
     // If the app stops before the routine is saved, each archived version equals a current one.
     for (const step of archivedSteps) await collections.archivedSteps.saveRecord(step);
-    return steps;
+    await routines.saveRecord({ ...routine, steps, stepEditDates });
   }
 
-  async function saveSteps(routine: Routine, drafts: readonly StepDraft[]) {
-    await routines.saveRecord({ ...routine, steps: await archiveReplacedSteps(routine, drafts) });
-  }
-
-  function editRoutine(routineId: string, edit: (routine: Routine) => Promise<void>) {
+  function editRoutine(routineId: string, edit: (routine: StoredRoutine) => Promise<void>) {
     return runExclusive(async () => {
       const routine = routines.getRecord(routineId);
       if (!routine) throw new Error(`No routine with routineId "${routineId}"`);
@@ -54,7 +52,7 @@ export function createRoutineActions(collections: RoutineCollections, generateId
 
     deleteRoutine: (routineId: string) =>
       editRoutine(routineId, async (routine) => {
-        await archiveReplacedSteps(routine, []);
+        await saveSteps(routine, []);
         await routines.deleteRecord(routineId);
       }),
   };

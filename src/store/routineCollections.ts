@@ -7,12 +7,13 @@ import {
   stepFrequencyValues,
   type ArchivedStep,
   type Routine,
+  type RoutineInput,
   type RoutineStep,
   type WashDayOverride,
   type WashSchedule,
 } from '@/api/schema';
 import { routinesCopy } from '@/copy/routines';
-import { getMonthStart } from '@/domain/calendarDate';
+import { getMonthStart, toCalendarDate } from '@/domain/calendarDate';
 import type { StepCompletion } from '@/domain/routines/timeline';
 import type { AccountScope } from '@/sync/accountScope';
 
@@ -31,10 +32,14 @@ const stepSchema = z.object({
   validFrom: z.string(),
 }) satisfies z.ZodType<RoutineStep>;
 
+/** `stepEditDates` is present from an edit of the steps until the server acknowledges it. */
+export type StoredRoutine = Routine & Pick<RoutineInput, 'stepEditDates'>;
+
 export function createRoutineCollections(scope: AccountScope) {
+  const archivedSteps = addArchivedStepCollection(scope);
   return {
-    routines: addRoutineCollection(scope),
-    archivedSteps: addArchivedStepCollection(scope),
+    routines: addRoutineCollection(scope, archivedSteps.refreshRecords),
+    archivedSteps,
     washSchedules: addWashScheduleCollection(scope),
     washDayOverrides: addOverrideCollection(scope),
     completions: addCompletionCollection(scope),
@@ -47,8 +52,23 @@ export function getCompletionId({ stepId, date }: StepCompletion): string {
   return `${stepId}/${date}`;
 }
 
-function addRoutineCollection({ api, addCollection }: AccountScope) {
-  return addCollection<Routine>({
+function addRoutineCollection(
+  { api, addCollection }: AccountScope,
+  refreshArchivedSteps: () => Promise<void>,
+) {
+  async function putRoutine({ stepEditDates, ...routine }: StoredRoutine): Promise<Routine> {
+    const { id: routineId, name, steps } = routine;
+    const today = toCalendarDate(new Date());
+    const body = { name, steps: steps.map(omitProduct), stepEditDates, today };
+    const savedSteps = await unwrapData(
+      api.PUT('/routines/{routineId}', { params: { path: { routineId } }, body }),
+    );
+    // If this copy was outdated, the server has archived versions and changed start dates.
+    void refreshArchivedSteps();
+    return { ...routine, steps: steps.map((step, index) => ({ ...step, ...savedSteps[index] })) };
+  }
+
+  return addCollection<StoredRoutine>({
     name: 'routines',
     version: 1,
     schema: z.object({
@@ -56,17 +76,17 @@ function addRoutineCollection({ api, addCollection }: AccountScope) {
       name: z.string(),
       steps: z.array(stepSchema),
       createdAt: z.string(),
+      stepEditDates: z.record(z.string(), z.string()).optional(),
     }),
     getId: ({ id }) => id,
     describeRecord: ({ name }) => copy.describeRoutine(name),
     fetchRecords: async () => (await unwrapData(api.GET('/routines'))).items,
-    async sendSave(routine) {
-      const body = { name: routine.name, steps: routine.steps.map(omitProduct) };
-      await api.PUT('/routines/{routineId}', { params: { path: { routineId: routine.id } }, body });
-      return routine;
+    sendSave: putRoutine,
+    async sendDelete(routine) {
+      // Removing the steps archives them, so that their past days outlive the routine.
+      await putRoutine({ ...routine, steps: [] });
+      await api.DELETE('/routines/{routineId}', { params: { path: { routineId: routine.id } } });
     },
-    sendDelete: ({ id }) =>
-      api.DELETE('/routines/{routineId}', { params: { path: { routineId: id } } }),
   });
 }
 

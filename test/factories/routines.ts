@@ -68,20 +68,21 @@ export function createTimeline(options: RoutineOptions) {
   return buildTimeline(createRecords(options));
 }
 
-/** The routes serve the given records, and acknowledge every write without storing it. */
+/** The routes serve the given records, and acknowledge every write. Only archived steps are added. */
 export function createRoutineRoutes(options: RoutineOptions = {}): Routes {
   const records = createRecords(options);
+  const archivedSteps: object[] = [...records.archivedSteps];
   const acknowledgeWrite = () => undefined;
   return {
     'GET /routines': () => ({ items: records.routines }),
-    'GET /archived-steps': () => records.archivedSteps,
+    'GET /archived-steps': () => archivedSteps,
     'GET /wash-schedules': () => records.washSchedules,
     'GET /wash-day-overrides': () => records.washDayOverrides,
     'GET /completions': () =>
       records.completions.map(({ stepId, date }) => ({ stepId, dates: [date] })),
-    'PUT /routines/{routineId}': acknowledgeWrite,
+    'PUT /routines/{routineId}': ({ body }) => body.steps,
     'DELETE /routines/{routineId}': acknowledgeWrite,
-    'POST /archived-steps': acknowledgeWrite,
+    'POST /archived-steps': ({ body }) => void archivedSteps.push({ ...body, product: null }),
     'PUT /wash-schedules/{validFrom}': acknowledgeWrite,
     'PUT /wash-day-overrides/{date}': acknowledgeWrite,
     'DELETE /wash-day-overrides/{date}': acknowledgeWrite,

@@ -25,7 +25,7 @@ def build_schedule_body(**overrides):
 
 
 async def put_routine(client, routine_id=None, **overrides):
-    body = {"name": "Wash day", "steps": []} | overrides
+    body = {"name": "Wash day", "steps": [], "today": "2026-03-01"} | overrides
     return await client.put(f"/routines/{routine_id or uuid4()}", json=body)
 
 

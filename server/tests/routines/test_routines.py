@@ -66,7 +66,7 @@ async def test_concurrent_repeated_puts_save_one_routine(member_client):
         *(put_routine(member_client, routine_id, steps=steps) for _ in range(4))
     )
 
-    assert {response.status_code for response in responses} == {204}
+    assert {response.status_code for response in responses} == {200}
     assert await list_step_texts(member_client) == ["a"]
 
 
@@ -127,12 +127,13 @@ async def test_routine_can_be_edited_at_the_routine_limit(member_client):
 
     response = await put_routine(member_client, routine_ids[0], name="Renamed")
 
-    assert response.status_code == 204
+    assert response.status_code == 200
 
 
 async def test_largest_routine_is_within_the_body_limit(member_client):
     text = "🌿" * MAX_NAME_LENGTH
-    body = {"name": text, "steps": [build_step_body(text=text) for _ in range(MAX_STEP_COUNT)]}
+    steps = [build_step_body(text=text) for _ in range(MAX_STEP_COUNT)]
+    body = {"name": text, "steps": steps, "today": "2026-03-01"}
 
     # json.dumps escapes each character to 12 bytes, which is its longest encoding.
     response = await member_client.put(
@@ -141,7 +142,7 @@ async def test_largest_routine_is_within_the_body_limit(member_client):
         headers={"Content-Type": "application/json"},
     )
 
-    assert response.status_code == 204
+    assert response.status_code == 200
 
 
 @pytest.mark.parametrize(

@@ -43,6 +43,13 @@ export function applyStepChanges(
   return { steps, archivedSteps };
 }
 
+/** Returns the ids of the steps that `applyStepChanges` added, changed or removed. */
+export function listEditedStepIds(previousSteps: RoutineStep[], steps: RoutineStep[]): string[] {
+  return [...previousSteps, ...steps]
+    .filter((step) => previousSteps.includes(step) !== steps.includes(step))
+    .map(({ id }) => id);
+}
+
 /** Returns `steps` with `step` at `index`, whether or not they held a step with its id. */
 export function insertStep(steps: readonly StepDraft[], step: StepDraft, index: number) {
   const otherSteps = removeStep(steps, step.id);

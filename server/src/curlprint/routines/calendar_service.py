@@ -26,9 +26,7 @@ async def list_wash_schedules(session: AsyncSession, user_id: UUID) -> list[Wash
 async def save_wash_schedule(
     session: AsyncSession, user_id: UUID, valid_from: datetime.date, schedule: WashScheduleInput
 ) -> None:
-    await upsert_row(
-        session, WashScheduleRow, user_id=user_id, valid_from=valid_from, **dict(schedule)
-    )
+    await upsert_row(session, WashScheduleRow, user_id, valid_from=valid_from, **dict(schedule))
 
 
 async def list_overrides(session: AsyncSession, user_id: UUID) -> list[WashDayOverride]:
@@ -37,7 +35,7 @@ async def list_overrides(session: AsyncSession, user_id: UUID) -> list[WashDayOv
 
 
 async def save_override(session: AsyncSession, user_id: UUID, override: WashDayOverride) -> None:
-    await upsert_row(session, WashDayOverrideRow, user_id=user_id, **dict(override))
+    await upsert_row(session, WashDayOverrideRow, user_id, **dict(override))
 
 
 async def delete_override(session: AsyncSession, user_id: UUID, date: datetime.date) -> None:
@@ -58,7 +56,7 @@ async def save_completion(
     session: AsyncSession, user_id: UUID, step_id: UUID, date: datetime.date
 ) -> None:
     reject_future_date(date)
-    await upsert_row(session, StepCompletionRow, user_id=user_id, step_id=step_id, date=date)
+    await upsert_row(session, StepCompletionRow, user_id, step_id=step_id, date=date)
 
 
 async def delete_completion(

@@ -7,8 +7,14 @@ from fastapi import APIRouter, Path
 
 from curlprint.auth.dependencies import CurrentUser
 from curlprint.database import SessionDependency
-from curlprint.routines import service
-from curlprint.routines.schemas import ArchivedStep, ArchivedStepInput, RoutineInput, RoutineList
+from curlprint.routines import service, step_history
+from curlprint.routines.schemas import (
+    ArchivedStep,
+    ArchivedStepInput,
+    RoutineInput,
+    RoutineList,
+    RoutineStepInput,
+)
 
 RoutineId = Annotated[UUID, Path(alias="routineId")]
 
@@ -20,12 +26,12 @@ async def list_routines(user: CurrentUser, session: SessionDependency) -> Routin
     return RoutineList(items=await service.list_routines(session, user))
 
 
-@router.put("/routines/{routineId}", status_code=204)
+@router.put("/routines/{routineId}")
 async def save_routine(
     routine_id: RoutineId, body: RoutineInput, user: CurrentUser, session: SessionDependency
-) -> None:
-    """Create or replace the routine. Archive the step versions that this ends first."""
-    await service.save_routine(session, user.id, routine_id, body)
+) -> list[RoutineStepInput]:
+    """Create or replace the routine, and archive the step versions that end. Return its steps."""
+    return await service.save_routine(session, user.id, routine_id, body)
 
 
 @router.delete("/routines/{routineId}", status_code=204)
@@ -45,5 +51,5 @@ async def list_archived_steps(user: CurrentUser, session: SessionDependency) -> 
 async def save_archived_step(
     body: ArchivedStepInput, user: CurrentUser, session: SessionDependency
 ) -> None:
-    """Create the version, or overwrite the one that has the same `id` and `validFrom`."""
-    await service.save_archived_step(session, user.id, body)
+    """Record a version that ended on the device. A version that is already archived is kept."""
+    await step_history.save_archived_step(session, user.id, body)

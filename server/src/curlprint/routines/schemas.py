@@ -7,7 +7,7 @@ from uuid import UUID
 
 from pydantic import Field, field_validator, model_validator
 
-from curlprint.progress.schemas import ProductReference
+from curlprint.catalog.references import ProductReference
 from curlprint.schemas import MAX_NAME_LENGTH, STORABLE, UNIQUE, ApiModel, Name
 
 MAX_ROUTINE_COUNT = 50
@@ -66,6 +66,14 @@ class RoutineInput(ApiModel):
     name: Name
     steps: list[RoutineStepInput] = Field(
         max_length=MAX_STEP_COUNT, description="The current version of each step, in order."
+    )
+    today: datetime.date = Field(description="The device's date when it sends the request.")
+    step_edit_dates: dict[UUID, datetime.date] = Field(
+        default_factory=dict,
+        description=(
+            "By step id, the date of the device's first unsent addition, change or removal. Any "
+            "other difference from the stored steps applies from `today`."
+        ),
     )
 
     @field_validator("steps")

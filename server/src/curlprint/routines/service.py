@@ -7,11 +7,9 @@ from sqlalchemy import delete, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from curlprint.auth.models import UserRow
+from curlprint.catalog.references import ProductReference, load_product_references
 from curlprint.errors import ApiError, ErrorCode
-from curlprint.progress.product_references import load_product_references
-from curlprint.progress.schemas import ProductReference
 from curlprint.routines.models import ArchivedStepRow, RoutineRow, RoutineStepRow, StepColumns
-from curlprint.routines.queries import upsert_row
 from curlprint.routines.schemas import (
     MAX_ROUTINE_COUNT,
     ArchivedStep,
@@ -21,6 +19,7 @@ from curlprint.routines.schemas import (
     RoutineStep,
     RoutineStepInput,
 )
+from curlprint.routines.step_history import replace_step_versions
 
 
 async def list_routines(session: AsyncSession, user: UserRow) -> list[Routine]:
@@ -46,21 +45,21 @@ async def list_routines(session: AsyncSession, user: UserRow) -> list[Routine]:
 
 async def save_routine(
     session: AsyncSession, user_id: UUID, routine_id: UUID, routine: RoutineInput
-) -> None:
-    """Create the routine with `routine_id`, or replace its name and steps."""
-    await _lock_routines(session, user_id)
+) -> list[RoutineStepInput]:
+    """Create the routine with `routine_id`, or replace its name and steps. Return its steps."""
     await _check_routine_limit(session, user_id, routine_id)
+    key = {"user_id": user_id, "id": routine_id}
+    stored_routine = await session.get(RoutineRow, key) or RoutineRow()
+    steps = await replace_step_versions(session, stored_routine, routine)
     step_rows = [
         RoutineStepRow(user_id=user_id, routine_id=routine_id, order=index, **dict(step))
-        for index, step in enumerate(routine.steps)
+        for index, step in enumerate(steps)
     ]
-    await session.merge(
-        RoutineRow(user_id=user_id, id=routine_id, name=routine.name, steps=step_rows)
-    )
+    await session.merge(RoutineRow(**key, name=routine.name, steps=step_rows))
+    return steps
 
 
 async def delete_routine(session: AsyncSession, user_id: UUID, routine_id: UUID) -> None:
-    await _lock_routines(session, user_id)
     await session.execute(delete(RoutineRow).filter_by(user_id=user_id, id=routine_id))
 
 
@@ -72,16 +71,6 @@ async def list_archived_steps(session: AsyncSession, user: UserRow) -> list[Arch
         ArchivedStep(**dict(ArchivedStepInput.model_validate(row)), product=products_by_row[row])
         for row in rows
     ]
-
-
-async def save_archived_step(session: AsyncSession, user_id: UUID, step: ArchivedStepInput) -> None:
-    await upsert_row(session, ArchivedStepRow, user_id=user_id, **dict(step))
-
-
-async def _lock_routines(session: AsyncSession, user_id: UUID) -> None:
-    """Serialize the routine writes of `user_id`, each of which reads before it writes."""
-    # FOR NO KEY UPDATE, which does not block inserts that reference the user.
-    await session.execute(select(UserRow.id).filter_by(id=user_id).with_for_update(key_share=True))
 
 
 async def _check_routine_limit(session: AsyncSession, user_id: UUID, routine_id: UUID) -> None:
