@@ -4,11 +4,13 @@ import {
   countDaysBetween,
   getYearStart,
   parseCalendarDate,
+  toCalendarDate,
   type CalendarDate,
 } from '@/domain/calendarDate';
 
 const DATE_PATTERNS = {
   short: { thisYear: 'MMM d', otherYear: 'MMM d, yyyy' },
+  shortWithoutYear: { thisYear: 'MMM d', otherYear: 'MMM d' },
   long: { thisYear: 'MMMM d', otherYear: 'MMMM d, yyyy' },
   shortWeekday: { thisYear: 'EEE, MMM d', otherYear: 'EEE, MMM d, yyyy' },
   longWeekday: { thisYear: 'EEEE, MMMM d', otherYear: 'EEEE, MMMM d, yyyy' },
@@ -32,6 +34,11 @@ export function formatDate(date: CalendarDate, today: CalendarDate, style: DateS
 /** Like `formatDate`, but "Today", "Yesterday" or "Tomorrow" where one applies. */
 export function formatRelativeDate(date: CalendarDate, today: CalendarDate, style?: DateStyle) {
   return LABELS_BY_DAY_OFFSET.get(countDaysBetween(today, date)) ?? formatDate(date, today, style);
+}
+
+/** Formats the local date of the ISO 8601 `timestamp`, as `formatRelativeDate` does. */
+export function formatTimestamp(timestamp: string, today: CalendarDate): string {
+  return formatRelativeDate(toCalendarDate(new Date(timestamp)), today);
 }
 
 /** `pattern` is a date-fns format string. */

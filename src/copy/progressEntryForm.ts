@@ -1,6 +1,5 @@
 import { MAX_RATING, MIN_RATING, type RatingName } from '@/domain/progress/ratings';
 
-
 export const progressEntryFormCopy = {
   newLabel: 'New entry',
   title: 'How’s your hair?',

@@ -14,7 +14,6 @@ export function formatHairType({ curlPattern, porosity }: HairType): string {
 export const reviewsCopy = {
   title: 'Reviews',
   sectionTitle: 'What members say',
-  seeAll: 'See all',
   write: 'Write a review',
   edit: 'Edit your review',
   formatReviewCount: (count: number) => formatCount(count, 'review'),

@@ -12,7 +12,6 @@ export const routineStepCopy = {
   text: 'In your own words',
   textPlaceholder: 'Rinse with cool water',
   contentRequired: 'Choose a product, or describe the step.',
-  formatTextTooLong: (limit: number) => `Keep this to ${limit} characters or fewer.`,
   frequency: 'How often',
   weekday: 'Day of the week',
   historyHint: 'Past days stay as they were.',

@@ -120,7 +120,7 @@ export const mySubmissionsCopy = {
     describePublishedCount: (count: number) =>
       `You’ve made ${count === 1 ? 'one product' : `${count} products`} easier to choose.`,
     noneSent: 'Saved on this phone, and ready to send.',
-noneDecided: 'Thank you. Our editors take it from here.',
+    noneDecided: 'Thank you. Our editors take it from here.',
     describePendingCount: (count: number) =>
       `${count || 'None'} with our editors. You can have ${MAX_PENDING_SUBMISSION_COUNT} at a time.`,
   },

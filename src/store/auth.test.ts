@@ -44,15 +44,22 @@ test('asks to sign in again when the stored tokens are missing', async () => {
 test('signs a new member up', async () => {
   const { auth } = await createTestContext({ status: 'guest' });
 
-  await auth.signUp({ email: 'nia@example.com', password: TEST_PASSWORD, displayName: 'Nia' });
+  await auth.signUp({
+    email: 'new_member@example.com',
+    password: TEST_PASSWORD,
+    displayName: 'new_member',
+  });
 
-  expect(auth.state.getState()).toMatchObject({ status: 'member', user: { displayName: 'Nia' } });
+  expect(auth.state.getState()).toMatchObject({
+    status: 'member',
+    user: { displayName: 'new_member' },
+  });
 });
 
 test('stays a guest after a refused sign-in', async () => {
   const { auth } = await createTestContext({ status: 'guest' });
 
-  const signIn = auth.signIn({ email: 'nia@example.com', password: 'wrong' });
+  const signIn = auth.signIn({ email: 'new_member@example.com', password: 'wrong' });
 
   await expect(signIn).rejects.toMatchObject({ body: { code: 'invalid-credentials' } });
   expect(auth.state.getState().status).toBe('guest');

@@ -7,7 +7,7 @@ import {
 } from '@tanstack/react-query';
 
 import { unwrapData } from '@/api/client';
-import { mergePageItems } from '@/api/pages';
+import { mergePageItems, OFFSET_PAGING_OPTIONS } from '@/api/pages';
 import { restartQueries } from '@/api/queryClient';
 import type { IngredientInput } from '@/api/schema';
 import { useAppContext } from '@/AppProvider';
@@ -18,8 +18,7 @@ export function useIngredientSearch(queryText: string) {
     queryKey: ['dictionary', 'search', queryText],
     queryFn: ({ pageParam: offset, signal }) =>
       unwrapData(api.GET('/ingredients', { params: { query: { q: queryText, offset } }, signal })),
-    initialPageParam: 0,
-    getNextPageParam: (lastPage) => lastPage.nextOffset,
+    ...OFFSET_PAGING_OPTIONS,
     placeholderData: keepPreviousData,
     select: ({ pages }) => mergePageItems(pages),
   });

@@ -2,7 +2,7 @@ import { useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
 
 import { unwrapData, type ApiClient } from '@/api/client';
 import { ApiError } from '@/api/errors';
-import { mergePageItems } from '@/api/pages';
+import { mergePageItems, OFFSET_PAGING_OPTIONS } from '@/api/pages';
 import { restartQueries } from '@/api/queryClient';
 import type {
   SubmissionApproval,
@@ -31,8 +31,7 @@ export function useEditorQueue(kind: SubmissionKind) {
     queryKey: [...QUEUE_QUERY_KEY, kind],
     queryFn: ({ pageParam: offset, signal }) =>
       unwrapData(api.GET('/editor/submissions', { params: { query: { kind, offset } }, signal })),
-    initialPageParam: 0,
-    getNextPageParam: (lastPage) => lastPage.nextOffset,
+    ...OFFSET_PAGING_OPTIONS,
     select: ({ pages }) => ({
       items: mergePageItems(pages),
       totalCount: pages[0]?.totalCount ?? 0,

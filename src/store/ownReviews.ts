@@ -45,7 +45,11 @@ export function createOwnReviewsStore({ api, addCollection }: AccountScope) {
     schema: ownReviewSchema,
     getId: ({ id }) => id,
     describeRecord: ({ product }) => ownReviewsCopy.describeChange(product.name),
-    photos: { purpose: 'review', getIds: ({ photoIds }) => photoIds },
+    photos: {
+      purpose: 'review',
+      getIds: ({ photoIds }) => photoIds,
+      replaceIds: (record, photoIds) => ({ ...record, photoIds }),
+    },
     fetchRecords: () => unwrapData(api.GET('/me/reviews')),
     sendSave(review) {
       const body = { ...getContent(review), id: review.id, productId: review.product.id };

@@ -3,7 +3,7 @@ import { useMemo } from 'react';
 import { useStore } from 'zustand';
 
 import { unwrapData } from '@/api/client';
-import { mergePageItems } from '@/api/pages';
+import { mergePageItems, OFFSET_PAGING_OPTIONS } from '@/api/pages';
 import type { CurlPattern, Porosity, Review, ReviewSort } from '@/api/schema';
 import { useAppContext, useStores } from '@/AppProvider';
 
@@ -37,8 +37,7 @@ export function useProductReviews(productId: string, options: ReviewListOptions)
       const params = { query: { ...options, productId, offset } };
       return unwrapData(api.GET('/reviews', { params, signal }));
     },
-    initialPageParam: 0,
-    getNextPageParam: (lastPage) => lastPage.nextOffset,
+    ...OFFSET_PAGING_OPTIONS,
     placeholderData: keepPreviousData,
     select: ({ pages }) => mergePageItems(pages),
   });

@@ -1,7 +1,7 @@
 import { keepPreviousData, useInfiniteQuery, type InfiniteData } from '@tanstack/react-query';
 
 import { unwrapData } from '@/api/client';
-import { mergePageItems } from '@/api/pages';
+import { mergePageItems, OFFSET_PAGING_OPTIONS } from '@/api/pages';
 import type { ProductCategory, ProductPage } from '@/api/schema';
 import { useAppContext } from '@/AppProvider';
 
@@ -23,8 +23,7 @@ export function useProductSearch(queryText: string, filters: SearchFilters = {})
       const query = { ...filters, q: queryText, limit: PAGE_SIZE, offset };
       return unwrapData(api.GET('/products', { params: { query }, signal }));
     },
-    initialPageParam: 0,
-    getNextPageParam: (lastPage) => lastPage.nextOffset,
+    ...OFFSET_PAGING_OPTIONS,
     placeholderData: keepPreviousData,
     select: mergePages,
   });

@@ -33,7 +33,11 @@ export function createProgressStore({ api, addCollection, photoSync }: AccountSc
     getId: ({ id }) => id,
     getPartitionKey: ({ date }) => getMonthStart(date),
     describeRecord: ({ date }) => progressEntryCopy.describeChange(date),
-    photos: { purpose: 'progress', getIds: ({ photoIds }) => photoIds },
+    photos: {
+      purpose: 'progress',
+      getIds: ({ photoIds }) => photoIds,
+      replaceIds: (record, photoIds) => ({ ...record, photoIds }),
+    },
     fetchRecords: () => unwrapData(api.GET('/progress')),
     sendSave: ({ products: _products, createdAt: _createdAt, ...body }) =>
       unwrapData(api.POST('/progress', { body })),

@@ -1,7 +1,7 @@
 import { useInfiniteQuery, useMutation } from '@tanstack/react-query';
 
 import { unwrapData } from '@/api/client';
-import { mergePageItems } from '@/api/pages';
+import { mergePageItems, OFFSET_PAGING_OPTIONS } from '@/api/pages';
 import { restartQueries } from '@/api/queryClient';
 import type { ReportedReview } from '@/api/schema';
 import { useAppContext } from '@/AppProvider';
@@ -22,8 +22,7 @@ export function useReportedReviews() {
     queryKey: QUERY_KEY,
     queryFn: ({ pageParam: offset, signal }) =>
       unwrapData(api.GET('/editor/reviews', { params: { query: { offset } }, signal })),
-    initialPageParam: 0,
-    getNextPageParam: (lastPage) => lastPage.nextOffset,
+    ...OFFSET_PAGING_OPTIONS,
     select: ({ pages }) => ({ reviews: mergePageItems(pages), totalCount: pages[0]?.totalCount }),
   });
 }

@@ -16,7 +16,7 @@ async function sendFeedback(handler: Routes[string]) {
   const { reviewFeedback, unsentChanges } = context.getStores();
   await reviewFeedback.votes.saveRecord({ reviewId: 'review-1' });
   await reviewFeedback.reports.saveRecord({ reviewId: 'review-2', reason: 'spam' });
-  await reviewFeedback.blocks.saveRecord({ id: 'member-1', displayName: 'Noor' });
+  await reviewFeedback.blocks.saveRecord({ id: 'member-1', displayName: 'reviewer' });
   return () => unsentChanges.state.getState().changes;
 }
 

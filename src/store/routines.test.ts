@@ -124,6 +124,17 @@ describe('the streak after an edit', () => {
     expect(getStreakLength()).toBe(9);
   });
 
+  test('keeps today when the completed routine is deleted', async () => {
+    const step = createStep();
+    const routine = createRoutine({ steps: [step] });
+    const completions = createCompletions(step, '2026-03-01', '2026-03-10');
+    const { store, getStreakLength } = await openStore({ routines: [routine], completions });
+
+    await store.deleteRoutine(routine.id);
+
+    expect(getStreakLength()).toBe(10);
+  });
+
   test('continues under a changed wash schedule', async () => {
     const step = createStep({ frequency: 'wash-day' });
     const { store, completeStep, getStreakLength } = await openStore({
@@ -189,6 +200,36 @@ test('edits on several offline days send each version, and one routine without h
     ]),
   );
   expect(listBodies('PUT /routines/{routineId}')).toMatchObject([{ steps: [{ text: 'Third' }] }]);
+});
+
+test('a late save carries the date of the first edit of each edited step', async () => {
+  const [editedStep, otherStep] = [createStep(), createStep()];
+  const routine = createRoutine({ steps: [editedStep, otherStep] });
+  const { context, store } = await openStore({ routines: [routine] });
+  context.setOnline(false);
+  await store.updateSteps(routine.id, () => [{ ...editedStep, text: 'Changed' }, otherStep]);
+  setClock('2026-03-12T12:00');
+  await store.updateSteps(routine.id, () => [otherStep]);
+
+  setClock('2026-03-20T12:00');
+  (await restartContext(context)).setOnline(true);
+
+  const getBody = () => context.fakeApi.getRequests('PUT /routines/{routineId}')[0]?.body;
+  await waitUntil(() => expect(getBody()?.today).toBe('2026-03-20'));
+  expect(getBody()?.stepEditDates).toEqual({ [editedStep.id]: '2026-03-10' });
+});
+
+test('saving an outdated routine loads the versions that the server archived', async () => {
+  const routine = createRoutine();
+  const { context, store, getTimeline } = await openStore({ routines: [routine] });
+  const ending = { validTo: '2026-03-10', routineId: routine.id, routineName: 'Morning', order: 0 };
+  context.fakeApi.setRoutes({ 'GET /archived-steps': () => [{ ...createStep(), ...ending }] });
+
+  await store.renameRoutine(routine.id, 'Night');
+
+  await waitUntil(() =>
+    expect(getRoutineDay(getTimeline(), '2026-03-09').dueSteps).toHaveLength(1),
+  );
 });
 
 test('stores completions under one key a month', async () => {

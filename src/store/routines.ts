@@ -62,6 +62,7 @@ export function createRoutinesStore(scope: AccountScope) {
 
   return {
     state,
+    collections,
     ...createRoutineActions(collections, scope.services.generateId),
     ...createScheduleActions(collections, () => state.getState().timeline),
     refreshRoutines: () =>

@@ -9,7 +9,7 @@ const CREATED_AT = '2026-10-01T12:00:00Z';
 export function createReview(overrides: Partial<Review> = {}): Review {
   return {
     id: randomUUID(),
-    author: { id: randomUUID(), displayName: 'Noor' },
+    author: { id: randomUUID(), displayName: 'reviewer' },
     stars: 4,
     text: 'Soft for days.',
     photoIds: [],

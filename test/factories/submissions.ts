@@ -37,7 +37,7 @@ export function createEditorSubmission(
   product: Product = createProduct(),
 ): EditorSubmission {
   return {
-    submission: { ...createSubmission(overrides, product), submitterName: 'Imani' },
+    submission: { ...createSubmission(overrides, product), submitterName: 'submitter' },
     product: { ...product, claims: [] },
     label: product.label,
   };

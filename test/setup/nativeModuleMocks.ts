@@ -20,3 +20,7 @@ jest.mock('@gorhom/bottom-sheet', () => ({
   ...jest.requireActual('@gorhom/bottom-sheet/mock'),
   ...jest.requireActual('./bottomSheetMock'),
 }));
+jest.mock('react-native-sortables', () => ({
+  __esModule: true,
+  default: jest.requireActual('./sortablesMock'),
+}));

@@ -1,35 +1,32 @@
 import type { ReactNode } from 'react';
 
 import type { ProgressEntry } from '@/api/schema';
+import { listSyncBadges } from '@/components/sync/syncBadges';
 import type { BadgeProps } from '@/components/ui/Badge';
 import { joinLabels } from '@/components/ui/joinLabels';
-import { formatRelativeDate } from '@/copy/dates';
 import { describeRatings } from '@/copy/hairRatings';
 import { formatLength } from '@/copy/length';
 import { progressEntryCopy } from '@/copy/progressEntry';
-import type { CalendarDate } from '@/domain/calendarDate';
 import { useProgressEntry } from '@/store/progress';
 import { useSettings } from '@/store/settings';
 
 import { EntryThumbnail } from './EntryThumbnail';
-import { listSyncBadges } from './listSyncBadges';
 import { SummaryCard } from './SummaryCard';
 
 interface EntryCardProps {
   entry: ProgressEntry;
-  today: CalendarDate;
+  dateText: string;
   onPress: () => void;
   /** Shown before the badges of the sync status. */
   badges?: BadgeProps[];
   children?: ReactNode;
 }
 
-export function EntryCard({ entry, today, badges = [], ...props }: EntryCardProps) {
-  const { date, lengthCm, note, photoIds, products } = entry;
+export function EntryCard({ entry, dateText, badges = [], ...props }: EntryCardProps) {
+  const { lengthCm, note, photoIds, products } = entry;
   const { lengthUnit } = useSettings();
   const syncState = useProgressEntry(entry.id);
   const allBadges = syncState ? [...badges, ...listSyncBadges(syncState)] : badges;
-  const dateText = formatRelativeDate(date, today);
   const lengthText = lengthCm !== null && formatLength(lengthCm, lengthUnit);
 
   return (

@@ -1,12 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { CameraIcon } from 'phosphor-react-native/src/icons/Camera';
 
-import { NetworkError } from '@/api/errors';
-import { Notice } from '@/components/ui/Notice';
+import { RetryNotice } from '@/components/loading/RetryNotice';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { Skeleton, SkeletonGroup } from '@/components/ui/Skeleton';
-import { commonCopy } from '@/copy/common';
-import { getErrorMessage } from '@/copy/errors';
+import { formatRelativeDate } from '@/copy/dates';
 import { progressCopy as copy } from '@/copy/progress';
 import { findLargestImprovement } from '@/domain/progress/ratings';
 import { useProgressEntries, useProgressFetchState } from '@/store/progress';
@@ -35,7 +33,7 @@ export function LatestProgressSection({ onOpenTimeline }: { onOpenTimeline: () =
       {latestEntry ? (
         <EntryCard
           entry={latestEntry}
-          today={today}
+          dateText={formatRelativeDate(latestEntry.date, today)}
           badges={improvement && [getChangeBadge(improvement)]}
           onPress={onOpenTimeline}
         />
@@ -60,14 +58,7 @@ function NoEntryCard({ onAddEntry }: { onAddEntry: () => void }) {
     );
   }
   if (fetchError) {
-    return (
-      <Notice
-        variant={fetchError instanceof NetworkError ? 'offline' : 'warning'}
-        title={copy.loadErrorTitle}
-        message={getErrorMessage(fetchError)}
-        action={{ label: commonCopy.retry, onPress: retryFetch }}
-      />
-    );
+    return <RetryNotice title={copy.loadErrorTitle} error={fetchError} onRetry={retryFetch} />;
   }
   return (
     <SkeletonGroup>

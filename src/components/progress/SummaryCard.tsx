@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Badge, type BadgeProps } from '@/components/ui/Badge';
+import { BadgeRow } from '@/components/ui/BadgeRow';
 import { PressableCard } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { colors } from '@/theme/colors';
@@ -41,11 +42,11 @@ export function SummaryCard({
             </Text>
           )}
           {badges.length > 0 && (
-            <View style={styles.badges}>
+            <BadgeRow style={styles.badges}>
               {badges.map((badge) => (
                 <Badge key={badge.label} {...badge} />
               ))}
-            </View>
+            </BadgeRow>
           )}
         </View>
         <CaretRightIcon size={16} color={colors.controlBorder} />
@@ -68,5 +69,5 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
   },
   text: { flex: 1, gap: spacing.xxs, paddingLeft: spacing.md, paddingRight: spacing.xs },
-  badges: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs, marginTop: spacing.xxs },
+  badges: { marginTop: spacing.xxs },
 });

@@ -1,15 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
-import { CloudArrowUpIcon } from 'phosphor-react-native/src/icons/CloudArrowUp';
 import { PencilSimpleIcon } from 'phosphor-react-native/src/icons/PencilSimple';
 import type { ReactNode } from 'react';
 
-import { Badge } from '@/components/ui/Badge';
+import { SyncBadge } from '@/components/sync/SyncBadge';
 import { Card } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import { ownReviewsCopy as copy } from '@/copy/ownReviews';
-import { syncStatusCopy } from '@/copy/syncStatus';
 import type { CalendarDate } from '@/domain/calendarDate';
 import { isRefusedDuplicate, type OwnReviewEntry } from '@/store/ownReviews';
 import { colors } from '@/theme/colors';
@@ -55,9 +53,7 @@ export function OwnReviewCard({ entry, today, header }: OwnReviewCardProps) {
 }
 
 function FooterStatus({ entry: { status, record } }: { entry: OwnReviewEntry }) {
-  if (status === 'pending') {
-    return <Badge tone="grey" icon={CloudArrowUpIcon} label={syncStatusCopy.waitingTitle} />;
-  }
+  if (status === 'pending') return <SyncBadge status={status} />;
   if (record.helpfulCount === 0) return null;
   return (
     <Text variant="captionStrong" color="secondary">

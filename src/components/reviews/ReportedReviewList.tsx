@@ -12,7 +12,11 @@ import { useToast } from '@/components/ui/useToast';
 import { editorCopy } from '@/copy/editor';
 import { reportedReviewsCopy as copy } from '@/copy/reportedReviews';
 import { reviewsCopy } from '@/copy/reviews';
-import { useReportedReviews, useReviewDecision, type ReviewDecision } from '@/store/reportedReviews';
+import {
+  useReportedReviews,
+  useReviewDecision,
+  type ReviewDecision,
+} from '@/store/reportedReviews';
 import { useToday } from '@/store/today';
 
 import { ReportedReviewCard } from './ReportedReviewCard';

@@ -10,10 +10,10 @@ import { Stars } from '@/components/product/Stars';
 import { Badge } from '@/components/ui/Badge';
 import { Pressable } from '@/components/ui/Pressable';
 import { Text } from '@/components/ui/Text';
-import { formatRelativeDate } from '@/copy/dates';
+import { formatTimestamp } from '@/copy/dates';
 import { photosCopy } from '@/copy/photos';
 import { reviewCardCopy as copy } from '@/copy/reviews';
-import { toCalendarDate, type CalendarDate } from '@/domain/calendarDate';
+import type { CalendarDate } from '@/domain/calendarDate';
 import { radii, spacing } from '@/theme/layout';
 
 import { ReviewText } from './ReviewText';
@@ -29,7 +29,7 @@ interface ReviewBodyProps {
 /** The rows that every review card has. The card provides the gap between them. */
 export function ReviewBody({ review, today, hasPublicPhotos, footerAccessory }: ReviewBodyProps) {
   const { stars, text, photoIds, wouldRebuy, createdAt, updatedAt } = review;
-  const date = formatRelativeDate(toCalendarDate(new Date(createdAt)), today);
+  const date = formatTimestamp(createdAt, today);
   return (
     <>
       <View style={styles.row}>

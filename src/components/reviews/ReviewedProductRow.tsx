@@ -1,9 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 
 import type { ProductReference } from '@/api/schema';
-import { ProductImage } from '@/components/product/ProductImage';
+import { ProductRow } from '@/components/product/ProductRow';
 import { Divider } from '@/components/ui/Divider';
-import { ListRow } from '@/components/ui/ListRow';
 import { spacing } from '@/theme/layout';
 
 interface ReviewedProductRowProps {
@@ -15,12 +14,7 @@ interface ReviewedProductRowProps {
 export function ReviewedProductRow({ product, onPress }: ReviewedProductRowProps) {
   return (
     <View style={styles.row}>
-      <ListRow
-        title={product.name}
-        subtitle={product.brand}
-        leading={<ProductImage product={product} size={48} />}
-        onPress={onPress}
-      />
+      <ProductRow product={product} onPress={onPress} />
       <Divider />
     </View>
   );

@@ -9,6 +9,7 @@ import { Notice } from '@/components/ui/Notice';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { Text } from '@/components/ui/Text';
 import { Title } from '@/components/ui/Title';
+import { commonCopy } from '@/copy/common';
 import { reviewsCopy as copy } from '@/copy/reviews';
 import { useOwnReviewEntries } from '@/store/ownReviews';
 import { useProductReviews, useReviewSummary } from '@/store/productReviews';
@@ -39,7 +40,10 @@ function ReviewsPreview({ productId }: { productId: string }) {
   const { query, reviews } = useProductReviews(productId, { sort: 'helpful' });
   const reviewCount = summary.data?.reviewCount;
   const error = [summary, query].find(({ isLoadingError }) => isLoadingError)?.error;
-  const seeAllAction = { label: copy.seeAll, onPress: () => navigate('Reviews', { productId }) };
+  const seeAllAction = {
+    label: commonCopy.seeAll,
+    onPress: () => navigate('Reviews', { productId }),
+  };
 
   return (
     <>

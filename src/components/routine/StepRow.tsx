@@ -17,15 +17,20 @@ interface StepRowProps {
   step: StepDraft;
   /** A further line under the product and the text. */
   detail?: string;
+  /** Overlays the image. */
+  marker?: ReactNode;
   trailing?: ReactNode;
 }
 
 /** To make it a control, wrap it in a Pressable whose label is `describeStep(step)`. */
-export function StepRow({ step, detail, trailing }: StepRowProps) {
+export function StepRow({ step, detail, marker, trailing }: StepRowProps) {
   const productName = getProductName(step);
   return (
     <View style={styles.row}>
-      <StepImage step={step} />
+      <View>
+        <StepImage step={step} />
+        {marker}
+      </View>
       <View style={styles.lines}>
         <Text variant="heading">{actionLabels[step.action]}</Text>
         {productName !== null && (

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { CoffeeIcon } from 'phosphor-react-native/src/icons/Coffee';
 import { FlameIcon } from 'phosphor-react-native/src/icons/Flame';
+import { ListChecksIcon } from 'phosphor-react-native/src/icons/ListChecks';
 
 import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
@@ -8,7 +9,12 @@ import { ListRow } from '@/components/ui/ListRow';
 import { PromptCard } from '@/components/ui/PromptCard';
 import { useIsNarrow } from '@/components/ui/useIsNarrow';
 import { dayStatusLabels, routinesCopy as copy } from '@/copy/routines';
-import { findNextDate, getDayStatus, getRoutineDay, type RoutineDay } from '@/domain/routines/routineDay';
+import {
+  findNextDate,
+  getDayStatus,
+  getRoutineDay,
+  type RoutineDay,
+} from '@/domain/routines/routineDay';
 import { useAuth } from '@/store/auth';
 import { useRoutinesLoadStatus, useStreak, useTimeline } from '@/store/routines';
 import { useToday } from '@/store/today';
@@ -45,7 +51,7 @@ export function TodayCard() {
 function TodaySteps({ day }: { day: RoutineDay }) {
   const timeline = useTimeline();
   const isNarrow = useIsNarrow();
-const streakLength = useStreak(day.date).current;
+  const streakLength = useStreak(day.date).current;
   const streakBadge = streakLength > 0 && (
     <Badge icon={FlameIcon} label={copy.formatStreak(streakLength)} />
   );
@@ -62,10 +68,12 @@ const streakLength = useStreak(day.date).current;
       </StepsCard>
     );
   }
-  const heading = isNarrow && streakLength > 0 ? copy.formatProgress(day.dueSteps) : copy.formatLabeledProgress(copy.day.today, day.dueSteps);
-return (<StepsCard heading={heading}
-      accessory={streakBadge}
-    >
+  const heading =
+    isNarrow && streakLength > 0
+      ? copy.formatProgress(day.dueSteps)
+      : copy.formatLabeledProgress(copy.day.today, day.dueSteps);
+  return (
+    <StepsCard heading={heading} accessory={streakBadge}>
       <DayChecklist day={day} initialRowCount={INITIAL_ROW_COUNT} />
     </StepsCard>
   );
@@ -75,7 +83,7 @@ function FirstRoutinePrompt() {
   const { navigate } = useNavigation();
   const { title, emphasis, message, action } = copy.empty;
   return (
-    <PromptCard title={title} emphasis={emphasis} message={message}>
+    <PromptCard icon={ListChecksIcon} title={title} emphasis={emphasis} message={message}>
       <Button compact variant="secondary" label={action} onPress={() => navigate('NewRoutine')} />
     </PromptCard>
   );

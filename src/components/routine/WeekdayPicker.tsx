@@ -2,8 +2,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { Pressable } from '@/components/ui/Pressable';
 import { Text } from '@/components/ui/Text';
+import { useIsNarrow } from '@/components/ui/useIsNarrow';
 import { formatWeekday } from '@/copy/routineSchedule';
-import { WEEKDAYS } from '@/domain/routines/recurrence';
+import { WEEK_LENGTH, WEEKDAYS } from '@/domain/routines/recurrence';
 import { colors } from '@/theme/colors';
 import { radii, sizes, spacing } from '@/theme/layout';
 import { maxFontScales } from '@/theme/typography';
@@ -14,9 +15,19 @@ interface WeekdayPickerProps {
   role: 'radio' | 'checkbox';
   selectedWeekdays: readonly number[];
   onPress: (weekday: number) => void;
+  /** The distance from each edge of the screen. */
+  inset?: number;
 }
 
-export function WeekdayPicker({ role, selectedWeekdays, onPress, ...props }: WeekdayPickerProps) {
+export function WeekdayPicker({
+  role,
+  selectedWeekdays,
+  onPress,
+  inset = spacing.gutter,
+  ...props
+}: WeekdayPickerProps) {
+  const hasTwoRows = useIsNarrow(WEEK_LENGTH * sizes.touchTarget + 2 * inset);
+
   return (
     <View {...props} role={role === 'radio' ? 'radiogroup' : 'group'} style={styles.row}>
       {WEEKDAYS.map((weekday) => {
@@ -29,7 +40,7 @@ export function WeekdayPicker({ role, selectedWeekdays, onPress, ...props }: Wee
             aria-checked={isSelected}
             haptic="selection"
             onPress={() => onPress(weekday)}
-            style={styles.touchTarget}
+            style={[styles.touchTarget, hasTwoRows ? styles.quarterWidth : styles.equalWidth]}
           >
             <View style={[styles.tile, isSelected && styles.selected]}>
               <Text
@@ -37,7 +48,7 @@ export function WeekdayPicker({ role, selectedWeekdays, onPress, ...props }: Wee
                 color={isSelected ? 'onDark' : 'primary'}
                 maxFontSizeMultiplier={maxFontScales.fixedLayout}
               >
-                {formatWeekday(weekday, 'short')}
+                {formatWeekday(weekday, hasTwoRows ? 'abbreviated' : 'short')}
               </Text>
             </View>
           </Pressable>
@@ -48,8 +59,15 @@ export function WeekdayPicker({ role, selectedWeekdays, onPress, ...props }: Wee
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', marginHorizontal: -spacing.xxs },
-  touchTarget: { flex: 1, paddingHorizontal: spacing.xxs },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    rowGap: spacing.xs,
+    marginHorizontal: -spacing.xxs,
+  },
+  touchTarget: { paddingHorizontal: spacing.xxs },
+  equalWidth: { flex: 1 },
+  quarterWidth: { width: '25%' },
   tile: {
     height: sizes.touchTarget,
     alignItems: 'center',

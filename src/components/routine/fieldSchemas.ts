@@ -1,22 +1,21 @@
 import { z } from 'zod';
 
 import { INPUT_LIMITS } from '@/api/limits';
+import { createTextSchema } from '@/components/forms/createTextSchema';
 import { routinesCopy } from '@/copy/routines';
 import { scheduleCopy } from '@/copy/routineSchedule';
 import type { CalendarDate } from '@/domain/calendarDate';
 import { INTERVAL_LIMITS } from '@/domain/routines/limits';
 import type { Interval } from '@/domain/routines/recurrence';
 
-const MAX_NAME_LENGTH = INPUT_LIMITS.RoutineInput.name.maxLength;
 const { minimum, maximum } = INTERVAL_LIMITS;
 
 export const INTERVAL_ERROR = scheduleCopy.interval.formatRangeError(minimum, maximum);
 
-export const routineNameSchema = z
-  .string()
-  .trim()
-  .min(1, routinesCopy.name.required)
-  .max(MAX_NAME_LENGTH, routinesCopy.name.formatTooLong(MAX_NAME_LENGTH));
+export const routineNameSchema = createTextSchema(INPUT_LIMITS.RoutineInput.name).min(
+  1,
+  routinesCopy.name.required,
+);
 
 /** Accepts any text. A form calls `parseInterval` only while the interval is its chosen option. */
 export const intervalInputSchema = z.object({ dayCountText: z.string(), startDate: z.string() });

@@ -1,8 +1,8 @@
+import { OfflineNotice } from '@/components/sync/OfflineNotice';
 import { Notice } from '@/components/ui/Notice';
 import { getErrorMessage } from '@/copy/errors';
 import { submissionsCopy as copy, submissionStateLabels } from '@/copy/submissions';
 import type { SubmissionEntry } from '@/store/submissions';
-import { useIsOnline } from '@/store/syncStatus';
 
 import { EditorNote } from './EditorNote';
 
@@ -13,7 +13,6 @@ interface SubmissionFormNoticesProps {
 }
 
 export function SubmissionFormNotices({ entry, isAtLimit }: SubmissionFormNoticesProps) {
-  const isOnline = useIsOnline();
   const rejectReason = entry?.record.rejectReason ?? null;
 
   return (
@@ -27,7 +26,7 @@ export function SubmissionFormNotices({ entry, isAtLimit }: SubmissionFormNotice
           message={getErrorMessage(entry.error)}
         />
       )}
-      {!isAtLimit && !isOnline && <Notice variant="offline" message={copy.offline} />}
+      {!isAtLimit && <OfflineNotice message={copy.offline} />}
     </>
   );
 }

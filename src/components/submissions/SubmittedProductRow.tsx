@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { SubmittedProduct } from '@/api/schema';
 import { Photo } from '@/components/photos/Photo';
 import { ProductImage } from '@/components/product/ProductImage';
+import { BadgeRow } from '@/components/ui/BadgeRow';
 import { Text } from '@/components/ui/Text';
 import { spacing } from '@/theme/layout';
 
@@ -45,7 +46,7 @@ export function SubmittedProductRow({
         <Text variant="caption" color="secondary" numberOfLines={2}>
           {caption}
         </Text>
-        {Boolean(children) && <View style={styles.badges}>{children}</View>}
+        {Boolean(children) && <BadgeRow style={styles.badges}>{children}</BadgeRow>}
       </View>
     </View>
   );
@@ -57,5 +58,5 @@ const styles = StyleSheet.create({
   details: { flex: 1, justifyContent: 'center', gap: spacing.xxs, paddingVertical: spacing.xs },
   heading: { gap: spacing.xxs },
   headingBesideAction: { paddingRight: spacing.xxl },
-  badges: { flexDirection: 'row', flexWrap: 'wrap', gap: 6, marginTop: spacing.xs },
+  badges: { marginTop: spacing.xs },
 });

@@ -1,4 +1,4 @@
-import type { ProductReference } from '@/api/schema';
+import type { ProductReference, Routine } from '@/api/schema';
 
 import { toEpochDay, type CalendarDate } from '../calendarDate';
 import { isRecurrenceDay, listUpcomingDates } from './recurrence';
@@ -29,11 +29,13 @@ export function evaluateDay(timeline: Timeline, day: number): Omit<RoutineDay, '
 
   const dueSteps: DueStep[] = [];
   for (const version of timeline.stepVersions) {
-    if (day < version.startDay || day >= version.endDay) continue;
+    const hasEnded = day >= version.endDay;
+    if (day < version.startDay || (hasEnded && !timeline.deletedStepVersions.has(version)))
+      continue;
     const { step, routineId, routineName } = version;
     const isCompleted = completedStepIds?.has(step.id) ?? false;
-    // A completed step stays on its day, even if a pause or a skip follows on that day.
-    if (isCompleted || (!isPaused && isRecurrenceDay(step, day, isWashDay))) {
+    // A completed step stays on its day, even if a pause, a skip or its deletion follows.
+    if (isCompleted || (!hasEnded && !isPaused && isRecurrenceDay(step, day, isWashDay))) {
       dueSteps.push({ step, routineId, routineName, isCompleted });
     }
   }
@@ -55,8 +57,9 @@ export function findNextDate(
   );
 }
 
-export function listRoutineSteps(day: RoutineDay, routineId: string): DueStep[] {
-  return day.dueSteps.filter((dueStep) => dueStep.routineId === routineId);
+/** Returns the due steps that `routine` still has. */
+export function listRoutineSteps(day: RoutineDay, { steps }: Routine): DueStep[] {
+  return day.dueSteps.filter(({ step }) => steps.some(({ id }) => id === step.id));
 }
 
 export function countCompletedSteps(dueSteps: readonly DueStep[]): number {

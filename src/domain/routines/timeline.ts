@@ -37,6 +37,8 @@ export interface Timeline {
   routines: Routine[];
   /** In display order. The versions of one step never overlap. */
   stepVersions: StepVersion[];
+  /** The last version of each deleted step. */
+  deletedStepVersions: Set<StepVersion>;
   /** Newest first. Each version ends where the next one starts. */
   scheduleVersions: { startDay: number; schedule: WashSchedule }[];
   overridesByDay: Map<number, boolean>;
@@ -47,9 +49,11 @@ export function buildTimeline(records: RoutineRecords): Timeline {
   const routines = [...records.routines].sort(
     (first, second) => Date.parse(first.createdAt) - Date.parse(second.createdAt),
   );
+  const stepVersions = listStepVersions(routines, records.archivedSteps);
   return {
     routines,
-    stepVersions: listStepVersions(routines, records.archivedSteps),
+    stepVersions,
+    deletedStepVersions: findDeletedStepVersions(stepVersions),
     scheduleVersions: records.washSchedules
       .map((schedule) => ({ startDay: toEpochDay(schedule.validFrom), schedule }))
       .sort((first, second) => second.startDay - first.startDay),
@@ -104,6 +108,15 @@ function removeOverlaps(versions: StepVersion[]): StepVersion[] {
     endDaysByStepId.set(version.step.id, Math.max(previousEndDay, version.endDay));
     return { ...version, startDay: Math.max(previousEndDay, version.startDay) };
   });
+}
+
+function findDeletedStepVersions(versions: StepVersion[]): Set<StepVersion> {
+  const lastVersionsByStepId = new Map<string, StepVersion>();
+  for (const version of versions) {
+    const lastEndDay = lastVersionsByStepId.get(version.step.id)?.endDay ?? -Infinity;
+    if (version.endDay > lastEndDay) lastVersionsByStepId.set(version.step.id, version);
+  }
+  return new Set([...lastVersionsByStepId.values()].filter(({ endDay }) => endDay !== Infinity));
 }
 
 function groupCompletions(completions: readonly StepCompletion[]) {

@@ -8,7 +8,7 @@ import { pressButton } from '@test/userActions';
 
 import { BlockedMembersScreen } from './BlockedMembersScreen';
 
-const MEMBER = { id: 'member-1', displayName: 'Noor' };
+const MEMBER = { id: 'member-1', displayName: 'reviewer' };
 
 async function renderBlockedMembers(listMembers: () => unknown) {
   const routes = { ...createReviewRoutes(), 'GET /me/blocked-members': listMembers };
@@ -20,7 +20,7 @@ async function renderBlockedMembers(listMembers: () => unknown) {
 test('unblocks a member', async () => {
   const { fakeApi } = await renderBlockedMembers(() => [MEMBER]);
 
-  await pressButton('Unblock Noor');
+  await pressButton('Unblock reviewer');
 
   await waitFor(() =>
     expect(fakeApi.getRequests('DELETE /me/blocked-members/{memberId}')).toMatchObject([
@@ -31,12 +31,12 @@ test('unblocks a member', async () => {
 
 test('undoes an unblock', async () => {
   await renderBlockedMembers(() => [MEMBER]);
-  await pressButton('Unblock Noor');
+  await pressButton('Unblock reviewer');
   await screen.findByText('No one is blocked');
 
   await pressButton('Undo');
 
-  expect(await screen.findByRole('button', { name: 'Unblock Noor' })).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: 'Unblock reviewer' })).toBeOnTheScreen();
 });
 
 test('shows a failed first load as an error, not as an empty list', async () => {

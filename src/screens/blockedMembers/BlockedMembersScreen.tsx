@@ -20,8 +20,6 @@ import type { RootScreenProps } from '@/navigation/routes';
 import type { CollectionEntry } from '@/sync/collectionEntries';
 import { radii } from '@/theme/layout';
 
-
-
 export function BlockedMembersScreen({ navigation }: RootScreenProps<'BlockedMembers'>) {
   const { state, refreshRecords } = useStores().reviewFeedback.blocks;
   const { entries, isLoaded, fetchError } = useStore(state);

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Ingredient } from '@/api/schema';
 import { Badge } from '@/components/ui/Badge';
+import { BadgeRow } from '@/components/ui/BadgeRow';
 import { PressableCard } from '@/components/ui/Card';
 import { joinLabels } from '@/components/ui/joinLabels';
 import { Text } from '@/components/ui/Text';
@@ -35,17 +36,17 @@ export function IngredientCard({ ingredient }: { ingredient: Ingredient }) {
       <Text variant="caption" color="secondary" numberOfLines={2}>
         {explanation}
       </Text>
-      <View style={styles.badges}>
+      <BadgeRow style={styles.badges}>
         {functions.map((name) => (
           <Badge key={name} tone="grey" label={functionLabels[name]} />
         ))}
         {isEditorModified && <Badge icon={PencilSimpleIcon} label={copy.edited} />}
-      </View>
+      </BadgeRow>
     </PressableCard>
   );
 }
 
 const styles = StyleSheet.create({
   card: { gap: 6 },
-  badges: { flexDirection: 'row', flexWrap: 'wrap', gap: 6, marginTop: spacing.xxs },
+  badges: { marginTop: spacing.xxs },
 });

@@ -23,23 +23,48 @@ export function UnknownNameList() {
   const [selectedName, setSelectedName] = useState<string | null>(null);
 
   function renderName(item: UnknownName) {
-    return (<ListCard><ListRow leading={<IconCircle icon={QuestionIcon} tone="amber" />} title={getPrintedName(item)} subtitle={copy.formatProductCount(item.productCount)} onPress={() => setSelectedName(item.name)} /></ListCard>);
+    return (
+      <ListCard>
+        <ListRow
+          leading={<IconCircle icon={QuestionIcon} tone="amber" />}
+          title={getPrintedName(item)}
+          subtitle={copy.formatProductCount(item.productCount)}
+          onPress={() => setSelectedName(item.name)}
+        />
+      </ListCard>
+    );
   }
 
   function renderEmptyState() {
     if (unknownNames) return <EmptyState {...copy.noUnknownNames} icon={ChecksIcon} tone="green" />;
-    return <LoadingState error={error} onRetry={refetch} skeleton={<RowSkeleton />} offlineCopy={editorCopy.offline} />;
+    return (
+      <LoadingState
+        error={error}
+        onRetry={refetch}
+        skeleton={<RowSkeleton />}
+        offlineCopy={editorCopy.offline}
+      />
+    );
   }
 
-  return (<>
-    <CardList items={unknownNames} getKey={({ name }) => name} renderItem={renderName}
-      header={Boolean(unknownNames?.length) && <Text variant="small" color="secondary">{copy.unknownIntro}</Text>}
-      emptyState={renderEmptyState()} />
-    {selectedName !== null && (
+  return (
+    <>
+      <CardList
+        items={unknownNames}
+        getKey={({ name }) => name}
+        renderItem={renderName}
+        header={
+          Boolean(unknownNames?.length) && (
+            <Text variant="small" color="secondary">
+              {copy.unknownIntro}
+            </Text>
+          )
+        }
+        emptyState={renderEmptyState()}
+      />
+      {selectedName !== null && (
         <UnknownNameSheet name={selectedName} onClose={() => setSelectedName(null)} />
       )}
     </>
   );
 }
-
-

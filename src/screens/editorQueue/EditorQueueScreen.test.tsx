@@ -26,7 +26,7 @@ test('opens a correction from its tab', async () => {
   );
 
   await pressOption('Corrections, 1 waiting');
-  await pressButton(/From Imani/);
+  await pressButton(/From submitter/);
 
   expect(onNavigate).toHaveBeenCalledWith('EditorSubmission', { submissionId: submission.id });
 });
@@ -42,7 +42,7 @@ test.each(['editor-queue-changed', 'connected'] as const)(
 
     await act(() => emitLiveEvent(context, type));
 
-    expect(await screen.findByText(/From Imani/)).toBeOnTheScreen();
+    expect(await screen.findByText(/From submitter/)).toBeOnTheScreen();
   },
 );
 

@@ -7,6 +7,7 @@ import { INPUT_LIMITS } from '@/api/limits';
 import type { Ingredient, IngredientInput } from '@/api/schema';
 import { useAppContext } from '@/AppProvider';
 import { RequestNotice } from '@/components/account/RequestNotice';
+import { useFormSubmission } from '@/components/forms/useFormSubmission';
 import { TagField } from '@/components/submissions/TagField';
 import { useChipErrorToast } from '@/components/submissions/useChipErrorToast';
 import { Button } from '@/components/ui/Button';
@@ -15,8 +16,6 @@ import { FormTextField } from '@/components/ui/FormTextField';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { SectionHeader } from '@/components/ui/SectionHeader';
-import { useToast } from '@/components/ui/useToast';
-import { useUnsavedChangesGuard } from '@/components/ui/useUnsavedChangesGuard';
 import { ingredientFormCopy as copy } from '@/copy/dictionary';
 import { editorCopy } from '@/copy/editor';
 import { getErrorMessage } from '@/copy/errors';
@@ -34,28 +33,25 @@ interface IngredientFormProps {
 export function IngredientForm({ ingredient, newName }: IngredientFormProps) {
   const navigation = useNavigation();
   const { generateId } = useAppContext().services;
-  const showToast = useToast();
   const reportMissingFunctions = useChipErrorToast('functions', copy.functionsRequired);
   const [id] = useState(() => ingredient?.id ?? generateId());
   const { mutateAsync: saveIngredient } = useSaveIngredient(id);
-  const { control, formState, handleSubmit, setError } = useForm({
+  const form = useForm({
     resolver: zodResolver(ingredientFormSchema),
     defaultValues: getDefaultValues(ingredient, newName),
   });
-  const { errors, isDirty, isSubmitting } = formState;
-  const { unsavedChangesSheet, allowLeaving } = useUnsavedChangesGuard(isDirty);
+  const { control, setError } = form;
+  const { submitButtonProps, unsavedChangesSheet } = useFormSubmission(form, {
+    saveValues: saveIngredient,
+    savedMessage: copy.saved,
+    onSaveError: showSaveError,
+    onInvalid: reportMissingFunctions,
+  });
 
-  async function submitIngredient(input: IngredientInput) {
-    try {
-      await saveIngredient(input);
-      showToast({ variant: 'success', message: copy.saved });
-      allowLeaving();
-      if (navigation.isFocused()) navigation.goBack();
-    } catch (error) {
-      const nameError = findNameError(error, input);
-      if (nameError) setError(nameError.field, nameError, { shouldFocus: true });
-      else setError('root', { message: getErrorMessage(error) });
-    }
+  function showSaveError(error: unknown, input: IngredientInput) {
+    const nameError = findNameError(error, input);
+    if (nameError) setError(nameError.field, nameError, { shouldFocus: true });
+    else setError('root', { message: getErrorMessage(error) });
   }
 
   return (
@@ -66,14 +62,10 @@ export function IngredientForm({ ingredient, newName }: IngredientFormProps) {
       footer={
         <>
           <RequestNotice
-            errorMessage={errors.root?.message}
+            errorMessage={form.formState.errors.root?.message}
             offlineMessage={editorCopy.saveOffline}
           />
-          <Button
-            label={copy.save}
-            loading={isSubmitting}
-            onPress={handleSubmit(submitIngredient, reportMissingFunctions)}
-          />
+          <Button label={copy.save} {...submitButtonProps} />
         </>
       }
     >

@@ -6,6 +6,7 @@ import { z } from 'zod';
 
 import type { Product } from '@/api/schema';
 import { useAppContext, useStores } from '@/AppProvider';
+import { useFormSubmission } from '@/components/forms/useFormSubmission';
 import { labelTextSchema } from '@/components/labels/fieldSchemas';
 import { LabelTextField } from '@/components/labels/LabelTextField';
 import { SubmissionFormNotices } from '@/components/submissions/SubmissionFormNotices';
@@ -14,9 +15,6 @@ import { usePhotoSlot } from '@/components/submissions/usePhotoSlot';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Screen } from '@/components/ui/Screen';
-import { useErrorToast } from '@/components/ui/useErrorToast';
-import { useToast } from '@/components/ui/useToast';
-import { useUnsavedChangesGuard } from '@/components/ui/useUnsavedChangesGuard';
 import { labelCorrectionCopy as copy, submissionsCopy } from '@/copy/submissions';
 import { formatLabelText } from '@/domain/labelChanges';
 import { useIsAtPendingLimit, useUnpublishedSubmission } from '@/store/submissions';
@@ -41,34 +39,28 @@ interface CorrectionFormProps {
 export function CorrectionForm({ product, scannedValues, onClose }: CorrectionFormProps) {
   const { generateId } = useAppContext().services;
   const { saveSubmission } = useStores().submissions;
-  const showToast = useToast();
-  const showErrorToast = useErrorToast();
   const entry = useUnpublishedSubmission(product.id);
   const [newId] = useState(generateId);
   const id = entry?.record.id ?? newId;
   const isAtLimit = useIsAtPendingLimit(id);
   const currentText = formatLabelText(product.label);
-  const { control, formState, handleSubmit, setValue } = useForm({
+  const form = useForm({
     resolver: zodResolver(createFormSchema(currentText)),
     defaultValues: {
       labelText: scannedValues.labelText ?? entry?.record.labelText ?? '',
       panelPhotoId: scannedValues.panelPhotoId ?? entry?.record.panelPhotoId ?? null,
     },
   });
-  const { unsavedChangesSheet, allowLeaving } = useUnsavedChangesGuard(formState.isDirty);
+  const { control, setValue } = form;
   const panelPhoto = usePhotoSlot(control, 'panelPhotoId', 'panel');
   const isTextEmpty = useWatch({ control, name: 'labelText', compute: (text) => text === '' });
 
-  async function submitCorrection(values: FormValues) {
-    try {
-      await saveSubmission({ id, kind: 'correction', product, frontPhotoId: null, ...values });
-      showToast({ variant: 'success', message: copy.saved });
-      allowLeaving();
-      onClose();
-    } catch (error) {
-      showErrorToast(error);
-    }
-  }
+  const { submitButtonProps, unsavedChangesSheet } = useFormSubmission(form, {
+    saveValues: (values) =>
+      saveSubmission({ id, kind: 'correction', product, frontPhotoId: null, ...values }),
+    savedMessage: copy.saved,
+    isImportingPhotos: panelPhoto.isImporting,
+  });
 
   return (
     <Screen
@@ -78,9 +70,7 @@ export function CorrectionForm({ product, scannedValues, onClose }: CorrectionFo
       footer={
         <Button
           label={isAtLimit ? submissionsCopy.saveForLater : copy.submit}
-          loading={formState.isSubmitting}
-          disabled={panelPhoto.isImporting}
-          onPress={handleSubmit(submitCorrection)}
+          {...submitButtonProps}
         />
       }
     >

@@ -27,8 +27,17 @@ export function OwnReviewList() {
   }
 
   return (
-    <CardList items={entries} getKey={({ record }) => record.id} renderItem={renderEntry}
-      header={<><OfflineNotice message={syncStatusCopy.offline} /><ReviewStatistics reviews={entries.map(({ record }) => record)} /></>} />
+    <CardList
+      items={entries}
+      getKey={({ record }) => record.id}
+      renderItem={renderEntry}
+      header={
+        <>
+          <OfflineNotice message={syncStatusCopy.offline} />
+          <ReviewStatistics reviews={entries.map(({ record }) => record)} />
+        </>
+      }
+    />
   );
 }
 
@@ -47,7 +56,5 @@ function ReviewStatistics({ reviews }: { reviews: OwnReview[] }) {
 }
 
 const styles = StyleSheet.create({
-  
   statistics: { flexDirection: 'row', gap: spacing.sm },
-  
 });

@@ -32,7 +32,8 @@ function getHeadline(entries: SubmissionEntry[]): string {
   const fixCount = countSubmissions(entries, 'rejected', 'failed');
   if (fixCount > 0) return copy.describeFixCount(fixCount);
   const publishedCount = countSubmissions(entries, 'published');
-  return publishedCount > 0 ? copy.describePublishedCount(publishedCount) : copy.noneDecided;
+  if (publishedCount > 0) return copy.describePublishedCount(publishedCount);
+  return countSubmissions(entries, 'pending') > 0 ? copy.noneDecided : copy.noneSent;
 }
 
 const styles = StyleSheet.create({

@@ -21,7 +21,7 @@ export function FailureDetails({ submission, error }: { submission: Submission; 
   const { retryMutation } = useStores().submissions;
   const openProduct = useOpenProduct();
   const editSubmission = useEditSubmission();
-  const showErrorToast = useErrorToast();
+  const showError = useErrorToast();
   const existingId = error.body.productId;
   const canRetry = isRetryableError(error) || hasErrorCode(error, 'too-many-pending-submissions');
 
@@ -47,7 +47,7 @@ export function FailureDetails({ submission, error }: { submission: Submission; 
           <Button
             compact
             label={commonCopy.retry}
-            onPress={() => void retryMutation(submission.id).catch(showErrorToast)}
+            onPress={() => void retryMutation(submission.id).catch(showError)}
           />
         )}
         <Button

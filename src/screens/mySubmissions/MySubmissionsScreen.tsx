@@ -23,7 +23,7 @@ export function MySubmissionsScreen({ navigation }: RootScreenProps<'MySubmissio
   const { entries, isLoaded, fetchError } = useSubmissions();
   const { refreshRecords } = useStores().submissions;
   const today = useToday();
-const [menuSubmissionId, setMenuSubmissionId] = useState<string | null>(null);
+  const [menuSubmissionId, setMenuSubmissionId] = useState<string | null>(null);
   const openForm = () => navigation.navigate('SubmitProduct');
 
   if (entries.length === 0) {
@@ -48,19 +48,32 @@ const [menuSubmissionId, setMenuSubmissionId] = useState<string | null>(null);
 
   return (
     <Screen
-      body="list" title={copy.title}
+      body="list"
+      title={copy.title}
       onBack={navigation.goBack}
       actions={<IconButton icon={PlusIcon} aria-label={copy.add} onPress={openForm} />}
     >
-      <CardList items={entries} getKey={({ record }) => record.id}
- renderItem={(entry) => <SubmissionCard entry={entry} today={today} onOpenMenu={() => setMenuSubmissionId(entry.record.id)} />}
- header={<><OfflineNotice message={copy.offline} /><ContributionsCard entries={entries} /></>} />
-<SubmissionMenu
+      <CardList
+        items={entries}
+        getKey={({ record }) => record.id}
+        renderItem={(entry) => (
+          <SubmissionCard
+            entry={entry}
+            today={today}
+            onOpenMenu={() => setMenuSubmissionId(entry.record.id)}
+          />
+        )}
+        header={
+          <>
+            <OfflineNotice message={copy.offline} />
+            <ContributionsCard entries={entries} />
+          </>
+        }
+      />
+      <SubmissionMenu
         entry={entries.find(({ record }) => record.id === menuSubmissionId)}
         onClose={() => setMenuSubmissionId(null)}
       />
     </Screen>
   );
 }
-
-

@@ -1,4 +1,3 @@
-import { CloudArrowUpIcon } from 'phosphor-react-native/src/icons/CloudArrowUp';
 import { DotsThreeIcon } from 'phosphor-react-native/src/icons/DotsThree';
 import { StyleSheet, View } from 'react-native';
 
@@ -6,21 +5,21 @@ import { useOpenProduct } from '@/components/catalog/useOpenProduct';
 import { EditorNote } from '@/components/submissions/EditorNote';
 import { SubmissionBadge } from '@/components/submissions/SubmissionBadge';
 import { SubmittedProductRow } from '@/components/submissions/SubmittedProductRow';
+import { PHOTO_BADGES } from '@/components/sync/syncBadges';
 import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
 import { joinLabels } from '@/components/ui/joinLabels';
 import { Pressable } from '@/components/ui/Pressable';
-import { formatRelativeDate } from '@/copy/dates';
-import { photosCopy } from '@/copy/photos';
+import { formatTimestamp } from '@/copy/dates';
 import {
   mySubmissionsCopy as copy,
   submissionKindLabels,
   submissionsCopy,
   submissionStateLabels,
 } from '@/copy/submissions';
-import { toCalendarDate, type CalendarDate } from '@/domain/calendarDate';
+import type { CalendarDate } from '@/domain/calendarDate';
 import { getSubmissionState } from '@/domain/submissions';
 import type { SubmissionEntry } from '@/store/submissions';
 import { spacing } from '@/theme/layout';
@@ -41,19 +40,19 @@ export function SubmissionCard({ entry, today, onOpenMenu }: SubmissionCardProps
   const { product, rejectReason } = submission;
   const state = getSubmissionState(entry);
   const isSynced = syncStatus === 'synced';
-  const date = formatRelativeDate(toCalendarDate(new Date(submission.submittedAt)), today);
+  const date = formatTimestamp(submission.submittedAt, today);
   const caption = `${submissionKindLabels[submission.kind]} · ${date}`;
-  const photoLabel = isSynced && photoStatus !== 'synced' && photosCopy[photoStatus];
+  const photoBadge = isSynced && photoStatus !== 'synced' ? PHOTO_BADGES[photoStatus] : null;
 
   return (
-    <Card style={styles.card}>
+    <Card>
       <Pressable
         aria-label={joinLabels(
           product.name,
           product.brand,
           submissionStateLabels[state],
           caption,
-          photoLabel,
+          photoBadge?.label,
         )}
         onPress={() => (isSynced ? openProduct(product.id) : editSubmission(submission))}
       >
@@ -64,7 +63,7 @@ export function SubmissionCard({ entry, today, onOpenMenu }: SubmissionCardProps
           hasTrailingAction={state !== 'published'}
         >
           <SubmissionBadge state={state} />
-          {photoLabel && <Badge tone="grey" icon={CloudArrowUpIcon} label={photoLabel} />}
+          {photoBadge && <Badge {...photoBadge} />}
         </SubmittedProductRow>
       </Pressable>
       {rejectReason !== null && (
@@ -97,7 +96,6 @@ export function SubmissionCard({ entry, today, onOpenMenu }: SubmissionCardProps
 }
 
 const styles = StyleSheet.create({
-  card: { marginBottom: spacing.md },
   details: { gap: spacing.md, marginTop: 6 },
   menuButton: { position: 'absolute', top: spacing.xs, right: spacing.xs },
 });

@@ -53,13 +53,13 @@ export function SubmissionMenu({ entry, onClose }: SubmissionMenuProps) {
 
 function RemovalSheet({ entry, onClose }: { entry: SubmissionEntry; onClose: () => void }) {
   const { deleteRecord, discardMutation } = useStores().submissions;
-  const showErrorToast = useErrorToast();
+  const showError = useErrorToast();
   const { label, title, message } = getRemovalCopy(entry);
 
   function removeSubmission() {
     onClose();
     const removal = entry.error ? discardMutation(entry.record.id) : deleteRecord(entry.record.id);
-    removal.catch(showErrorToast);
+    removal.catch(showError);
   }
 
   return (

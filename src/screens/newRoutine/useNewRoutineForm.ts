@@ -1,9 +1,10 @@
-import { useWatch } from 'react-hook-form';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm, useWatch } from 'react-hook-form';
 import { z } from 'zod';
 
 import { useAppContext, useStores } from '@/AppProvider';
+import { useFormSubmission } from '@/components/forms/useFormSubmission';
 import { routineNameSchema } from '@/components/routine/fieldSchemas';
-import { useEditorForm } from '@/components/routine/useEditorForm';
 import { instructionTexts, templateCopy } from '@/copy/newRoutine';
 import { addProductToSteps } from '@/domain/routines/productSteps';
 import { getWeekday } from '@/domain/routines/recurrence';
@@ -46,13 +47,15 @@ export function useNewRoutineForm(
     return product ? addProductToSteps(steps, product, product.id) : steps;
   }
 
-  const editor = useEditorForm({
-    schema: newRoutineSchema,
+  const form = useForm({
+    resolver: zodResolver(newRoutineSchema),
     defaultValues: {
       templateId: initialTemplateId,
       name: templateCopy[initialTemplateId].name,
       weekdays: [getWeekday(today)],
     },
+  });
+  const submission = useFormSubmission(form, {
     async saveValues({ templateId, name, weekdays }) {
       const steps = listSteps(templateId).map((step) => ({ ...step, id: generateId() }));
       if (lacksWashDays(schedule, steps)) await routines.updateWashSchedule({ weekdays });
@@ -60,7 +63,7 @@ export function useNewRoutineForm(
     },
     onSaved,
   });
-  const { control, getValues, setValue, clearErrors } = editor.form;
+  const { control, getValues, setValue, clearErrors } = form;
   const templateId = useWatch({ control, name: 'templateId' });
   const steps = listSteps(templateId);
 
@@ -74,7 +77,8 @@ export function useNewRoutineForm(
   }
 
   return {
-    ...editor,
+    ...submission,
+    form,
     templateId,
     selectTemplate,
     steps,

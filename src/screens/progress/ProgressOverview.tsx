@@ -1,3 +1,4 @@
+import { CalendarBlankIcon } from 'phosphor-react-native/src/icons/CalendarBlank';
 import { memo, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -69,6 +70,7 @@ export const ProgressOverview = memo(function ProgressOverview({
         </>
       ) : (
         <PromptCard
+          icon={CalendarBlankIcon}
           title={copy.range.describeEmpty(copy.range.labels[range])}
           message={copy.range.emptyMessage}
         >

@@ -2,13 +2,11 @@ import { ChartLineUpIcon } from 'phosphor-react-native/src/icons/ChartLineUp';
 import { PlusIcon } from 'phosphor-react-native/src/icons/Plus';
 import { useState } from 'react';
 
-import { NetworkError } from '@/api/errors';
 import { GuestState } from '@/components/account/GuestState';
+import { LoadingState } from '@/components/loading/LoadingState';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { ErrorState } from '@/components/ui/ErrorState';
 import { Screen } from '@/components/ui/Screen';
-import { getErrorMessage } from '@/copy/errors';
 import { progressCopy as copy } from '@/copy/progress';
 import type { TabStackScreenProps } from '@/navigation/routes';
 import { useAuth } from '@/store/auth';
@@ -49,13 +47,12 @@ function NoEntriesState({ onAddEntry }: { onAddEntry: () => void }) {
     const action = { label: copy.empty.action, onPress: onAddEntry };
     return <EmptyState {...copy.empty} icon={ChartLineUpIcon} action={action} />;
   }
-  if (!fetchError) return <ProgressSkeleton />;
   return (
-    <ErrorState
-      title={copy.loadErrorTitle}
-      message={getErrorMessage(fetchError)}
-      offline={fetchError instanceof NetworkError}
+    <LoadingState
+      error={fetchError}
+      errorTitle={copy.loadErrorTitle}
       onRetry={retryFetch}
+      skeleton={<ProgressSkeleton />}
     />
   );
 }

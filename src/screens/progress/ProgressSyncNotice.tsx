@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useStore } from 'zustand';
 
 import { useStores } from '@/AppProvider';
+import { RetryNotice } from '@/components/loading/RetryNotice';
 import { Notice } from '@/components/ui/Notice';
-import { commonCopy } from '@/copy/common';
 import { progressCopy as copy } from '@/copy/progress';
 import { useProgressFetchState } from '@/store/progress';
 import { useIsOnline } from '@/store/syncStatus';
@@ -33,8 +33,9 @@ export function ProgressSyncNotice() {
     return <Notice variant="error" message={message} action={createViewAction(failedIds)} />;
   }
   if (!isLoaded && fetchError) {
-    const action = { label: commonCopy.retry, onPress: retryFetch };
-    return <Notice variant="warning" message={copy.partlyLoaded} action={action} />;
+    return (
+      <RetryNotice title={copy.earlierEntriesFailed} error={fetchError} onRetry={retryFetch} />
+    );
   }
   if (isOnline) return null;
 

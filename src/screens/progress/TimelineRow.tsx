@@ -6,7 +6,7 @@ import { EntryCard } from '@/components/progress/EntryCard';
 import { RatingMeter } from '@/components/progress/RatingMeter';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { Text } from '@/components/ui/Text';
-import { formatDate } from '@/copy/dates';
+import { formatDate, formatRelativeDate } from '@/copy/dates';
 import { ratingLabels } from '@/copy/hairRatings';
 import { progressCopy } from '@/copy/progress';
 import type { CalendarDate } from '@/domain/calendarDate';
@@ -38,7 +38,7 @@ export const TimelineRow = memo(function TimelineRow({ item, today }: TimelineRo
     <View style={styles.row}>
       <EntryCard
         entry={entry}
-        today={today}
+        dateText={formatRelativeDate(entry.date, today, 'shortWithoutYear')}
         onPress={() => navigate('ProgressEntry', { entryId: entry.id })}
       >
         <View style={styles.ratings}>

@@ -3,7 +3,7 @@ import { SquareSplitHorizontalIcon } from 'phosphor-react-native/src/icons/Squar
 
 import type { ProgressEntry } from '@/api/schema';
 import { useOpenProduct } from '@/components/catalog/useOpenProduct';
-import { ProductRow } from '@/components/progress/ProductRow';
+import { ProductRow } from '@/components/product/ProductRow';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { ListCard } from '@/components/ui/ListCard';

@@ -18,7 +18,7 @@ import { useUnsentChanges } from '@/store/syncStatus';
 export function EntrySyncNotice({ entryId }: { entryId: string }) {
   const { navigate } = useNavigation();
   const { progress } = useStores();
-  const showErrorToast = useErrorToast();
+  const showError = useErrorToast();
   const unsentChanges = useUnsentChanges();
   const syncState = useProgressEntry(entryId);
   if (!syncState) return null;
@@ -40,7 +40,7 @@ export function EntrySyncNotice({ entryId }: { entryId: string }) {
           <Button
             compact
             label={commonCopy.retry}
-            onPress={() => void progress.retryEntry(record).catch(showErrorToast)}
+            onPress={() => void progress.retryEntry(record).catch(showError)}
           />
           <Button
             compact

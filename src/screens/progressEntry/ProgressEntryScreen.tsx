@@ -25,7 +25,7 @@ export function ProgressEntryScreen({ navigation, route }: RootScreenProps<'Prog
   const { progress } = useStores();
   const today = useToday();
   const showToast = useToast();
-  const showErrorToast = useErrorToast();
+  const showError = useErrorToast();
   const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
   // Keeps the content on screen during the exit transition that follows a deletion.
   const [deletedEntry, setDeletedEntry] = useState<ProgressEntry>();
@@ -77,7 +77,7 @@ export function ProgressEntryScreen({ navigation, route }: RootScreenProps<'Prog
         title={copy.deleteTitle}
         message={copy.describeDeletion(entry.photoIds.length)}
         confirmLabel={copy.confirmDeletion}
-        onConfirm={() => void deleteEntry().catch(showErrorToast)}
+        onConfirm={() => void deleteEntry().catch(showError)}
         onClose={() => setIsConfirmingDeletion(false)}
       />
     </Screen>

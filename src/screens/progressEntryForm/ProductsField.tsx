@@ -6,7 +6,7 @@ import { useController } from 'react-hook-form';
 
 import type { ProductReference } from '@/api/schema';
 import { ProductPickerSheet } from '@/components/catalog/ProductPickerSheet';
-import { ProductRow } from '@/components/progress/ProductRow';
+import { ProductRow } from '@/components/product/ProductRow';
 import { IconButton } from '@/components/ui/IconButton';
 import { ListCard } from '@/components/ui/ListCard';
 import { ListRow } from '@/components/ui/ListRow';

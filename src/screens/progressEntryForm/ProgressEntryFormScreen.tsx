@@ -2,6 +2,7 @@ import { useRef, useState } from 'react';
 import { Controller, type FieldErrors } from 'react-hook-form';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
+import { useFormSubmission } from '@/components/forms/useFormSubmission';
 import { PhotoField } from '@/components/photos/PhotoField';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -9,11 +10,7 @@ import { Divider } from '@/components/ui/Divider';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { triggerHaptic } from '@/components/ui/haptics';
 import { ListCard } from '@/components/ui/ListCard';
-import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
-import { useToast } from '@/components/ui/useToast';
-import { useUnsavedChangesGuard } from '@/components/ui/useUnsavedChangesGuard';
-import { getErrorMessage } from '@/copy/errors';
 import { progressEntryCopy } from '@/copy/progressEntry';
 import { progressEntryFormCopy as copy } from '@/copy/progressEntryForm';
 import { listProductEntries } from '@/domain/progress/bestDays';
@@ -24,7 +21,7 @@ import { useIsOnline } from '@/store/syncStatus';
 import { useToday } from '@/store/today';
 
 import { DateHeader } from './DateHeader';
-import { ENTRY_LIMITS, type EntryFormInput, type EntryFormOutput } from './entryFormSchema';
+import { ENTRY_LIMITS, type EntryFormInput } from './entryFormSchema';
 import { LengthField } from './LengthField';
 import { ProductsField } from './ProductsField';
 import { RatingField } from './RatingField';
@@ -36,30 +33,18 @@ export function ProgressEntryFormScreen({
 }: RootScreenProps<'ProgressEntryForm'>) {
   const today = useToday();
   const isOnline = useIsOnline();
-  const showToast = useToast();
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const [isImportingPhotos, setIsImportingPhotos] = useState(false);
   const { form, isEditing, maxDate, earlierEntries, saveEntry } = useEntryForm(route.params, today);
   const { control } = form;
-  const { errors, isDirty, isSubmitting } = form.formState;
-  const { unsavedChangesSheet, allowLeaving } = useUnsavedChangesGuard(
-    isDirty || isImportingPhotos,
-  );
+  const { submitButtonProps, unsavedChangesSheet } = useFormSubmission(form, {
+    saveValues: (values) => saveEntry(values).then(() => triggerHaptic('success')),
+    savedMessage: isOnline ? copy.saved : copy.savedOffline,
+    onInvalid: scrollToErrors,
+    isImportingPhotos,
+  });
 
-  async function saveAndClose(values: EntryFormOutput) {
-    try {
-      await saveEntry(values);
-    } catch (error) {
-      form.setError('root', { message: getErrorMessage(error) });
-      return;
-    }
-    triggerHaptic('success');
-    showToast({ variant: 'success', message: isOnline ? copy.saved : copy.savedOffline });
-    allowLeaving();
-    if (navigation.isFocused()) navigation.goBack();
-  }
-
-  function revealErrors({ hairLength, note }: FieldErrors<EntryFormInput>) {
+  function scrollToErrors({ hairLength, note }: FieldErrors<EntryFormInput>) {
     // An invalid text field is focused, which scrolls to it. The other fields are at the top.
     if (!hairLength && !note) scrollRef.current?.scrollTo({ y: 0 });
   }
@@ -69,19 +54,7 @@ export function ProgressEntryFormScreen({
       scrollRef={scrollRef}
       onClose={navigation.goBack}
       headerLabel={isEditing ? progressEntryCopy.edit : copy.newLabel}
-      footer={
-        <>
-          {errors.root?.message !== undefined && (
-            <Notice variant="error" message={errors.root.message} />
-          )}
-          <Button
-            label={copy.save}
-            loading={isSubmitting}
-            disabled={isImportingPhotos}
-            onPress={() => void form.handleSubmit(saveAndClose, revealErrors)()}
-          />
-        </>
-      }
+      footer={<Button label={copy.save} {...submitButtonProps} />}
     >
       <DateHeader control={control} today={today} maxDate={maxDate} />
       <Controller

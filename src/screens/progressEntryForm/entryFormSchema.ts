@@ -3,6 +3,7 @@ import { z } from 'zod';
 
 import { INPUT_LIMITS } from '@/api/limits';
 import { productReferenceSchema } from '@/api/recordSchemas';
+import { createTextSchema } from '@/components/forms/createTextSchema';
 import { getErrorCodeMessage } from '@/copy/errors';
 import { getLengthErrorMessage } from '@/copy/length';
 import { progressEntryFormCopy as copy } from '@/copy/progressEntryForm';
@@ -23,7 +24,6 @@ export function createEntryFormSchema({
   lengthUnit,
   storedLengthCm,
 }: EntryFormSchemaOptions) {
-  const { maxLength: maxNoteLength } = ENTRY_LIMITS.note;
   return z.object({
     date: z.string().refine((date) => date <= maxDate, getErrorCodeMessage('future-date')),
     photoIds: z.array(z.string()),
@@ -31,7 +31,7 @@ export function createEntryFormSchema({
     definition: createRatingSchema('definition'),
     frizz: createRatingSchema('frizz'),
     hairLength: createLengthSchema(lengthUnit, storedLengthCm),
-    note: z.string().trim().max(maxNoteLength, copy.describeNoteLimit(maxNoteLength)),
+    note: createTextSchema(ENTRY_LIMITS.note),
     products: z.array(productReferenceSchema),
   });
 }

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 
 import { useAppContext, useStores } from '@/AppProvider';
-import type { CalendarDate } from '@/domain/calendarDate';
+import { getLaterDate, type CalendarDate } from '@/domain/calendarDate';
 import { listEarlierEntries } from '@/domain/progress/entries';
 import type { RootStackParamList } from '@/navigation/routes';
 import { useProgressEntries } from '@/store/progress';
@@ -30,7 +30,7 @@ export function useEntryForm(params: RootStackParamList['ProgressEntryForm'], to
   }));
   const storedLengthCm = storedEntry?.lengthCm ?? null;
   // After a change of time zone, a stored date can be later than today.
-  const maxDate = storedEntry && storedEntry.date > today ? storedEntry.date : today;
+  const maxDate = getLaterDate(storedEntry?.date ?? today, today);
 
   const form = useForm<EntryFormInput, unknown, EntryFormOutput>({
     resolver: zodResolver(createEntryFormSchema({ maxDate, lengthUnit, storedLengthCm })),

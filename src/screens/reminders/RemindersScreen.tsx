@@ -85,6 +85,7 @@ export function RemindersScreen({ navigation }: RootScreenProps<'Reminders'>) {
             <WeekdayPicker
               aria-label={copy.progress.weekday}
               role="radio"
+              inset={spacing.gutter + spacing.lg}
               selectedWeekdays={[settings.progressWeekday]}
               onPress={(progressWeekday) => updateSettings({ progressWeekday })}
             />

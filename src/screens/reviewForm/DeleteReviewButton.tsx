@@ -6,6 +6,7 @@ import { useStores } from '@/AppProvider';
 import { Button } from '@/components/ui/Button';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { useErrorToast } from '@/components/ui/useErrorToast';
+import { useToast } from '@/components/ui/useToast';
 import { reviewFormCopy as copy } from '@/copy/reviewForm';
 
 interface DeleteReviewButtonProps {
@@ -14,11 +15,15 @@ interface DeleteReviewButtonProps {
 }
 
 export function DeleteReviewButton({ reviewId, onDeleted }: DeleteReviewButtonProps) {
+  const showToast = useToast();
   const [isConfirming, setIsConfirming] = useState(false);
   const deletion = useMutation({
     mutationFn: useStores().ownReviews.deleteReview,
     onMutate: () => setIsConfirming(false),
-    onSuccess: onDeleted,
+    onSuccess() {
+      showToast({ message: copy.deleted });
+      onDeleted();
+    },
     onError: useErrorToast(),
   });
 

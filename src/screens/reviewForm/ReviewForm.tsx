@@ -5,6 +5,7 @@ import type { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
 import { INPUT_LIMITS } from '@/api/limits';
 import type { ProductReference } from '@/api/schema';
+import { useFormSubmission } from '@/components/forms/useFormSubmission';
 import { PhotoField } from '@/components/photos/PhotoField';
 import { Button } from '@/components/ui/Button';
 import { FormTextField } from '@/components/ui/FormTextField';
@@ -12,9 +13,6 @@ import { ListCard } from '@/components/ui/ListCard';
 import { Screen } from '@/components/ui/Screen';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { Text } from '@/components/ui/Text';
-import { useErrorToast } from '@/components/ui/useErrorToast';
-import { useToast } from '@/components/ui/useToast';
-import { useUnsavedChangesGuard } from '@/components/ui/useUnsavedChangesGuard';
 import { reviewFormCopy as copy } from '@/copy/reviewForm';
 import { formatHairType } from '@/copy/reviews';
 import { useAuth } from '@/store/auth';
@@ -30,28 +28,19 @@ export function ReviewForm({ product }: { product: ProductReference }) {
   const navigation = useNavigation();
   const { user } = useAuth();
   const isOnline = useIsOnline();
-  const showToast = useToast();
-  const showError = useErrorToast();
   const scrollRef = useRef<ComponentRef<typeof KeyboardAwareScrollView>>(null);
   const [isImportingPhotos, setIsImportingPhotos] = useState(false);
   const { form, editedReview, hairType, saveReview } = useReviewForm(product);
-  const { control, formState } = form;
-  const { unsavedChangesSheet, allowLeaving } = useUnsavedChangesGuard(formState.isDirty);
+  const { control } = form;
+  const { submitButtonProps, unsavedChangesSheet, closeForm } = useFormSubmission(form, {
+    saveValues: saveReview,
+    savedMessage: isOnline ? copy.saved : copy.queued,
+    onInvalid: scrollToErrors,
+    isImportingPhotos,
+  });
   const modeCopy = editedReview ? copy.edit : copy.create;
 
-  function closeForm(message: string) {
-    // The screen loses focus at the first call, so a double tap goes back once.
-    if (!navigation.isFocused()) return;
-    allowLeaving();
-    navigation.goBack();
-    showToast({ variant: 'success', message });
-  }
-
-  function handleValidForm(values: ReviewFormValues) {
-    return saveReview(values).then(() => closeForm(isOnline ? copy.saved : copy.queued), showError);
-  }
-
-  function handleInvalidForm(errors: FieldErrors<ReviewFormValues>) {
+  function scrollToErrors(errors: FieldErrors<ReviewFormValues>) {
     if (errors.stars || errors.wouldRebuy) scrollRef.current?.scrollTo({ y: 0 });
   }
 
@@ -62,14 +51,7 @@ export function ReviewForm({ product }: { product: ProductReference }) {
       title={copy.title}
       emphasis={copy.emphasis}
       scrollRef={scrollRef}
-      footer={
-        <Button
-          label={modeCopy.submit}
-          loading={formState.isSubmitting}
-          disabled={isImportingPhotos}
-          onPress={() => form.handleSubmit(handleValidForm, handleInvalidForm)()}
-        />
-      }
+      footer={<Button label={modeCopy.submit} {...submitButtonProps} />}
     >
       <RatingCard product={product} control={control} />
       <FormTextField
@@ -114,9 +96,7 @@ export function ReviewForm({ product }: { product: ProductReference }) {
           {copy.describeVisibility(user.displayName)}
         </Text>
       )}
-      {editedReview && (
-        <DeleteReviewButton reviewId={editedReview.id} onDeleted={() => closeForm(copy.deleted)} />
-      )}
+      {editedReview && <DeleteReviewButton reviewId={editedReview.id} onDeleted={closeForm} />}
       {unsavedChangesSheet}
     </Screen>
   );

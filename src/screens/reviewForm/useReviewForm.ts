@@ -6,16 +6,15 @@ import { z } from 'zod';
 import { INPUT_LIMITS } from '@/api/limits';
 import type { OwnReview, ProductReference } from '@/api/schema';
 import { useAppContext, useStores } from '@/AppProvider';
+import { createTextSchema } from '@/components/forms/createTextSchema';
 import { reviewFormCopy as copy } from '@/copy/reviewForm';
 import { useOwnReview } from '@/store/ownReviews';
 import { useProfile } from '@/store/profile';
 
-const MAX_TEXT_LENGTH = INPUT_LIMITS.ReviewInput.text.maxLength;
-
 const reviewFormSchema = z.object({
   stars: z.number(copy.starsRequired),
   wouldRebuy: z.boolean(copy.rebuyRequired),
-  text: z.string().trim().max(MAX_TEXT_LENGTH, copy.formatTextTooLong(MAX_TEXT_LENGTH)),
+  text: createTextSchema(INPUT_LIMITS.ReviewInput.text),
   photoIds: z.array(z.string()),
   showHairType: z.boolean(),
 });

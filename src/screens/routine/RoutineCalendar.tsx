@@ -8,6 +8,7 @@ import { Card } from '@/components/ui/Card';
 import { Divider } from '@/components/ui/Divider';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
+import { useIsNarrow } from '@/components/ui/useIsNarrow';
 import { routinesCopy } from '@/copy/routines';
 import { formatWeekday } from '@/copy/routineSchedule';
 import { addMonths, getMonthStart, type CalendarDate } from '@/domain/calendarDate';
@@ -33,10 +34,11 @@ export function RoutineCalendar(props: RoutineCalendarProps) {
   const { today, selectedDate } = props;
   /** Null while two weeks are shown. */
   const [monthStart, setMonthStart] = useState<CalendarDate | null>(null);
+  const isNarrow = useIsNarrow();
   const anchorDate = listTwoWeeks(today).flat().includes(selectedDate) ? today : selectedDate;
 
   return (
-    <Card style={styles.card}>
+    <Card style={[styles.card, isNarrow && styles.fullWidthCard]}>
       <View style={styles.header}>
         <Text role="heading" variant="heading" style={styles.column}>
           {copy.formatMonth(monthStart ?? anchorDate)}
@@ -124,9 +126,17 @@ function WeekGrid({
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 0, paddingHorizontal: spacing.sm, paddingVertical: spacing.xs },
-  header: { flexDirection: 'row', alignItems: 'center', paddingLeft: spacing.sm },
-  headerLink: { marginRight: spacing.sm },
+  card: { gap: 0, padding: spacing.xs },
+  // Between the gutters of a narrow screen, a day would be narrower than a touch target.
+  fullWidthCard: {
+    marginHorizontal: -spacing.gutter,
+    paddingHorizontal: 6,
+    borderRadius: 0,
+    borderLeftWidth: 0,
+    borderRightWidth: 0,
+  },
+  header: { flexDirection: 'row', alignItems: 'center', paddingLeft: spacing.md },
+  headerLink: { marginRight: spacing.md },
   grid: { paddingBottom: spacing.xs },
   week: { flexDirection: 'row' },
   column: { flex: 1 },

@@ -1,11 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { PlusIcon } from 'phosphor-react-native/src/icons/Plus';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Sortable, { type SortableGridProps } from 'react-native-sortables';
 
 import type { Routine, RoutineStep } from '@/api/schema';
 import { useStores } from '@/AppProvider';
 import { StepsCard } from '@/components/routine/StepsCard';
+import { SyncBadge } from '@/components/sync/SyncBadge';
 import { Button } from '@/components/ui/Button';
 import { triggerHaptic } from '@/components/ui/haptics';
 import { Text } from '@/components/ui/Text';
@@ -19,6 +20,7 @@ import { findNextDate, listRoutineSteps, type RoutineDay } from '@/domain/routin
 import { moveStep } from '@/domain/routines/stepChanges';
 import type { Timeline } from '@/domain/routines/timeline';
 import { useTimeline } from '@/store/routines';
+import { useStepListSyncStatus } from '@/store/routineSyncStatus';
 import { spacing } from '@/theme/layout';
 
 import { RoutineMenu } from './RoutineMenu';
@@ -43,6 +45,11 @@ export function RoutineCard({ routine, day, scrollRef }: RoutineCardProps) {
   const bottomInset = useBottomInset();
   const { id: routineId, steps } = routine;
   const commonRecurrence = describeCommonRecurrence(steps);
+  const syncStatus = useStepListSyncStatus(
+    [routineId],
+    steps.map(({ id }) => id),
+    day.date,
+  );
 
   function saveStepIndex(stepId: string, index: number) {
     updateSteps(routineId, (latestSteps) => moveStep(latestSteps, stepId, index)).catch(showError);
@@ -93,28 +100,32 @@ export function RoutineCard({ routine, day, scrollRef }: RoutineCardProps) {
           />
         )}
       />
-      <Button
-        variant="link"
-        icon={PlusIcon}
-        label={copy.addStep}
-        onPress={addStep}
-        style={styles.addButton}
-      />
+      <View style={styles.footer}>
+        <Button variant="link" icon={PlusIcon} label={copy.addStep} onPress={addStep} />
+        <SyncBadge status={syncStatus} />
+      </View>
     </StepsCard>
   );
 }
 
-function getHeading(timeline: Timeline, { id, steps }: Routine, day: RoutineDay): string {
+function getHeading(timeline: Timeline, routine: Routine, day: RoutineDay): string {
+  const { steps } = routine;
   if (steps.length === 0) return copy.noSteps;
-  const dueSteps = listRoutineSteps(day, id);
+  const dueSteps = listRoutineSteps(day, routine);
   if (dueSteps.length > 0) {
     return copy.formatLabeledProgress(describeCommonRecurrence(steps) ?? copy.day.today, dueSteps);
   }
   if (day.isPaused) return dayStatusLabels.paused;
-  const hasDueStep = (laterDay: RoutineDay) => listRoutineSteps(laterDay, id).length > 0;
+  const hasDueStep = (laterDay: RoutineDay) => listRoutineSteps(laterDay, routine).length > 0;
   return copy.formatNextDue(findNextDate(timeline, day.date, hasDueStep), day.date);
 }
 
 const styles = StyleSheet.create({
-  addButton: { alignSelf: 'flex-start', marginTop: spacing.xs },
+  footer: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    marginTop: spacing.xs,
+  },
 });

@@ -56,13 +56,13 @@ export function RoutineChips({ routines, selectedId, day, onSelect }: RoutineChi
 }
 
 /** Only a routine that is due on `day` has an icon. */
-function getProgressProps({ id, name }: Routine, day: RoutineDay) {
-  const dueSteps = listRoutineSteps(day, id);
+function getProgressProps(routine: Routine, day: RoutineDay) {
+  const dueSteps = listRoutineSteps(day, routine);
   if (dueSteps.length === 0) return {};
   const dueIcon = hasWashDayStep(dueSteps.map(({ step }) => step)) ? DropIcon : ClockIcon;
   return {
     icon: areStepsCompleted(dueSteps) ? CheckCircleIcon : dueIcon,
-    'aria-label': joinLabels(name, routinesCopy.formatProgress(dueSteps)),
+    'aria-label': joinLabels(routine.name, routinesCopy.formatProgress(dueSteps)),
   };
 }
 

@@ -33,7 +33,9 @@ export function RoutineScreen(props: RoutineScreenProps) {
 
   if (isMember && isLoaded) return <RoutineOverview {...props} />;
   return (
-    <Screen title={copy.title}>{isMember ? <RoutinesLoadingState /> : <GuestState reason="routine" />}</Screen>
+    <Screen title={copy.title}>
+      {isMember ? <RoutinesLoadingState /> : <GuestState reason="routine" />}
+    </Screen>
   );
 }
 
@@ -83,11 +85,19 @@ function RoutinesLoadingState() {
   const { refreshRoutines } = useStores().routines;
   const { fetchError } = useRoutinesLoadStatus();
 
-  return <LoadingState error={fetchError} errorTitle={copy.loadFailed} onRetry={refreshRoutines} skeleton={<RoutineSkeleton />} />;
+  return (
+    <LoadingState
+      error={fetchError}
+      errorTitle={copy.loadFailed}
+      onRetry={refreshRoutines}
+      skeleton={<RoutineSkeleton />}
+    />
+  );
 }
 
 function RoutineSkeleton() {
-  return (<>
+  return (
+    <>
       <SkeletonGroup>
         <Skeleton height={164} radius={radii.card} />
         <Skeleton width="70%" height={38} />

@@ -4,6 +4,7 @@ import { PauseIcon } from 'phosphor-react-native/src/icons/Pause';
 
 import { useStores } from '@/AppProvider';
 import { WashScheduleRow } from '@/components/routine/WashScheduleRow';
+import { getSyncLabel } from '@/components/sync/syncBadges';
 import { ListCard } from '@/components/ui/ListCard';
 import { ListRow } from '@/components/ui/ListRow';
 import { SectionHeader } from '@/components/ui/SectionHeader';
@@ -16,6 +17,7 @@ import { getLatestWashSchedule } from '@/domain/routines/washDays';
 import { isAnyReminderEnabled } from '@/store/reminderPlan';
 import { useReminderSettings } from '@/store/reminders';
 import { useTimeline } from '@/store/routines';
+import { useScheduleSyncStatus } from '@/store/routineSyncStatus';
 
 import { NextWashCard } from './NextWashCard';
 
@@ -25,10 +27,11 @@ export function ScheduleSection({ day }: { day: RoutineDay }) {
   const showError = useErrorToast();
   const { isPaused } = getLatestWashSchedule(useTimeline());
   const hasReminders = isAnyReminderEnabled(useReminderSettings());
+  const syncStatus = useScheduleSyncStatus();
 
   return (
     <>
-      <SectionHeader title={copy.title} />
+      <SectionHeader title={copy.title} detail={getSyncLabel(syncStatus)} />
       {!isPaused && <NextWashCard day={day} />}
       <ListCard>
         <WashScheduleRow />

@@ -5,6 +5,7 @@ import Sortable from 'react-native-sortables';
 
 import type { RoutineStep } from '@/api/schema';
 import { describeStep, StepRow } from '@/components/routine/StepRow';
+import { StepSyncMarker } from '@/components/routine/StepSyncMarker';
 import { useToggleCompletion } from '@/components/routine/useToggleCompletion';
 import { Checkbox } from '@/components/ui/Checkbox';
 import { joinLabels } from '@/components/ui/joinLabels';
@@ -64,6 +65,7 @@ export function SortableStepRow(props: SortableStepRowProps) {
         <StepRow
           step={step}
           detail={detail}
+          marker={<StepSyncMarker stepId={step.id} date={day.date} />}
           trailing={!dueStep && <CaretRightIcon size={16} color={colors.controlBorder} />}
         />
       </Pressable>

@@ -7,8 +7,7 @@ import { productReferenceSchema } from '@/api/recordSchemas';
 import type { ProductSummary } from '@/api/schema';
 import { ProductPickerSheet } from '@/components/catalog/ProductPickerSheet';
 import { useOpenProduct } from '@/components/catalog/useOpenProduct';
-import { ProductImage } from '@/components/product/ProductImage';
-import { STEP_IMAGE_SIZE } from '@/components/routine/StepRow';
+import { ProductRow } from '@/components/product/ProductRow';
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
 import { IconButton } from '@/components/ui/IconButton';
@@ -42,10 +41,8 @@ export function ProductField({ isNewStep }: { isNewStep: boolean }) {
     <>
       {product ? (
         <ListCard>
-          <ListRow
-            title={product.name}
-            subtitle={product.brand}
-            leading={<ProductImage product={product} size={STEP_IMAGE_SIZE} />}
+          <ProductRow
+            product={product}
             trailing={
               <IconButton
                 variant="plain"

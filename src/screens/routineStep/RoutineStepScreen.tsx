@@ -1,10 +1,11 @@
+import { zodResolver } from '@hookform/resolvers/zod';
 import { TrashIcon } from 'phosphor-react-native/src/icons/Trash';
 import { useState } from 'react';
-import { FormProvider } from 'react-hook-form';
+import { FormProvider, useForm } from 'react-hook-form';
 
 import type { Routine } from '@/api/schema';
 import { useAppContext, useStores } from '@/AppProvider';
-import { useEditorForm } from '@/components/routine/useEditorForm';
+import { useFormSubmission } from '@/components/forms/useFormSubmission';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { FormTextField } from '@/components/ui/FormTextField';
@@ -58,18 +59,18 @@ function StepEditor({ routine, stepId, onClose }: StepEditorProps) {
   const [step] = useState(
     () => routine.steps[stepIndex] ?? createNextStep(routine.steps, generateId()),
   );
-  const { form, submitButtonProps, unsavedChangesSheet, allowLeaving } = useEditorForm({
-    schema: stepFormSchema,
+  const form = useForm({
+    resolver: zodResolver(stepFormSchema),
     defaultValues: toFormValues(step, today),
+  });
+  const { submitButtonProps, unsavedChangesSheet, closeForm } = useFormSubmission(form, {
     saveValues: (values) =>
       updateSteps(routine.id, (steps) => upsertStep(steps, toStepDraft(values, step.id))),
-    onSaved: onClose,
   });
 
   async function deleteStep() {
     await updateSteps(routine.id, (steps) => removeStep(steps, step.id));
-    allowLeaving();
-    onClose();
+    closeForm();
     const restoreStep = () =>
       updateSteps(routine.id, (steps) => insertStep(steps, step, stepIndex)).catch(showError);
     showToast({ message: copy.deleted, action: { label: commonCopy.undo, onPress: restoreStep } });

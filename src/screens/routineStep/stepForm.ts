@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { INPUT_LIMITS } from '@/api/limits';
 import { productReferenceSchema } from '@/api/recordSchemas';
 import { stepActionValues, stepFrequencyValues } from '@/api/schema';
+import { createTextSchema } from '@/components/forms/createTextSchema';
 import {
   INTERVAL_ERROR,
   intervalInputSchema,
@@ -14,14 +15,13 @@ import type { CalendarDate } from '@/domain/calendarDate';
 import { createRecurrence, getWeekday } from '@/domain/routines/recurrence';
 import type { StepDraft } from '@/domain/routines/stepChanges';
 
-const MAX_TEXT_LENGTH = INPUT_LIMITS.RoutineStepInput.text.maxLength;
 const DEFAULT_INTERVAL_DAYS = 3;
 
 export const stepFormSchema = z
   .object({
     action: z.enum(stepActionValues),
     product: productReferenceSchema.nullable(),
-    text: z.string().trim().max(MAX_TEXT_LENGTH, copy.formatTextTooLong(MAX_TEXT_LENGTH)),
+    text: createTextSchema(INPUT_LIMITS.RoutineStepInput.text),
     frequency: z.enum(stepFrequencyValues),
     weekday: z.number(),
     interval: intervalInputSchema,

@@ -4,6 +4,7 @@ import { FormProvider, useForm, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
 import { useAppContext, useStores } from '@/AppProvider';
+import { useFormSubmission } from '@/components/forms/useFormSubmission';
 import { LabelTextField } from '@/components/labels/LabelTextField';
 import { ProductIdentityFields } from '@/components/submissions/ProductIdentityFields';
 import { SubmissionFormNotices } from '@/components/submissions/SubmissionFormNotices';
@@ -14,8 +15,6 @@ import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { Text } from '@/components/ui/Text';
-import { useErrorToast } from '@/components/ui/useErrorToast';
-import { useUnsavedChangesGuard } from '@/components/ui/useUnsavedChangesGuard';
 import { productFieldsCopy, submissionsCopy, submitProductCopy as copy } from '@/copy/submissions';
 import type { RootScreenProps } from '@/navigation/routes';
 import { useIsAtPendingLimit, useUnpublishedSubmission } from '@/store/submissions';
@@ -31,7 +30,6 @@ export function SubmitProductScreen({ navigation, route }: RootScreenProps<'Subm
   const { generateId } = useAppContext().services;
   const { saveSubmission } = useStores().submissions;
   const reportMissingCategory = useChipErrorToast('category', productFieldsCopy.categoryRequired);
-  const showErrorToast = useErrorToast();
   // A submission and its product share one id.
   const [id] = useState(() => route.params?.submissionId ?? generateId());
   const entry = useUnpublishedSubmission(id);
@@ -40,25 +38,23 @@ export function SubmitProductScreen({ navigation, route }: RootScreenProps<'Subm
     resolver: zodResolver(submissionFormSchema),
     defaultValues: getDefaultValues(entry?.record, route.params),
   });
-  const { control, formState, handleSubmit, setError } = form;
-  const { unsavedChangesSheet, allowLeaving } = useUnsavedChangesGuard(formState.isDirty);
+  const { control, setError } = form;
   const conflict = useBarcodeConflict(useWatch({ control, name: 'barcode' }), id);
   const frontPhoto = usePhotoSlot(control, 'frontPhotoId', 'front');
   const panelPhoto = usePhotoSlot(control, 'panelPhotoId', 'panel');
 
-  async function submitProduct({ barcode, name, brand, category, ...rest }: SubmissionFormValues) {
-    if (conflict) {
-      setError('barcode', { message: productFieldsCopy.barcodeTaken }, { shouldFocus: true });
-      return;
-    }
-    try {
+  const { submitButtonProps, unsavedChangesSheet } = useFormSubmission(form, {
+    saveValues({ barcode, name, brand, category, ...content }) {
       const product = { id, barcode, name, brand, category, imageUrl: null };
-      await saveSubmission({ id, kind: 'product', product, ...rest });
-      allowLeaving();
-      navigation.popTo('MySubmissions');
-    } catch (error) {
-      showErrorToast(error);
-    }
+      return saveSubmission({ id, kind: 'product', product, ...content });
+    },
+    onSaved: () => navigation.popTo('MySubmissions'),
+    onInvalid: reportMissingCategory,
+    isImportingPhotos: frontPhoto.isImporting || panelPhoto.isImporting,
+  });
+
+  function reportConflict() {
+    setError('barcode', { message: productFieldsCopy.barcodeTaken }, { shouldFocus: true });
   }
 
   return (
@@ -69,9 +65,8 @@ export function SubmitProductScreen({ navigation, route }: RootScreenProps<'Subm
       footer={
         <Button
           label={isAtLimit ? submissionsCopy.saveForLater : copy.submit}
-          loading={formState.isSubmitting}
-          disabled={frontPhoto.isImporting || panelPhoto.isImporting}
-          onPress={handleSubmit(submitProduct, reportMissingCategory)}
+          {...submitButtonProps}
+          onPress={conflict ? reportConflict : submitButtonProps.onPress}
         />
       }
     >

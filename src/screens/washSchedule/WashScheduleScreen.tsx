@@ -1,8 +1,9 @@
-import { FormProvider, useController, useWatch } from 'react-hook-form';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { FormProvider, useController, useForm, useWatch } from 'react-hook-form';
 
 import { useStores } from '@/AppProvider';
+import { useFormSubmission } from '@/components/forms/useFormSubmission';
 import { IntervalField } from '@/components/routine/IntervalField';
-import { useEditorForm } from '@/components/routine/useEditorForm';
 import { WashWeekdaysField } from '@/components/routine/WashWeekdaysField';
 import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
@@ -27,11 +28,12 @@ export function WashScheduleScreen({ navigation }: RootScreenProps<'WashSchedule
   const { updateWashSchedule } = useStores().routines;
   const schedule = getLatestWashSchedule(useTimeline());
   const today = useToday();
-  const { form, submitButtonProps, unsavedChangesSheet } = useEditorForm({
-    schema: scheduleFormSchema,
+  const form = useForm({
+    resolver: zodResolver(scheduleFormSchema),
     defaultValues: toFormValues(schedule, today),
+  });
+  const { submitButtonProps, unsavedChangesSheet } = useFormSubmission(form, {
     saveValues: (values) => updateWashSchedule(toWashRecurrence(values)),
-    onSaved: () => navigation.goBack(),
   });
   const mode = useController({ control: form.control, name: 'mode' }).field;
   const recurrence = useWatch({ control: form.control, compute: toWashRecurrence });

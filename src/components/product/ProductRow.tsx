@@ -15,6 +15,7 @@ export function ProductRow({ product, ...props }: ProductRowProps) {
     <ListRow
       {...props}
       title={product.name}
+      maxTitleLineCount={3}
       subtitle={product.brand}
       leading={<ProductImage product={product} size={46} />}
     />

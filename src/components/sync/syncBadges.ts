@@ -7,19 +7,29 @@ import { photosCopy } from '@/copy/photos';
 import { syncStatusCopy } from '@/copy/syncStatus';
 import type { SyncStatus } from '@/sync/collectionEntries';
 
-const ENTRY_BADGES: Record<SyncStatus, BadgeProps | null> = {
-  synced: null,
+export const RECORD_BADGES = {
   pending: { label: syncStatusCopy.waitingTitle, tone: 'grey', icon: ArrowsClockwiseIcon },
   failed: { label: syncStatusCopy.failedTitle, tone: 'red', icon: WarningIcon },
-};
+} satisfies Record<string, BadgeProps>;
 
-const PHOTO_BADGES: Record<SyncStatus, BadgeProps | null> = {
-  synced: null,
+export const PHOTO_BADGES = {
   pending: { label: photosCopy.pending, tone: 'amber', icon: CloudArrowUpIcon },
   failed: { label: photosCopy.failed, tone: 'red', icon: WarningIcon },
-};
+} satisfies Record<string, BadgeProps>;
 
-export function listSyncBadges(state: { status: SyncStatus; photoStatus: SyncStatus }) {
-  const badges = [ENTRY_BADGES[state.status], PHOTO_BADGES[state.photoStatus]];
-  return badges.filter((badge) => badge !== null);
+export function getSyncLabel(status: SyncStatus): string | undefined {
+  return status === 'synced' ? undefined : RECORD_BADGES[status].label;
+}
+
+export function listSyncBadges({
+  status,
+  photoStatus,
+}: {
+  status: SyncStatus;
+  photoStatus: SyncStatus;
+}): BadgeProps[] {
+  return [
+    ...(status === 'synced' ? [] : [RECORD_BADGES[status]]),
+    ...(photoStatus === 'synced' ? [] : [PHOTO_BADGES[photoStatus]]),
+  ];
 }
