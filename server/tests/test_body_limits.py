@@ -22,7 +22,7 @@ class ChunkedBody:
 
 
 async def test_json_body_at_the_limit_is_accepted(member_client):
-    content = b'{"displayName": "Zoe"}'.ljust(MAX_JSON_BODY_BYTES)
+    content = b'{"displayName": "Member"}'.ljust(MAX_JSON_BODY_BYTES)
 
     response = await member_client.patch("/me", content=content, headers=JSON_HEADERS)
 
@@ -30,7 +30,7 @@ async def test_json_body_at_the_limit_is_accepted(member_client):
 
 
 async def test_json_body_past_the_limit_names_the_limit(member_client):
-    content = b'{"displayName": "Zoe"}'.ljust(MAX_JSON_BODY_BYTES + 1)
+    content = b'{"displayName": "Member"}'.ljust(MAX_JSON_BODY_BYTES + 1)
 
     response = await member_client.patch("/me", content=content, headers=JSON_HEADERS)
 

@@ -1,6 +1,7 @@
 import pytest
-from sqlalchemy import make_url
+from sqlalchemy import make_url, text
 
+from curlprint.commands import run_in_transaction
 from curlprint.config import DatabaseSettings
 from curlprint.startup import connect_or_exit, load_settings
 
@@ -12,8 +13,9 @@ def test_missing_database_url_names_the_variable(monkeypatch):
         load_settings(DatabaseSettings)
 
 
-def test_database_url_of_another_database_system_names_the_variable(monkeypatch):
-    monkeypatch.setenv("DATABASE_URL", "sqlite:///curlprint.db")
+@pytest.mark.parametrize("url", ["sqlite:///curlprint.db", "postgresql://localhost:port/curlprint"])
+def test_invalid_database_url_names_the_variable(monkeypatch, url):
+    monkeypatch.setenv("DATABASE_URL", url)
 
     with pytest.raises(SystemExit, match=r"^DATABASE_URL is invalid"):
         load_settings(DatabaseSettings)
@@ -22,3 +24,12 @@ def test_database_url_of_another_database_system_names_the_variable(monkeypatch)
 def test_unreachable_database_gives_one_line_that_names_the_variable(database_url):
     with pytest.raises(SystemExit, match=r"\A[^\n]*DATABASE_URL[^\n]*\Z"):
         connect_or_exit(make_url(database_url).set(database="curlprint_absent"))
+
+
+@pytest.mark.usefixtures("database_url")
+@pytest.mark.parametrize(
+    "statement", ["SELECT FROM absent_table", "SELECT absent_column FROM users"]
+)
+def test_command_on_an_unmigrated_database_names_the_migration_command(statement):
+    with pytest.raises(SystemExit, match="alembic upgrade head"):
+        run_in_transaction(lambda session: session.execute(text(statement)))

@@ -26,6 +26,7 @@ const MESSAGES_BY_CODE: Record<ErrorCode, string> = {
     'You have 10 submissions awaiting review, which is the limit. You can send this once one is decided.',
   'submission-changed': 'This submission changed while you had it open. Check it again first.',
   'too-many-routines': 'You have 50 routines, which is the limit. Delete one to add another.',
+  'too-many-records': 'Your account can’t hold any more of these. Contact support for help.',
   'already-decided': 'An editor has already decided on this.',
   'body-too-large': 'That’s too large to send. Try a smaller photo or less text.',
   'validation-failed': 'Some of the details weren’t accepted. Check them and try again.',

@@ -8,8 +8,8 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from curlprint.catalog.models import ProductRow
 from curlprint.catalog.schemas import ProductContent, ProductStatus
 from curlprint.catalog.writing import BATCH_SIZE, flush_products, set_product_content
+from curlprint.dictionary.entries import load_bundled_entries
 from curlprint.ingredients.bundled_sync import sync_bundled_entries
-from curlprint.ingredients.dictionary import load_bundled_entries
 from curlprint.labels.index import IngredientIndex
 from dev.sample_catalog.generator import DEFAULT_PRODUCT_COUNT, generate_products
 

@@ -5,8 +5,8 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from curlprint.catalog.models import ProductRow
 from curlprint.catalog.reanalysis import build_outdated_condition, reanalyze_products
+from curlprint.dictionary.entries import load_bundled_entries
 from curlprint.ingredients.bundled_sync import sync_bundled_entries
-from curlprint.ingredients.dictionary import load_bundled_entries
 from dev.sample_catalog.seed import seed_sample_catalog
 from dev.seed.favorites import seed_favorites
 from dev.seed.logins import seed_logins

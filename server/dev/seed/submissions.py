@@ -83,7 +83,9 @@ CONTRIBUTOR_PRODUCTS = (
 
 async def seed_submissions(session: AsyncSession, member: UserRow) -> None:
     sign_up = SignUpRequest(
-        email="contributor@example.com", password=secrets.token_hex(), display_name="Imani"
+        email="contributor@example.com",
+        password=secrets.token_hex(),
+        display_name="sample_contributor",
     )
     contributor = await register_user(session, sign_up)
     for sample in CONTRIBUTOR_PRODUCTS:

@@ -31,6 +31,12 @@ def upgrade() -> None:
         sa.Column("porosity", sa.String(40), nullable=True),
         sa.Column("is_hidden_by_editor", sa.Boolean(), nullable=False),
         sa.Column(
+            "anonymous_report_reasons",
+            postgresql.ARRAY(sa.String(40)),
+            server_default="{}",
+            nullable=False,
+        ),
+        sa.Column(
             "created_at", sa.DateTime(timezone=True), server_default=sa.func.now(), nullable=False
         ),
         sa.Column(
@@ -96,8 +102,29 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("review_id", "user_id"),
     )
     op.create_index("ix_review_reports_user_id", "review_reports", ["user_id"])
+    op.create_table(
+        "deleted_hidden_reviews",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("product_id", sa.Uuid(), nullable=False),
+        sa.Column("is_hidden_by_editor", sa.Boolean(), nullable=False),
+        sa.Column(
+            "anonymous_report_reasons",
+            postgresql.ARRAY(sa.String(40)),
+            server_default="{}",
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(["product_id"], ["products.id"], ondelete="CASCADE"),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("user_id", "product_id"),
+    )
 
 
 def downgrade() -> None:
-    for table_name in ("review_reports", "helpful_votes", "reviews", "member_blocks"):
+    for table_name in (
+        "deleted_hidden_reviews",
+        "review_reports",
+        "helpful_votes",
+        "reviews",
+        "member_blocks",
+    ):
         op.drop_table(table_name)

@@ -4,6 +4,8 @@ import asyncio
 from collections.abc import Awaitable, Callable
 from typing import TypeVar
 
+from psycopg.errors import UndefinedColumn, UndefinedTable
+from sqlalchemy.exc import ProgrammingError
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from curlprint.config import DatabaseSettings
@@ -26,4 +28,9 @@ def run_in_transaction(operation: Callable[[AsyncSession], Awaitable[ResultT]]) 
         finally:
             await engine.dispose()
 
-    return asyncio.run(run_operation())
+    try:
+        return asyncio.run(run_operation())
+    except ProgrammingError as error:
+        if isinstance(error.orig, UndefinedTable | UndefinedColumn):
+            raise SystemExit("The database is not migrated. Run `alembic upgrade head`.") from None
+        raise

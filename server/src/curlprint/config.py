@@ -4,8 +4,21 @@ from typing import Annotated
 
 from fastapi import Depends
 from fastapi.requests import HTTPConnection
-from pydantic import Field, SecretStr
+from pydantic import AfterValidator, Field, SecretStr
 from pydantic_settings import BaseSettings, SettingsConfigDict
+from sqlalchemy import make_url
+from sqlalchemy.exc import ArgumentError
+
+
+def _validate_database_url(database_url: str) -> str:
+    try:
+        make_url(database_url)
+    except (ArgumentError, ValueError):
+        # The original message quotes the port, which can be a part of a malformed password.
+        raise ValueError(
+            "must have the form postgresql://user:password@host:port/database"
+        ) from None
+    return database_url
 
 
 class DatabaseSettings(BaseSettings):
@@ -13,7 +26,9 @@ class DatabaseSettings(BaseSettings):
 
     model_config = SettingsConfigDict(hide_input_in_errors=True, env_ignore_empty=True)
 
-    database_url: str = Field(pattern=r"^postgres(ql)?(\+psycopg)?://", repr=False)
+    database_url: Annotated[str, AfterValidator(_validate_database_url)] = Field(
+        pattern=r"^postgres(ql)?(\+psycopg)?://", repr=False
+    )
     database_pool_size: int = Field(default=10, ge=1)
 
 

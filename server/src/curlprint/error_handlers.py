@@ -9,6 +9,8 @@ from sqlalchemy import exc as sqlalchemy_errors
 from starlette.exceptions import HTTPException
 
 from curlprint.errors import STATUS_BY_ERROR_CODE, ApiError, ErrorCode, ErrorResponse, FieldError
+from curlprint.observability.context import current_request_id
+from curlprint.observability.request_logging import REQUEST_ID_HEADER
 
 logger = logging.getLogger(__name__)
 
@@ -62,4 +64,8 @@ def register_error_handlers(app: FastAPI) -> None:
 
     @app.exception_handler(Exception)
     async def handle_unexpected_error(_request: Request, _error: Exception) -> JSONResponse:
-        return build_error_response(ApiError(ErrorCode.INTERNAL_ERROR, "Unexpected server error"))
+        # This handler runs outside the middleware that adds the header to other responses.
+        headers = {REQUEST_ID_HEADER: current_request_id.get() or ""}
+        return build_error_response(
+            ApiError(ErrorCode.INTERNAL_ERROR, "Unexpected server error", headers=headers)
+        )

@@ -27,6 +27,7 @@ class ErrorCode(StrEnum):
     DUPLICATE_INGREDIENT = "duplicate-ingredient"
     TOO_MANY_PENDING_SUBMISSIONS = "too-many-pending-submissions"
     TOO_MANY_ROUTINES = "too-many-routines"
+    TOO_MANY_RECORDS = "too-many-records"
     ALREADY_DECIDED = "already-decided"
     SUBMISSION_CHANGED = "submission-changed"
     BODY_TOO_LARGE = "body-too-large"
@@ -63,6 +64,7 @@ STATUS_BY_ERROR_CODE = {
     ErrorCode.DUPLICATE_INGREDIENT: 409,
     ErrorCode.TOO_MANY_PENDING_SUBMISSIONS: 409,
     ErrorCode.TOO_MANY_ROUTINES: 409,
+    ErrorCode.TOO_MANY_RECORDS: 409,
     ErrorCode.ALREADY_DECIDED: 409,
     ErrorCode.SUBMISSION_CHANGED: 409,
     ErrorCode.BODY_TOO_LARGE: 413,

@@ -14,7 +14,8 @@ from curlprint.media.router import router as media_router
 from curlprint.ocr.router import router as ocr_router
 from curlprint.profiles.router import router as profiles_router
 from curlprint.progress.router import router as progress_router
-from curlprint.reviews.editor_router import router as review_moderation_router
+from curlprint.recommendations.router import router as recommendations_router
+from curlprint.reviews.editor_router import router as review_editor_router
 from curlprint.reviews.feedback_router import router as review_feedback_router
 from curlprint.reviews.router import router as reviews_router
 from curlprint.routines.calendar_router import router as routine_calendar_router
@@ -25,25 +26,31 @@ from curlprint.submissions.router import router as submissions_router
 
 ROUTERS = (
     health_router,
+    # Accounts.
     auth_router,
+    password_router,
     accounts_router,
     profiles_router,
-    labels_router,
-    scoring_router,
+    # The catalog and label analysis.
     catalog_router,
-    favorites_router,
+    scoring_router,
     ingredients_router,
+    labels_router,
     ocr_router,
-    password_router,
-    media_router,
-    progress_router,
+    # A member's records.
+    favorites_router,
     routines_router,
     routine_calendar_router,
-    events_router,
-    submissions_router,
-    submission_editor_router,
-    ingredient_editor_router,
+    progress_router,
+    media_router,
+    # The community.
     reviews_router,
     review_feedback_router,
-    review_moderation_router,
+    submissions_router,
+    events_router,
+    # Editors.
+    submission_editor_router,
+    review_editor_router,
+    ingredient_editor_router,
+    recommendations_router,
 )

@@ -2,7 +2,7 @@
 
 import re
 from collections.abc import Hashable
-from typing import Annotated
+from typing import Annotated, TypeVar
 
 from pydantic import AfterValidator, BaseModel, BeforeValidator, ConfigDict, Field
 from pydantic.alias_generators import to_camel
@@ -47,6 +47,19 @@ class ApiModel(BaseModel):
         str_strip_whitespace=True,
         allow_inf_nan=False,
     )
+
+
+ModelT = TypeVar("ModelT", bound=ApiModel)
+
+
+def apply_changes(record: ModelT, changes: ApiModel, *, nullable_field: str) -> ModelT:
+    """Return `record` with the fields that `changes` sets. Only `nullable_field` takes None."""
+    values = {
+        name: value
+        for name, value in changes
+        if name in changes.model_fields_set and (value is not None or name == nullable_field)
+    }
+    return record.model_copy(update=values)
 
 
 class PageQuery(ApiModel):

@@ -12,7 +12,7 @@ from curlprint.production_config import ProductionSettings
 from curlprint.startup import load_settings
 from curlprint.tasks.celery_queue import BROKER_TIMEOUT_OPTIONS, CELERY_TASK_NAME
 from curlprint.tasks.queue import TaskName
-from curlprint.tasks.runner import TASK_DEFINITIONS, TaskRunner
+from curlprint.tasks.runner import TASK_INTERVALS, TaskRunner
 
 settings = load_settings(ProductionSettings)
 runner = TaskRunner(settings, S3MediaStorage(settings), SmtpMailer(settings))
@@ -25,11 +25,11 @@ app.conf.beat_schedule = {
     task_name.value: {
         "task": CELERY_TASK_NAME,
         "args": [task_name.value],
-        "schedule": definition.interval,
+        "schedule": interval,
         # A worker that was stopped skips the scheduled jobs that newer ones have superseded.
-        "options": {"expires": definition.interval.total_seconds()},
+        "options": {"expires": interval.total_seconds()},
     }
-    for task_name, definition in TASK_DEFINITIONS.items()
+    for task_name, interval in TASK_INTERVALS.items()
 }
 
 

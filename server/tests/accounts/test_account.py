@@ -1,3 +1,4 @@
+from curlprint.accounts import password_service
 from tests.factories.users import PASSWORD
 
 NEW_PASSWORD = "a different password"
@@ -9,9 +10,9 @@ async def change_password(client, current_password=PASSWORD):
 
 
 async def test_display_name_is_saved_without_surrounding_spaces(member_client):
-    await member_client.patch("/me", json={"displayName": "  Zoë "})
+    await member_client.patch("/me", json={"displayName": "  Membre bouclé "})
 
-    assert (await member_client.get("/me")).json()["displayName"] == "Zoë"
+    assert (await member_client.get("/me")).json()["displayName"] == "Membre bouclé"
 
 
 async def test_blank_display_name_is_refused(member_client):
@@ -19,7 +20,7 @@ async def test_blank_display_name_is_refused(member_client):
 
 
 async def test_member_cannot_set_the_editor_flag(member_client):
-    await member_client.patch("/me", json={"displayName": "Zoë", "isEditor": True})
+    await member_client.patch("/me", json={"displayName": "Member", "isEditor": True})
 
     assert (await member_client.get("/me")).json()["isEditor"] is False
 
@@ -56,3 +57,16 @@ async def test_password_guesses_are_rate_limited(member_client):
         await change_password(member_client, current_password="incorrect")
 
     assert (await change_password(member_client)).status_code == 429
+
+
+async def test_password_change_does_not_overwrite_a_concurrent_reset(
+    session, member_client, user, monkeypatch
+):
+    async def reset_password_during_hash(_password):
+        user.password_hash = "set by the reset"
+        await session.commit()
+        return "set by the change"
+
+    monkeypatch.setattr(password_service, "hash_password", reset_password_during_hash)
+
+    assert (await change_password(member_client)).status_code == 400

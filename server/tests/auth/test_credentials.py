@@ -1,6 +1,7 @@
 import pytest
 
 from curlprint.auth.router import SIGN_IN_EMAIL_LIMIT
+from tests.concurrency import commit_during_request
 from tests.factories.users import PASSWORD
 
 
@@ -87,3 +88,14 @@ async def test_sign_in_is_rate_limited_per_email(guest_client, user):
     response = await sign_in(guest_client, email=user.email)
 
     assert (response.status_code, response.json()["code"]) == (429, "rate-limited")
+
+
+async def test_sign_in_during_a_password_change_refuses_the_old_password(
+    session, guest_client, user
+):
+    user.password_hash = "replaced"
+    await session.flush()
+
+    response = await commit_during_request(session, sign_in(guest_client, email=user.email))
+
+    assert response.status_code == 401

@@ -28,6 +28,8 @@ ROUTES_BY_OPERATION = {
     for path, operations in OPENAPI_DOCUMENT["paths"].items()
     for method, operation in operations.items()
 }
+READ_OPERATIONS = {name for name, route in ROUTES_BY_OPERATION.items() if route.method == "get"}
+WRITE_OPERATIONS = set(ROUTES_BY_OPERATION) - READ_OPERATIONS
 INGREDIENT_BODY = {
     "inciName": "Test Extract",
     "commonName": None,
@@ -110,7 +112,11 @@ def build_bodies(records):
         "create_label_analysis": {"text": "Water"},
         "save_progress_entry": build_entry_body(id=records.entry["id"]),
         "update_progress_entry": {"note": "Changed"},
-        "save_routine": {"name": "Changed", "steps": [build_step_body(id=records.step["id"])]},
+        "save_routine": {
+            "name": "Changed",
+            "today": RECORD_DATE,
+            "steps": [build_step_body(id=records.step["id"])],
+        },
         "save_archived_step": build_archived_step_body(id=records.step["id"]),
         "save_wash_schedule": build_schedule_body(isPaused=True),
         "save_wash_day_override": {"isWashDay": False},

@@ -4,37 +4,14 @@ from curlprint.accounts.export_records import load_member_records
 from tests.authorization.expectations import EXPECTED_STATUSES
 from tests.authorization.operations import (
     PRIVATE_TEXT,
+    READ_OPERATIONS,
     ROUTES_BY_OPERATION,
-    create_owner_records,
+    WRITE_OPERATIONS,
     send_operation,
 )
-from tests.factories.profiles import build_profile_body
-from tests.factories.reviews import send_report
-from tests.factories.users import create_user
 
-READ_OPERATIONS = {name for name, route in ROUTES_BY_OPERATION.items() if route.method == "get"}
 # Votes and reports change the review's counters, and sign_in sends the owner's own password.
 EXEMPT_OPERATIONS = {"save_helpful_vote", "report_review", "sign_in"}
-WRITE_OPERATIONS = set(ROUTES_BY_OPERATION) - READ_OPERATIONS - EXEMPT_OPERATIONS
-
-
-@pytest.fixture
-async def clients(guest_client, other_member_client, editor_client, member_client):
-    for client in (other_member_client, editor_client):
-        await client.put("/me/profile", json=build_profile_body())
-    return {
-        "guest": guest_client,
-        "other_member": other_member_client,
-        "editor": editor_client,
-        "owner": member_client,
-    }
-
-
-@pytest.fixture
-async def records(session, user, clients, create_client):
-    records = await create_owner_records(session, user, clients["owner"], clients["editor"])
-    await send_report(await create_client(await create_user(session)), records.review)
-    return records
 
 
 def test_every_operation_has_an_expectation():
@@ -59,7 +36,7 @@ async def test_read_by_another_member_reveals_nothing_private(operation_id, clie
     assert records.owner.email not in response.text
 
 
-@pytest.mark.parametrize("operation_id", sorted(WRITE_OPERATIONS))
+@pytest.mark.parametrize("operation_id", sorted(WRITE_OPERATIONS - EXEMPT_OPERATIONS))
 async def test_write_by_another_member_changes_no_record(operation_id, clients, records, session):
     expected = await load_member_records(session, records.owner.id)
 

@@ -1,6 +1,5 @@
-from curlprint.ingredients.bundled_sync import sync_bundled_entries
-from curlprint.ingredients.dictionary import IngredientEntry, load_bundled_entries
-from curlprint.ingredients.functions import IngredientFunction
+from curlprint.dictionary.entries import IngredientEntry
+from curlprint.dictionary.functions import IngredientFunction
 from curlprint.ingredients.models import IngredientRow
 
 
@@ -22,8 +21,3 @@ async def create_ingredient(session, inci_name, **overrides):
     session.add(row)
     await session.commit()
     return row
-
-
-async def create_bundled_ingredients(session):
-    await sync_bundled_entries(session, load_bundled_entries())
-    await session.commit()

@@ -1,3 +1,4 @@
+from curlprint.reviews.models import DeletedHiddenReviewRow
 from tests.factories.media import upload_photo
 from tests.factories.products import create_product
 from tests.factories.profiles import create_profile
@@ -18,3 +19,5 @@ async def create_member_records(session, user, client):
     await client.put(f"/favorites/{product.id}")
     await submit_product(client)
     await create_review_records(session, client)
+    session.add(DeletedHiddenReviewRow(user_id=user.id, product_id=product.id))
+    await session.commit()

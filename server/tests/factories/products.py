@@ -6,7 +6,7 @@ from stdnum import ean
 from curlprint.catalog.models import ProductRow
 from curlprint.catalog.schemas import ProductContent, ProductStatus
 from curlprint.catalog.writing import save_product
-from curlprint.ingredients.dictionary import load_bundled_entries
+from curlprint.dictionary.entries import load_bundled_entries
 from curlprint.labels.index import IngredientIndex
 
 _OILS = ("Coconut Oil", "Castor Oil", "Jojoba Oil", "Argan Oil")

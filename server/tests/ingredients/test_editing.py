@@ -131,3 +131,15 @@ async def test_unknown_names_omit_an_entry_that_awaits_reanalysis(session, edito
     response = await editor_client.get("/editor/unknown-names")
 
     assert response.json() == [{"name": "Quilmar", "productCount": 1}]
+
+
+async def test_alias_that_an_upgrade_made_an_entry_cannot_become_the_inci_name(
+    session, editor_client
+):
+    ingredient = await create_ingredient(session, "Zorbex", aliases=("Quilmar",))
+    await sync_bundled_entries(session, [build_entry("Quilmar")])
+    await session.commit()
+
+    response = await save_ingredient(editor_client, ingredient.id, inciName="Quilmar")
+
+    assert response.json()["code"] == "duplicate-ingredient"

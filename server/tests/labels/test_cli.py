@@ -8,12 +8,12 @@ from curlprint.cli import app
 
 @pytest.fixture
 def run_parse(tmp_path):
-    def run(content):
+    def parse_content(content):
         path = tmp_path / "labels.jsonl"
         path.write_bytes(content)
         return CliRunner().invoke(app, ["labels", "parse", str(path)])
 
-    return run
+    return parse_content
 
 
 def test_prints_the_items_of_a_label(run_parse):

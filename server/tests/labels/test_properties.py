@@ -3,7 +3,7 @@ from contextlib import suppress
 from hypothesis import given, settings
 from hypothesis import strategies as st
 
-from curlprint.ingredients.dictionary import load_bundled_entries
+from curlprint.dictionary.entries import load_bundled_entries
 from curlprint.labels.analysis import analyze_label
 from curlprint.labels.errors import LabelLimitError
 from curlprint.labels.service import build_label_preview

@@ -4,6 +4,7 @@ from unittest.mock import patch
 from uuid import uuid4
 
 import pytest
+from httpx import ASGITransport, AsyncClient
 
 from curlprint.observability.logs import JsonFormatter
 
@@ -28,6 +29,16 @@ async def test_log_line_has_the_route_template_and_status(member_client, caplog)
 
 async def test_response_has_the_request_id_of_its_log_line(guest_client, caplog):
     response = await guest_client.get("/health")
+
+    assert response.headers["X-Request-ID"] == parse_last_log_line(caplog)["request_id"]
+
+
+async def test_500_response_has_the_request_id_of_its_log_line(app, caplog):
+    app.add_api_route("/failure", lambda: 1 / 0)
+    transport = ASGITransport(app, raise_app_exceptions=False)
+
+    async with AsyncClient(transport=transport) as client:
+        response = await client.get("http://localhost/failure")
 
     assert response.headers["X-Request-ID"] == parse_last_log_line(caplog)["request_id"]
 
@@ -63,3 +74,12 @@ def test_exception_chain_is_logged_by_type_without_messages(caplog):
         {"type": "builtins.RuntimeError", "stack": []},
         {"type": "builtins.ValueError", "stack": []},
     ]
+
+
+def test_exception_group_is_logged_with_its_members(caplog):
+    error = ExceptionGroup("marker", [ValueError("marker")])
+
+    logging.getLogger("curlprint").error("WebSocket failed", exc_info=error)
+
+    exception_types = [item["type"] for item in parse_last_log_line(caplog)["exceptions"]]
+    assert exception_types == ["builtins.ExceptionGroup", "builtins.ValueError"]

@@ -1,6 +1,6 @@
 import pytest
 
-from curlprint.ingredients.dictionary import load_bundled_entries
+from curlprint.dictionary.entries import load_bundled_entries
 from curlprint.labels.index import IngredientIndex
 from curlprint.ocr.service import build_label_draft
 from tests.factories.text_boxes import build_recognized_photo

@@ -79,17 +79,16 @@ async def test_votes_of_a_deleted_member_stop_counting(
     assert (await get_own_review(member_client))["helpfulCount"] == 1
 
 
-async def test_review_leaves_the_queue_with_its_only_reporter(
-    other_member_client, editor_client, review
-):
+async def test_open_report_outlives_its_reporter(other_member_client, editor_client, review):
     await send_report(other_member_client, review)
 
     await delete_account(other_member_client)
 
-    assert await list_reported_reviews(editor_client) == []
+    [item] = await list_reported_reviews(editor_client)
+    assert item["reasons"] == [{"reason": "spam", "reportCount": 1}]
 
 
-async def test_review_returns_to_the_rating_without_its_third_reporter(
+async def test_review_stays_hidden_without_its_third_reporter(
     other_member_client, guest_client, product, review, add_reports
 ):
     await add_reports(review, 2)
@@ -97,7 +96,7 @@ async def test_review_returns_to_the_rating_without_its_third_reporter(
 
     await delete_account(other_member_client)
 
-    assert await get_product_rating(guest_client, product) == (1, 4.0)
+    assert await get_product_rating(guest_client, product) == (0, None)
 
 
 async def test_editor_decision_outlives_the_reporter(

@@ -17,6 +17,11 @@ async def hidden_review(review, add_reports):
     return review
 
 
+async def replace_own_review(client, product):
+    await client.delete(f"/reviews/{(await get_own_review(client))['id']}")
+    await create_review(client, product)
+
+
 async def get_moderation_state(author_client):
     review = await get_own_review(author_client)
     return review["status"], review["isHiddenByEditor"]
@@ -52,6 +57,36 @@ async def test_editing_does_not_unhide(member_client, product, hidden_review):
     edited = await create_review(member_client, product, id=hidden_review["id"], text="Reworded.")
 
     assert edited["status"] == "hidden"
+
+
+async def test_replacement_of_a_hidden_review_awaits_the_decision(
+    member_client, editor_client, product, hidden_review
+):
+    await replace_own_review(member_client, product)
+
+    [item] = await list_reported_reviews(editor_client)
+    assert (item["status"], item["reasons"]) == ("hidden", [{"reason": "spam", "reportCount": 3}])
+
+
+async def test_replacement_of_a_review_that_an_editor_hid_is_hidden(
+    member_client, editor_client, product, hidden_review
+):
+    await send_decision(editor_client, hidden_review, "hide")
+
+    await replace_own_review(member_client, product)
+
+    assert await get_moderation_state(member_client) == ("hidden", True)
+
+
+async def test_dismissed_reports_do_not_return_with_a_later_replacement(
+    member_client, editor_client, product, hidden_review
+):
+    await replace_own_review(member_client, product)
+    await send_decision(editor_client, await get_own_review(member_client), "dismiss")
+
+    await replace_own_review(member_client, product)
+
+    assert await get_moderation_state(member_client) == ("visible", False)
 
 
 async def test_queue_lists_the_most_reported_review_first(

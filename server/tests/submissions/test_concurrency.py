@@ -1,6 +1,6 @@
 import asyncio
-from collections import Counter
 
+from tests.concurrency import count_status_codes
 from tests.factories.products import generate_barcode
 from tests.factories.submissions import (
     approve_submission,
@@ -10,10 +10,6 @@ from tests.factories.submissions import (
     submit_product,
 )
 from tests.factories.users import create_user
-
-
-async def count_status_codes(requests):
-    return Counter(response.status_code for response in await asyncio.gather(*requests))
 
 
 async def test_concurrent_members_create_one_product_per_barcode(session, create_client):

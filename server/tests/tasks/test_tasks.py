@@ -1,3 +1,4 @@
+import asyncio
 from datetime import timedelta
 
 from sqlalchemy import func, select, update
@@ -7,12 +8,12 @@ from curlprint.catalog.models import ProductRow
 from curlprint.catalog.writing import get_analysis_version
 from curlprint.tasks import reanalysis
 from curlprint.tasks.queue import TaskName
-from curlprint.tasks.runner import TASK_DEFINITIONS
+from curlprint.tasks.runner import TASK_INTERVALS
 from tests.factories.products import create_product
 
 
-def test_every_task_has_a_definition():
-    assert set(TASK_DEFINITIONS) == set(TaskName)
+def test_every_task_has_an_interval():
+    assert set(TASK_INTERVALS) == set(TaskName)
 
 
 async def test_reanalysis_continues_past_the_first_batch(session, task_runner, monkeypatch):
@@ -39,3 +40,15 @@ async def test_cleanup_deletes_only_the_session_whose_refresh_token_expired(
     await task_runner.run_task(TaskName.DELETE_EXPIRED_CREDENTIALS)
 
     assert list(await session.scalars(select(AuthSessionRow.id))) == [valid_session.id]
+
+
+async def test_reanalysis_tries_a_label_past_the_limit_once(session, task_runner, caplog):
+    product = await create_product(session)
+    product.label_text = ", ".join(f"PEG-{number}" for number in range(1, 202))
+    product.analysis_version = "outdated"
+    await session.commit()
+
+    async with asyncio.timeout(60):
+        await task_runner.run_task(TaskName.REANALYZE_OUTDATED_PRODUCTS)
+
+    assert caplog.text.count(str(product.id)) == 1

@@ -2,7 +2,7 @@
 
 from datetime import timedelta
 
-from sqlalchemy import delete, select
+from sqlalchemy import delete
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from curlprint.accounts.mail_messages import build_account_deleted_message
@@ -22,8 +22,6 @@ async def delete_account(session: AsyncSession, user: UserRow, *, delete_reviews
 
     Their published products stay in the catalog, without a submitter.
     """
-    # The lock waits for the member's writes in flight, and holds back any that follow.
-    await session.execute(select(UserRow.id).filter_by(id=user.id).with_for_update())
     await erase_review_activity(session, user.id, delete_reviews=delete_reviews)
     await session.execute(delete(ProductRow).filter_by(submitted_by=user.id).where(~IS_PUBLISHED))
     # Foreign keys cascade to the other tables. The deleted sessions revoke every token.

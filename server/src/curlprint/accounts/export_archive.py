@@ -5,6 +5,7 @@ from collections.abc import AsyncIterator, Sequence
 from typing import TYPE_CHECKING
 from zipfile import ZIP_DEFLATED, ZipFile
 
+from fastapi.concurrency import run_in_threadpool
 from pydantic_core import to_json
 
 from curlprint.accounts.export_records import RecordsByTable
@@ -37,8 +38,7 @@ async def stream_export_archive(
     """Yield the archive with one photo in memory at a time. A storage outage aborts it."""
     buffer = _UnseekableBuffer()
     with ZipFile(buffer, "w") as archive:
-        for table_name, records in records_by_table.items():
-            archive.writestr(f"{table_name}.json", to_json(records, indent=2), ZIP_DEFLATED)
+        await run_in_threadpool(_write_records, archive, records_by_table)
         for photo in photos:
             jpeg = await storage.read_file(photo.storage_key)
             # None means that the member deleted the photo during the download.
@@ -46,3 +46,8 @@ async def stream_export_archive(
                 archive.writestr(f"photos/{photo.purpose}/{photo.id}.jpg", jpeg)
                 yield buffer.drain_content()
     yield buffer.drain_content()
+
+
+def _write_records(archive: ZipFile, records_by_table: RecordsByTable) -> None:
+    for table_name, records in records_by_table.items():
+        archive.writestr(f"{table_name}.json", to_json(records, indent=2), ZIP_DEFLATED)

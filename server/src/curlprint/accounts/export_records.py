@@ -14,7 +14,13 @@ from curlprint.favorites.models import FavoriteRow
 from curlprint.media.models import MediaRow, MediaStatus
 from curlprint.profiles.models import HairProfileRow
 from curlprint.progress.models import ProgressEntryRow
-from curlprint.reviews.models import HelpfulVoteRow, MemberBlockRow, ReviewReportRow, ReviewRow
+from curlprint.reviews.models import (
+    DeletedHiddenReviewRow,
+    HelpfulVoteRow,
+    MemberBlockRow,
+    ReviewReportRow,
+    ReviewRow,
+)
 from curlprint.routines.models import (
     ArchivedStepRow,
     RoutineRow,
@@ -46,6 +52,7 @@ def _build_queries_by_table(user_id: UUID) -> dict[str, Executable]:
         ProgressEntryRow,
         MediaRow,
         SubmissionRow,
+        DeletedHiddenReviewRow,
         HelpfulVoteRow,
         ReviewReportRow,
         MemberBlockRow,

@@ -30,6 +30,8 @@ async def change_password(
     rate_limiter: RateLimiterDependency,
 ) -> None:
     """Change the password and sign out every other device."""
+    # Return the connection to the pool during the two slow hashes.
+    await session.commit()
     await rate_limiter.count_request(CHANGE_LIMIT, user.id)
     await password_service.change_password(session, user, body, claims.auth_session_id)
 
@@ -67,5 +69,5 @@ async def reset_password(
         # Commit the counted attempt, which raising would roll back.
         await session.commit()
         raise ApiError(ErrorCode.INVALID_RESET_CODE, "code is incorrect, expired or already used")
-    await password_service.replace_password(session, user, body.new_password)
+    await password_service.reset_password(session, user, body.new_password)
     return await start_auth_session(session, user, settings.token_secret)

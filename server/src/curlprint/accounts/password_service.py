@@ -7,15 +7,15 @@ from datetime import timedelta
 from uuid import UUID
 
 from pydantic import SecretStr
-from sqlalchemy import delete, func, select, update
+from sqlalchemy import delete, func, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from curlprint.accounts.mail_messages import build_reset_code_message
 from curlprint.accounts.schemas import RESET_CODE_LENGTH, ChangePasswordRequest
+from curlprint.auth.locks import lock_user_by_email, lock_user_with_unchanged_password
 from curlprint.auth.models import AuthSessionRow, PasswordResetRow, UserRow
 from curlprint.auth.passwords import hash_password, verify_password
-from curlprint.auth.service import find_user_by_email
 from curlprint.errors import ApiError, ErrorCode
 from curlprint.mail.delivery import queue_mail
 
@@ -29,26 +29,20 @@ async def change_password(
     if not await verify_password(request.current_password, user.password_hash):
         # Not a 401, which the app answers by refreshing its tokens.
         raise ApiError(ErrorCode.WRONG_PASSWORD, "currentPassword does not match the account")
-    await replace_password(session, user, request.new_password, auth_session_id)
+    password_hash = await hash_password(request.new_password)
+    if not await lock_user_with_unchanged_password(session, user):
+        raise ApiError(ErrorCode.WRONG_PASSWORD, "The password changed during the request")
+    await _replace_password_hash(session, user, password_hash, auth_session_id)
 
 
-async def replace_password(
-    session: AsyncSession, user: UserRow, password: str, kept_auth_session_id: UUID | None = None
-) -> None:
-    """Set the password, and revoke the reset code and all sessions but `kept_auth_session_id`."""
-    user.password_hash = await hash_password(password)
-    await session.execute(delete(PasswordResetRow).filter_by(user_id=user.id))
-    await session.execute(
-        delete(AuthSessionRow).where(
-            AuthSessionRow.user_id == user.id,
-            AuthSessionRow.id.is_distinct_from(kept_auth_session_id),
-        )
-    )
+async def reset_password(session: AsyncSession, user: UserRow, password: str) -> None:
+    password_hash = await hash_password(password)
+    await _replace_password_hash(session, user, password_hash, kept_auth_session_id=None)
 
 
 async def issue_reset_code(session: AsyncSession, email: str, secret: SecretStr) -> None:
     """Queue a mail with a new code if `email` has an account, and otherwise do nothing."""
-    user = await find_user_by_email(session, email)
+    user = await lock_user_by_email(session, email)
     if user is None:
         return
     code = "".join(secrets.choice(string.digits) for _ in range(RESET_CODE_LENGTH))
@@ -71,11 +65,13 @@ async def authenticate_reset_code(
     session: AsyncSession, email: str, code: str, secret: SecretStr
 ) -> UserRow | None:
     """Count one attempt, and return the account if `code` is its valid reset code."""
-    # The row lock that the update takes makes concurrent attempts count one after another.
+    user = await lock_user_by_email(session, email)
+    if user is None:
+        return None
     reset = await session.scalar(
         update(PasswordResetRow)
         .where(
-            PasswordResetRow.user_id.in_(select(UserRow.id).filter_by(email=email)),
+            PasswordResetRow.user_id == user.id,
             PasswordResetRow.attempt_count < MAX_RESET_ATTEMPT_COUNT,
             PasswordResetRow.expires_at > func.now(),
         )
@@ -83,9 +79,21 @@ async def authenticate_reset_code(
         .returning(PasswordResetRow)
     )
     code_hash = _hash_reset_code(email, code, secret)
-    if reset is None or not hmac.compare_digest(reset.code_hash, code_hash):
-        return None
-    return await session.get_one(UserRow, reset.user_id)
+    return user if reset and hmac.compare_digest(reset.code_hash, code_hash) else None
+
+
+async def _replace_password_hash(
+    session: AsyncSession, user: UserRow, password_hash: str, kept_auth_session_id: UUID | None
+) -> None:
+    """Set the hash, and revoke the reset code and all sessions but `kept_auth_session_id`."""
+    user.password_hash = password_hash
+    await session.execute(delete(PasswordResetRow).filter_by(user_id=user.id))
+    await session.execute(
+        delete(AuthSessionRow).where(
+            AuthSessionRow.user_id == user.id,
+            AuthSessionRow.id.is_distinct_from(kept_auth_session_id),
+        )
+    )
 
 
 def _hash_reset_code(email: str, code: str, secret: SecretStr) -> str:

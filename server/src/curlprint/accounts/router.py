@@ -12,7 +12,7 @@ from curlprint.auth.schemas import User
 from curlprint.database import SessionDependency
 from curlprint.rate_limits import RateLimit, RateLimiterDependency
 from curlprint.services import ServicesDependency
-from curlprint.tasks.dependencies import enqueue_after_response
+from curlprint.tasks.dependencies import DELETE_RELEASED_PHOTOS, enqueue_after_response
 from curlprint.tasks.queue import TaskName
 
 EXPORT_LIMIT = RateLimit("export", request_count=5, window_seconds=3600)
@@ -56,10 +56,7 @@ async def export_account(
 @router.delete(
     "",
     status_code=204,
-    dependencies=[
-        enqueue_after_response(TaskName.DELETE_QUEUED_FILES),
-        enqueue_after_response(TaskName.SEND_QUEUED_MAIL),
-    ],
+    dependencies=[DELETE_RELEASED_PHOTOS, enqueue_after_response(TaskName.SEND_QUEUED_MAIL)],
 )
 async def delete_account(
     body: DeleteAccountRequest, user: CurrentUser, session: SessionDependency

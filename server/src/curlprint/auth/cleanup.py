@@ -4,12 +4,12 @@ from sqlalchemy import delete, func
 
 from curlprint.auth.models import AuthSessionRow, PasswordResetRow
 from curlprint.auth.tokens import TOKEN_LIFETIMES, TokenType
-from curlprint.tasks.context import TaskContext
+from curlprint.database import SessionFactory
 
 
-async def delete_expired_credentials(context: TaskContext) -> None:
+async def delete_expired_credentials(session_factory: SessionFactory) -> None:
     oldest_valid_refresh_time = func.now() - TOKEN_LIFETIMES[TokenType.REFRESH]
-    async with context.session_factory.begin() as session:
+    async with session_factory.begin() as session:
         await session.execute(
             delete(AuthSessionRow).where(AuthSessionRow.refreshed_at < oldest_valid_refresh_time)
         )

@@ -2,7 +2,7 @@
 
 from typing import Annotated
 
-from fastapi import Depends
+from fastapi import Depends, Request
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 
 from curlprint.auth.models import UserRow
@@ -19,12 +19,20 @@ _BearerCredentials = Annotated[
 
 
 async def get_optional_user(
-    credentials: _BearerCredentials, session: SessionDependency, settings: SettingsDependency
+    request: Request,
+    credentials: _BearerCredentials,
+    session: SessionDependency,
+    settings: SettingsDependency,
 ) -> UserRow | None:
-    """Return None for a guest. An invalid token is a 401, so that the app refreshes it."""
+    """Return None for a guest. An invalid token is a 401, so that the app refreshes it.
+
+    Every request but a GET locks the member's row: see `auth.locks`.
+    """
     if credentials is None:
         return None
-    user = await authenticate_access_token(session, credentials.credentials, settings.token_secret)
+    user = await authenticate_access_token(
+        session, credentials.credentials, settings.token_secret, lock_user=request.method != "GET"
+    )
     current_user_id.set(str(user.id))
     return user
 

@@ -40,7 +40,7 @@ async def sign_in(
     claimed_user = await service.find_user_by_email(session, body.email)
     # Return the connection to the pool during the slow hash, so that sign-ins do not block scans.
     await session.commit()
-    user = await service.authenticate_password(claimed_user, body.password)
+    user = await service.authenticate_password(session, claimed_user, body.password)
     return await service.start_auth_session(session, user, settings.token_secret)
 
 

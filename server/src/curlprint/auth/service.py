@@ -5,6 +5,7 @@ from sqlalchemy import bindparam, delete, func, select, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from curlprint.auth.locks import SELECT_LOCKED_USER, lock_user_with_unchanged_password
 from curlprint.auth.models import AuthSessionRow, UserRow
 from curlprint.auth.passwords import hash_password, verify_password
 from curlprint.auth.schemas import AuthResponse, SignUpRequest, User
@@ -17,10 +18,10 @@ from curlprint.auth.tokens import (
 )
 from curlprint.errors import ApiError, ErrorCode
 
-# Built once, because every authenticated request runs it.
-_SELECT_USER_BY_AUTH_SESSION = (
-    select(UserRow).join(AuthSessionRow).where(AuthSessionRow.id == bindparam("auth_session_id"))
-)
+# Built once, because every authenticated request runs one of them.
+_HAS_AUTH_SESSION = AuthSessionRow.id == bindparam("auth_session_id")
+_SELECT_USER_BY_AUTH_SESSION = select(UserRow).join(AuthSessionRow).where(_HAS_AUTH_SESSION)
+_LOCK_USER_BY_AUTH_SESSION = SELECT_LOCKED_USER.join(AuthSessionRow).where(_HAS_AUTH_SESSION)
 
 
 async def register_user(session: AsyncSession, request: SignUpRequest) -> UserRow:
@@ -40,20 +41,21 @@ async def find_user_by_email(session: AsyncSession, email: str) -> UserRow | Non
     return (await session.scalars(select(UserRow).filter_by(email=email))).one_or_none()
 
 
-async def authenticate_password(user: UserRow | None, password: str) -> UserRow:
+async def authenticate_password(
+    session: AsyncSession, user: UserRow | None, password: str
+) -> UserRow:
     is_valid = await verify_password(password, user.password_hash if user else None)
-    if user is None or not is_valid:
+    if not (user and is_valid and await lock_user_with_unchanged_password(session, user)):
         raise ApiError(ErrorCode.INVALID_CREDENTIALS, "email and password match no account")
     return user
 
 
 async def authenticate_access_token(
-    session: AsyncSession, access_token: str, secret: SecretStr
+    session: AsyncSession, access_token: str, secret: SecretStr, *, lock_user: bool = False
 ) -> UserRow:
     claims = decode_token(access_token, TokenType.ACCESS, secret)
-    user = await session.scalar(
-        _SELECT_USER_BY_AUTH_SESSION, {"auth_session_id": claims.auth_session_id}
-    )
+    statement = _LOCK_USER_BY_AUTH_SESSION if lock_user else _SELECT_USER_BY_AUTH_SESSION
+    user = await session.scalar(statement, {"auth_session_id": claims.auth_session_id})
     if user is None:
         raise UnauthenticatedError("The session was revoked")
     return user

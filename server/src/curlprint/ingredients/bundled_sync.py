@@ -5,7 +5,7 @@ from collections.abc import Sequence
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from curlprint.ingredients.dictionary import IngredientEntry
+from curlprint.dictionary.entries import IngredientEntry
 from curlprint.ingredients.models import IngredientRow
 
 

@@ -14,6 +14,7 @@ from curlprint.ingredients.schemas import Ingredient, IngredientInput
 from curlprint.schemas import MAX_PAGE_SIZE
 from curlprint.tasks.dependencies import enqueue_after_response
 from curlprint.tasks.queue import TaskName
+from curlprint.tasks.reanalysis import mark_products_outdated
 
 IngredientId = Annotated[UUID, Path(alias="ingredientId")]
 
@@ -43,4 +44,6 @@ async def save_ingredient(
     ingredient_id: IngredientId, body: IngredientInput, session: SessionDependency
 ) -> Ingredient:
     """Create or replace the entry. The affected products are analyzed again in the background."""
-    return await editing.save_ingredient(session, ingredient_id, body)
+    affected_names = await editing.save_ingredient(session, ingredient_id, body)
+    await mark_products_outdated(session, affected_names)
+    return await editing.get_ingredient(session, ingredient_id)

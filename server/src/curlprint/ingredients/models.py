@@ -8,8 +8,8 @@ from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped, mapped_column
 
 from curlprint.database import Base, create_enum_type
-from curlprint.ingredients.dictionary import IngredientEntry
-from curlprint.ingredients.functions import IngredientFunction
+from curlprint.dictionary.entries import IngredientEntry
+from curlprint.dictionary.functions import IngredientFunction
 from curlprint.labels.index import extract_entry_match_words
 from curlprint.text_search import build_search_text
 

@@ -5,7 +5,7 @@ from uuid import UUID
 
 from pydantic import AfterValidator, Field
 
-from curlprint.ingredients.functions import IngredientFunction
+from curlprint.dictionary.functions import IngredientFunction
 from curlprint.labels.match_words import extract_words
 from curlprint.schemas import STORABLE, UNIQUE, ApiModel, Name, PageQuery, SearchText
 

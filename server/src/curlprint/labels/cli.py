@@ -7,7 +7,7 @@ from typing import Annotated
 import typer
 from pydantic import BaseModel, ValidationError
 
-from curlprint.ingredients.dictionary import load_bundled_entries
+from curlprint.dictionary.entries import load_bundled_entries
 from curlprint.labels.analysis import analyze_label
 from curlprint.labels.errors import LabelLimitError
 from curlprint.labels.index import IngredientIndex

@@ -6,7 +6,7 @@ from collections.abc import Iterable, Sequence
 from rapidfuzz import process
 from rapidfuzz.distance import OSA
 
-from curlprint.ingredients.dictionary import IngredientEntry
+from curlprint.dictionary.entries import IngredientEntry
 from curlprint.labels.match_words import extract_match_words, extract_words
 from curlprint.labels.matching.items import Match, ParsedItem
 from curlprint.labels.matching.plants import PlantVocabulary, get_plant_words

@@ -2,7 +2,7 @@
 
 from itertools import takewhile
 
-from curlprint.ingredients.functions import IngredientFunction as Function
+from curlprint.dictionary.functions import IngredientFunction as Function
 from curlprint.labels.index import IngredientIndex
 from curlprint.labels.matching.items import (
     Fragment,

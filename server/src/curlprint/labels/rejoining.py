@@ -2,7 +2,7 @@
 
 import re
 
-from curlprint.ingredients.functions import IngredientFunction
+from curlprint.dictionary.functions import IngredientFunction
 from curlprint.labels.index import IngredientIndex
 from curlprint.labels.matching.items import Fragment, Match, ParsedItem, Sentence
 from curlprint.labels.matching.names import match_name

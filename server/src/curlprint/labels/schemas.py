@@ -6,7 +6,7 @@ from typing import Annotated
 
 from pydantic import Field, with_config
 
-from curlprint.ingredients.functions import IngredientFunction
+from curlprint.dictionary.functions import IngredientFunction
 from curlprint.schemas import MAX_NAME_LENGTH, STORABLE, ApiModel
 
 MAX_LABEL_LENGTH = 10_000

@@ -5,7 +5,7 @@ import re
 from rapidfuzz import fuzz
 from rapidfuzz.distance import Prefix
 
-from curlprint.ingredients.dictionary import IngredientEntry
+from curlprint.dictionary.entries import IngredientEntry
 from curlprint.labels.index import IngredientIndex
 from curlprint.labels.matching.misspellings import find_misspelled_entry
 from curlprint.labels.schemas import DoubtfulName, LabelAnalysis, LabelItem, MatchKind

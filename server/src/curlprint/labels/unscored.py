@@ -2,7 +2,7 @@
 
 import re
 
-from curlprint.ingredients.functions import IngredientFunction
+from curlprint.dictionary.functions import IngredientFunction
 from curlprint.labels.match_words import extract_words
 from curlprint.labels.schemas import LabelItem, UnscoredReason
 

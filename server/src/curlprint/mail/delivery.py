@@ -7,9 +7,9 @@ from datetime import timedelta
 from sqlalchemy import delete, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from curlprint.mail.mailer import MailDeliveryError, MailMessage
+from curlprint.database import SessionFactory
+from curlprint.mail.mailer import MailDeliveryError, Mailer, MailMessage
 from curlprint.mail.models import QueuedMailRow
-from curlprint.tasks.context import TaskContext
 
 logger = logging.getLogger(__name__)
 
@@ -19,21 +19,23 @@ def queue_mail(session: AsyncSession, message: MailMessage, lifetime: timedelta)
     session.add(QueuedMailRow(**asdict(message), expires_at=func.now() + lifetime))
 
 
-async def send_queued_mail(context: TaskContext) -> None:
-    async with context.session_factory.begin() as session:
+async def send_queued_mail(session_factory: SessionFactory, mailer: Mailer) -> None:
+    async with session_factory.begin() as session:
         await session.execute(delete(QueuedMailRow).where(QueuedMailRow.expires_at < func.now()))
         mail_ids = await session.scalars(select(QueuedMailRow.id).order_by(QueuedMailRow.id))
     for mail_id in mail_ids:
         try:
-            await _send_and_delete_mail(context, mail_id)
+            await _send_and_delete_mail(session_factory, mailer, mail_id)
         except MailDeliveryError:
             logger.exception("Delivery of queued mail %d failed", mail_id)
 
 
-async def _send_and_delete_mail(context: TaskContext, mail_id: int) -> None:
-    async with context.session_factory.begin() as session:
+async def _send_and_delete_mail(
+    session_factory: SessionFactory, mailer: Mailer, mail_id: int
+) -> None:
+    async with session_factory.begin() as session:
         # The lock keeps a concurrent run from sending the same message.
         mail = await session.get(QueuedMailRow, mail_id, with_for_update={"skip_locked": True})
         if mail is not None:
-            await context.mailer.send_message(MailMessage(mail.recipient, mail.subject, mail.body))
+            await mailer.send_message(MailMessage(mail.recipient, mail.subject, mail.body))
             await session.delete(mail)

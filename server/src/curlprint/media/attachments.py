@@ -11,6 +11,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from curlprint.errors import ApiError, ErrorCode
 from curlprint.media.models import FileDeletionRow, MediaRow, MediaStatus, build_member_key_prefix
 from curlprint.media.schemas import MediaPurpose
+from curlprint.record_limits import check_record_limit
 
 
 @dataclass(frozen=True)
@@ -61,11 +62,14 @@ async def reserve_media(
 
     Raise `invalid-photo-reference` if the row has another owner or purpose.
     """
-    await session.execute(
+    inserted_id = await session.scalar(
         insert(MediaRow)
         .values(id=media_id, user_id=user_id, purpose=purpose)
         .on_conflict_do_nothing()
+        .returning(MediaRow.id)
     )
+    if inserted_id:
+        await check_record_limit(session, MediaRow, user_id)
     media = await session.get_one(MediaRow, media_id, with_for_update=True, populate_existing=True)
     if (media.user_id, media.purpose) != (user_id, purpose):
         message = f"photo {media_id} is not a {purpose} photo of the caller"

@@ -5,31 +5,32 @@ from datetime import timedelta
 from sqlalchemy import delete, func, select
 
 from curlprint.catalog.models import ProductRow
+from curlprint.database import SessionFactory
 from curlprint.media.attachments import release_media
 from curlprint.media.models import CatalogPhotoRow, FileDeletionRow, MediaRow, MediaStatus
 from curlprint.media.public_photos import build_public_photo_path
-from curlprint.tasks.context import TaskContext
+from curlprint.media.storage import MediaStorage
 
 UNATTACHED_MEDIA_RETENTION = timedelta(days=90)
 """How long a record may wait in a device's queue after its photo was uploaded."""
 
 
-async def delete_queued_files(context: TaskContext) -> None:
+async def delete_queued_files(session_factory: SessionFactory, storage: MediaStorage) -> None:
     """Process each `FileDeletionRow` in its own transaction, so that a failure keeps the rest."""
     next_deletion = select(FileDeletionRow).limit(1).with_for_update(skip_locked=True)
-    async with context.session_factory() as session:
+    async with session_factory() as session:
         while deletion := await session.scalar(next_deletion):
-            await context.media_storage.delete_files(deletion.key_prefix)
+            await storage.delete_files(deletion.key_prefix)
             await session.delete(deletion)
             await session.commit()
 
 
-async def release_unattached_media(context: TaskContext) -> None:
+async def release_unattached_media(session_factory: SessionFactory) -> None:
     """Release the uploads that no record claimed in time, and drop old tombstones."""
     is_expired = MediaRow.record_id.is_(None) & (
         MediaRow.updated_at < func.now() - UNATTACHED_MEDIA_RETENTION
     )
-    async with context.session_factory.begin() as session:
+    async with session_factory.begin() as session:
         await session.execute(
             delete(MediaRow).where(is_expired, MediaRow.status == MediaStatus.RELEASED)
         )
@@ -40,9 +41,9 @@ async def release_unattached_media(context: TaskContext) -> None:
             release_media(session, media)
 
 
-async def release_unused_catalog_photos(context: TaskContext) -> None:
+async def release_unused_catalog_photos(session_factory: SessionFactory) -> None:
     """Release the catalog photos that an editor or an import has replaced."""
-    async with context.session_factory.begin() as session:
+    async with session_factory.begin() as session:
         # A photo commits together with its product, so reading photos first cannot miss a use.
         photos = await session.scalars(select(CatalogPhotoRow).with_for_update(skip_locked=True))
         image_urls = set(await session.scalars(select(ProductRow.image_url)))

@@ -38,12 +38,12 @@ async def upload_media(
 ) -> Media:
     """Store a photo, before or after the record that holds its id."""
     await rate_limiter.count_request(UPLOAD_LIMIT, user.id)
-    jpeg = await read_uploaded_photo(upload.file)
     media = await reserve_media(session, upload.id, user.id, upload.purpose)
     if media.status is MediaStatus.AWAITING_UPLOAD:
         # Committing first gives every file a row, and returns the connection to the pool, which
-        # uploads would otherwise exhaust during a storage outage.
+        # uploads would otherwise exhaust during encoding or a storage outage.
         await session.commit()
+        jpeg = await read_uploaded_photo(upload.file)
         await services.media_storage.write_file(media.storage_key, jpeg)
         await service.complete_upload(session, media)
     return _build_media_response(request, services.media_storage, media)

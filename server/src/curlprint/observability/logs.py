@@ -28,7 +28,7 @@ class JsonFormatter(logging.Formatter):
 
 
 def describe_exception_chain(exception: BaseException) -> list[dict[str, object]]:
-    """Return the type and stack of `exception` and of each of its causes.
+    """Return the type and stack of `exception` and of each of its causes and group members.
 
     Exception messages are omitted: psycopg, pydantic and the SMTP client quote user input in them.
     """
@@ -42,6 +42,9 @@ def describe_exception_chain(exception: BaseException) -> list[dict[str, object]
                 "stack": [f"{frame.filename}:{frame.lineno} in {frame.name}" for frame in frames],
             }
         )
+        if isinstance(current, BaseExceptionGroup):
+            for member in current.exceptions:
+                descriptions += describe_exception_chain(member)
         current = current.__context__
     return descriptions
 

@@ -9,10 +9,7 @@ from curlprint.auth.dependencies import CurrentUser
 from curlprint.database import SessionDependency
 from curlprint.progress import service
 from curlprint.progress.schemas import ProgressEntry, ProgressEntryChanges, ProgressEntryInput
-from curlprint.tasks.dependencies import enqueue_after_response
-from curlprint.tasks.queue import TaskName
-
-DELETE_RELEASED_PHOTOS = enqueue_after_response(TaskName.DELETE_QUEUED_FILES)
+from curlprint.tasks.dependencies import DELETE_RELEASED_PHOTOS
 
 EntryId = Annotated[UUID, Path(alias="entryId")]
 

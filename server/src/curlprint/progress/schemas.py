@@ -6,7 +6,7 @@ from uuid import UUID
 
 from pydantic import Field
 
-from curlprint.catalog.schemas import ProductCategory
+from curlprint.catalog.references import ProductReference
 from curlprint.schemas import UNIQUE, ApiModel, Note
 
 MAX_PHOTO_COUNT = 4
@@ -42,14 +42,6 @@ class ProgressEntryChanges(ApiModel):
     length_cm: LengthCm | None = None
     note: Note | None = None
     product_ids: ProductIds | None = None
-
-
-class ProductReference(ApiModel):
-    id: UUID
-    name: str
-    brand: str
-    category: ProductCategory
-    image_url: str | None
 
 
 class ProgressEntry(ProgressEntryInput):

@@ -9,12 +9,14 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from curlprint.auth.models import UserRow
 from curlprint.calendar_dates import reject_future_date
+from curlprint.catalog.references import load_product_references
 from curlprint.errors import ApiError, ErrorCode
 from curlprint.media.attachments import PhotoRecord, release_record_photos, set_record_photos
 from curlprint.media.schemas import MediaPurpose
 from curlprint.progress.models import ProgressEntryRow
-from curlprint.progress.product_references import load_product_references
 from curlprint.progress.schemas import ProgressEntry, ProgressEntryChanges, ProgressEntryInput
+from curlprint.record_limits import check_record_limit
+from curlprint.schemas import apply_changes
 
 
 async def list_entries(session: AsyncSession, user: UserRow) -> list[ProgressEntry]:
@@ -45,6 +47,7 @@ async def save_entry(
     )
     if row is None:
         raise _build_not_found_error(entry.id)
+    await check_record_limit(session, ProgressEntryRow, user.id)
     photo_record = PhotoRecord(user.id, MediaPurpose.PROGRESS, entry.id)
     row.photo_ids = await set_record_photos(session, photo_record, entry.photo_ids)
     [saved_entry] = await _build_entries(session, user, [row])
@@ -59,10 +62,9 @@ async def update_entry(
     )
     if row is None:
         raise _build_not_found_error(entry_id)
-    values = changes.model_dump(by_alias=False, exclude_none=True)
-    if "length_cm" in changes.model_fields_set:
-        values["length_cm"] = changes.length_cm
-    entry = ProgressEntryInput.model_validate(row).model_copy(update=values)
+    entry = apply_changes(
+        ProgressEntryInput.model_validate(row), changes, nullable_field="length_cm"
+    )
     return await save_entry(session, user, entry)
 
 

@@ -12,7 +12,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from curlprint.catalog.models import ProductRow
 from curlprint.media.public_photos import set_review_photos_public
 from curlprint.reviews.models import IS_VISIBLE, HelpfulVoteRow, ReviewReportRow, ReviewRow
-from curlprint.reviews.schemas import ReviewStatus
+from curlprint.reviews.schemas import ReportReason, ReviewStatus
 
 HIDING_REPORT_COUNT = 3
 
@@ -42,11 +42,13 @@ async def update_helpful_counts(session: AsyncSession, review_ids: Collection[UU
 
 async def update_review_visibility(session: AsyncSession, review: ReviewRow) -> None:
     """Derive `status` from the open reports, and apply it to the photos and the product rating."""
-    open_report_count = select(func.count()).where(
-        ReviewReportRow.review_id == review.id, ReviewReportRow.is_open
-    )
-    review.report_count = (await session.execute(open_report_count)).scalar_one()
+    review.report_count = len(await list_open_report_reasons(session, review))
     is_visible = review.report_count < HIDING_REPORT_COUNT and not review.is_hidden_by_editor
     review.status = ReviewStatus.VISIBLE if is_visible else ReviewStatus.HIDDEN
     await set_review_photos_public(session, review.id, is_public=is_visible)
     await update_product_ratings(session, [review.product_id])
+
+
+async def list_open_report_reasons(session: AsyncSession, review: ReviewRow) -> list[ReportReason]:
+    statement = select(ReviewReportRow.reason).filter_by(review_id=review.id, is_open=True)
+    return [*await session.scalars(statement), *review.anonymous_report_reasons]

@@ -8,7 +8,6 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from curlprint.auth.models import UserRow
 from curlprint.errors import ApiError, ErrorCode
-from curlprint.reviews.locks import lock_member
 from curlprint.reviews.models import MemberBlockRow
 from curlprint.reviews.schemas import ReviewAuthor
 
@@ -26,7 +25,11 @@ async def list_blocked_members(session: AsyncSession, user_id: UUID) -> list[Rev
 async def block_member(session: AsyncSession, user_id: UUID, blocked_user_id: UUID) -> None:
     if blocked_user_id == user_id:
         raise ApiError(ErrorCode.BAD_REQUEST, "memberId must not be the caller's own id")
-    if not await lock_member(session, blocked_user_id):
+    # FOR KEY SHARE delays only that member's deletion, so two members can block each other at once.
+    blocked_user = await session.get(
+        UserRow, blocked_user_id, with_for_update={"read": True, "key_share": True}
+    )
+    if blocked_user is None:
         raise ApiError(ErrorCode.NOT_FOUND, f"Member {blocked_user_id} was not found")
     await session.execute(
         insert(MemberBlockRow)

@@ -7,7 +7,7 @@ from fastapi import APIRouter, Depends, Query
 from curlprint.auth.dependencies import CurrentUser, require_editor
 from curlprint.database import SessionDependency
 from curlprint.reviews import moderation
-from curlprint.reviews.dependencies import ReviewId
+from curlprint.reviews.router import ReviewId
 from curlprint.reviews.schemas import ReportedReviewPage
 from curlprint.schemas import PageQuery
 

@@ -8,7 +8,6 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from curlprint.reviews.aggregates import (
     update_helpful_counts,
     update_product_ratings,
-    update_review_visibility,
 )
 from curlprint.reviews.locks import lock_reviewed_products, lock_reviews
 from curlprint.reviews.models import HelpfulVoteRow, ReviewReportRow, ReviewRow
@@ -17,7 +16,7 @@ from curlprint.reviews.models import HelpfulVoteRow, ReviewReportRow, ReviewRow
 async def erase_review_activity(
     session: AsyncSession, user_id: UUID, *, delete_reviews: bool
 ) -> None:
-    """Delete the member's votes and reports, and delete or anonymize their reviews.
+    """Delete the member's votes, anonymize their reports, and delete or anonymize their reviews.
 
     The caller holds the lock on the member's row.
     """
@@ -29,7 +28,7 @@ async def erase_review_activity(
     await lock_reviews(session, is_affected)
 
     await _delete_votes(session, user_id)
-    await _delete_reports(session, user_id)
+    await _anonymize_open_reports(session, user_id)
     if delete_reviews:
         await session.execute(delete(ReviewRow).filter_by(user_id=user_id))
         await update_product_ratings(session, product_ids)
@@ -44,12 +43,15 @@ async def _delete_votes(session: AsyncSession, user_id: UUID) -> None:
     await update_helpful_counts(session, review_ids.all())
 
 
-async def _delete_reports(session: AsyncSession, user_id: UUID) -> None:
-    review_ids = await session.scalars(
-        delete(ReviewReportRow).filter_by(user_id=user_id).returning(ReviewReportRow.review_id)
+async def _anonymize_open_reports(session: AsyncSession, user_id: UUID) -> None:
+    """Copy each reason to its review, since the report's row is deleted with the member."""
+    open_reports = await session.execute(
+        select(ReviewRow, ReviewReportRow.reason)
+        .join_from(ReviewRow, ReviewReportRow)
+        .where(ReviewReportRow.user_id == user_id, ReviewReportRow.is_open)
     )
-    for review_id in review_ids:
-        await update_review_visibility(session, await session.get_one(ReviewRow, review_id))
+    for review, reason in open_reports:
+        review.anonymous_report_reasons = [*review.anonymous_report_reasons, reason]
 
 
 async def _anonymize_reviews(session: AsyncSession, user_id: UUID) -> None:

@@ -8,7 +8,7 @@ from fastapi import APIRouter, Path
 from curlprint.auth.dependencies import CurrentUser
 from curlprint.database import SessionDependency
 from curlprint.reviews import blocks, feedback
-from curlprint.reviews.dependencies import LockedUser, ReviewId
+from curlprint.reviews.router import ReviewId
 from curlprint.reviews.schemas import HelpfulVote, ReviewAuthor, ReviewReport, ReviewReportInput
 
 MemberId = Annotated[UUID, Path(alias="memberId")]
@@ -23,14 +23,14 @@ async def list_helpful_votes(user: CurrentUser, session: SessionDependency) -> l
 
 @router.put("/reviews/{reviewId}/helpful", status_code=204)
 async def save_helpful_vote(
-    review_id: ReviewId, user: LockedUser, session: SessionDependency
+    review_id: ReviewId, user: CurrentUser, session: SessionDependency
 ) -> None:
     await feedback.save_helpful_vote(session, user.id, review_id)
 
 
 @router.delete("/reviews/{reviewId}/helpful", status_code=204)
 async def delete_helpful_vote(
-    review_id: ReviewId, user: LockedUser, session: SessionDependency
+    review_id: ReviewId, user: CurrentUser, session: SessionDependency
 ) -> None:
     await feedback.delete_helpful_vote(session, user.id, review_id)
 
@@ -42,7 +42,7 @@ async def list_review_reports(user: CurrentUser, session: SessionDependency) -> 
 
 @router.put("/reviews/{reviewId}/report", status_code=204)
 async def report_review(
-    review_id: ReviewId, body: ReviewReportInput, user: LockedUser, session: SessionDependency
+    review_id: ReviewId, body: ReviewReportInput, user: CurrentUser, session: SessionDependency
 ) -> None:
     """Only the caller's first report of a review counts. Three open reports hide the review."""
     await feedback.report_review(session, user.id, review_id, body.reason)
@@ -54,10 +54,12 @@ async def list_blocked_members(user: CurrentUser, session: SessionDependency) ->
 
 
 @router.put("/me/blocked-members/{memberId}", status_code=204)
-async def block_member(member_id: MemberId, user: LockedUser, session: SessionDependency) -> None:
+async def block_member(member_id: MemberId, user: CurrentUser, session: SessionDependency) -> None:
     await blocks.block_member(session, user.id, member_id)
 
 
 @router.delete("/me/blocked-members/{memberId}", status_code=204)
-async def unblock_member(member_id: MemberId, user: LockedUser, session: SessionDependency) -> None:
+async def unblock_member(
+    member_id: MemberId, user: CurrentUser, session: SessionDependency
+) -> None:
     await blocks.unblock_member(session, user.id, member_id)

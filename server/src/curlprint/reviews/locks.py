@@ -9,7 +9,6 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from curlprint.auth.models import UserRow
 from curlprint.catalog.models import ProductRow
 from curlprint.errors import ApiError, ErrorCode
 from curlprint.reviews.models import ReviewRow
@@ -18,12 +17,6 @@ from curlprint.reviews.models import ReviewRow
 class ReviewNotFoundError(ApiError):
     def __init__(self, review_id: UUID) -> None:
         super().__init__(ErrorCode.NOT_FOUND, f"Review {review_id} was not found")
-
-
-async def lock_member(session: AsyncSession, user_id: UUID) -> bool:
-    """Delay the member's deletion until the transaction ends. Return whether the member exists."""
-    statement = select(UserRow.id).filter_by(id=user_id).with_for_update(read=True, key_share=True)
-    return await session.scalar(statement) is not None
 
 
 async def lock_products(session: AsyncSession, *conditions: ColumnElement[bool]) -> list[UUID]:

@@ -9,12 +9,20 @@ from sqlalchemy.orm import Mapped, mapped_column
 
 from curlprint.auth.models import UserRow
 from curlprint.catalog.models import ProductRow
-from curlprint.database import Base
+from curlprint.database import Base, create_enum_type
 from curlprint.profiles.schemas import CurlPattern, Porosity
 from curlprint.reviews.schemas import HairType, ReportReason, ReviewStatus
 
 
-class ReviewRow(Base):
+class _ModerationStateMixin:
+    is_hidden_by_editor: Mapped[bool] = mapped_column(default=False)
+    anonymous_report_reasons: Mapped[list[ReportReason]] = mapped_column(
+        ARRAY(create_enum_type(ReportReason)), server_default="{}"
+    )
+    """The open reports whose rows were deleted, with their reporter or with an earlier review."""
+
+
+class ReviewRow(_ModerationStateMixin, Base):
     __tablename__ = "reviews"
     __table_args__ = (UniqueConstraint("product_id", "user_id"),)
 
@@ -29,7 +37,6 @@ class ReviewRow(Base):
     would_rebuy: Mapped[bool]
     curl_pattern: Mapped[CurlPattern | None]
     porosity: Mapped[Porosity | None]
-    is_hidden_by_editor: Mapped[bool] = mapped_column(default=False)
     created_at: Mapped[datetime] = mapped_column(server_default=func.now())
     updated_at: Mapped[datetime] = mapped_column(server_default=func.now())
 
@@ -42,6 +49,19 @@ class ReviewRow(Base):
     @property
     def hair_type(self) -> HairType | None:
         return HairType.model_validate(self) if self.curl_pattern else None
+
+
+class DeletedHiddenReviewRow(_ModerationStateMixin, Base):
+    """All that remains of a hidden review that its author deleted. Their next one inherits it."""
+
+    __tablename__ = "deleted_hidden_reviews"
+
+    user_id: Mapped[UUID] = mapped_column(
+        ForeignKey(UserRow.id, ondelete="CASCADE"), primary_key=True
+    )
+    product_id: Mapped[UUID] = mapped_column(
+        ForeignKey(ProductRow.id, ondelete="CASCADE"), primary_key=True
+    )
 
 
 class _FeedbackKeyMixin:

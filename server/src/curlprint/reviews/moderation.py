@@ -1,17 +1,17 @@
 """The editors' queue of reported reviews, and their decisions."""
 
-from collections import defaultdict
-from collections.abc import Collection
+from collections import Counter
+from collections.abc import Iterable
 from uuid import UUID
 
 from sqlalchemy import func, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from curlprint.auth.models import UserRow
+from curlprint.catalog.references import load_product_references
 from curlprint.errors import ApiError, ErrorCode
 from curlprint.events.publishing import publish_event
 from curlprint.events.schemas import EventType
-from curlprint.progress.product_references import load_product_references
 from curlprint.reviews.aggregates import update_review_visibility
 from curlprint.reviews.locks import ReviewNotFoundError, lock_review_and_product
 from curlprint.reviews.models import IS_REPORTED, ReviewReportRow, ReviewRow
@@ -33,7 +33,7 @@ async def list_reported_reviews(
     rows = result.all()
     product_ids = {review.product_id for review, _ in rows}
     products_by_id = await load_product_references(session, editor, product_ids)
-    reasons_by_review_id = await _count_reasons(session, [review.id for review, _ in rows])
+    reasons_by_review_id = await _count_reasons(session, (review for review, _ in rows))
     items = [
         ReportedReview(
             **dict(ReviewBase.model_validate(review)),
@@ -59,21 +59,27 @@ async def close_reports(session: AsyncSession, review_id: UUID, *, hide_review: 
     await session.execute(
         update(ReviewReportRow).filter_by(review_id=review_id).values(is_open=False)
     )
+    review.anonymous_report_reasons = []
     review.is_hidden_by_editor = hide_review
     await update_review_visibility(session, review)
     await publish_event(session, EventType.EDITOR_QUEUE_CHANGED)
 
 
 async def _count_reasons(
-    session: AsyncSession, review_ids: Collection[UUID]
-) -> defaultdict[UUID, list[ReasonCount]]:
-    groups = await session.execute(
-        select(ReviewReportRow.review_id, ReviewReportRow.reason, func.count())
-        .where(ReviewReportRow.review_id.in_(review_ids), ReviewReportRow.is_open)
-        .group_by(ReviewReportRow.review_id, ReviewReportRow.reason)
-        .order_by(func.count().desc(), ReviewReportRow.reason)
+    session: AsyncSession, reviews: Iterable[ReviewRow]
+) -> dict[UUID, list[ReasonCount]]:
+    reasons_by_review_id = {review.id: list(review.anonymous_report_reasons) for review in reviews}
+    open_reports = await session.scalars(
+        select(ReviewReportRow).where(
+            ReviewReportRow.review_id.in_(reasons_by_review_id), ReviewReportRow.is_open
+        )
     )
-    reasons_by_review_id = defaultdict(list)
-    for review_id, reason, count in groups:
-        reasons_by_review_id[review_id].append(ReasonCount(reason=reason, report_count=count))
-    return reasons_by_review_id
+    for report in open_reports:
+        reasons_by_review_id[report.review_id].append(report.reason)
+    return {
+        review_id: [
+            ReasonCount(reason=reason, report_count=report_count)
+            for reason, report_count in Counter(sorted(reasons)).most_common()
+        ]
+        for review_id, reasons in reasons_by_review_id.items()
+    }

@@ -11,13 +11,13 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from curlprint.auth.models import UserRow
 from curlprint.catalog.models import IS_PUBLISHED, ProductRow
+from curlprint.catalog.references import load_product_references
 from curlprint.catalog.service import ProductNotFoundError
 from curlprint.errors import ApiError, ErrorCode
 from curlprint.events.publishing import publish_event
 from curlprint.events.schemas import EventType
 from curlprint.media.attachments import PhotoRecord, release_record_photos, set_record_photos
 from curlprint.media.schemas import MediaPurpose
-from curlprint.progress.product_references import load_product_references
 from curlprint.reviews.aggregates import update_product_ratings, update_review_visibility
 from curlprint.reviews.locks import (
     ReviewNotFoundError,
@@ -26,7 +26,9 @@ from curlprint.reviews.locks import (
     lock_reviews,
 )
 from curlprint.reviews.models import NEWEST_ORDER, ReviewRow
+from curlprint.reviews.replacements import restore_moderation_state, save_moderation_state
 from curlprint.reviews.schemas import OwnReview, ReviewBase, ReviewChanges, ReviewInput
+from curlprint.schemas import apply_changes
 
 
 async def list_own_reviews(session: AsyncSession, user: UserRow) -> list[OwnReview]:
@@ -43,6 +45,7 @@ async def save_review(session: AsyncSession, user: UserRow, review_input: Review
         setattr(review, name, value)
     if session.is_modified(review):
         review.updated_at = datetime.now(UTC)
+    await restore_moderation_state(session, review)
     await update_review_visibility(session, review)
     await _notify_editors_if_reported(session, review)
     [own_review] = await _build_own_reviews(session, user, [review])
@@ -55,10 +58,9 @@ async def update_review(
     review = await lock_review_and_product(session, review_id)
     if review is None or review.user_id != user.id:
         raise ReviewNotFoundError(review_id)
-    values = changes.model_dump(by_alias=False, exclude_none=True)
-    if "hair_type" in changes.model_fields_set:
-        values["hair_type"] = changes.hair_type
-    review_input = ReviewInput.model_validate(review).model_copy(update=values)
+    review_input = apply_changes(
+        ReviewInput.model_validate(review), changes, nullable_field="hair_type"
+    )
     return await save_review(session, user, review_input)
 
 
@@ -66,6 +68,7 @@ async def delete_review(session: AsyncSession, user_id: UUID, review_id: UUID) -
     review = await lock_review_and_product(session, review_id)
     if review is None or review.user_id != user_id:
         return
+    await save_moderation_state(session, review)
     await session.delete(review)
     await release_record_photos(session, PhotoRecord(user_id, MediaPurpose.REVIEW, review_id))
     await update_product_ratings(session, [review.product_id])

@@ -3,12 +3,11 @@
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Query
+from fastapi import APIRouter, Path, Query
 
 from curlprint.auth.dependencies import CurrentUser, OptionalUser
 from curlprint.database import SessionDependency
 from curlprint.reviews import own_reviews, reading
-from curlprint.reviews.dependencies import LockedUser, ReviewId
 from curlprint.reviews.schemas import (
     OwnReview,
     ReviewChanges,
@@ -17,10 +16,9 @@ from curlprint.reviews.schemas import (
     ReviewQuery,
     ReviewSummary,
 )
-from curlprint.tasks.dependencies import enqueue_after_response
-from curlprint.tasks.queue import TaskName
+from curlprint.tasks.dependencies import DELETE_RELEASED_PHOTOS
 
-DELETE_RELEASED_PHOTOS = enqueue_after_response(TaskName.DELETE_QUEUED_FILES)
+ReviewId = Annotated[UUID, Path(alias="reviewId")]
 
 router = APIRouter(tags=["reviews"])
 
@@ -47,7 +45,9 @@ async def list_own_reviews(user: CurrentUser, session: SessionDependency) -> lis
 
 
 @router.post("/reviews", status_code=201, dependencies=[DELETE_RELEASED_PHOTOS])
-async def save_review(body: ReviewInput, user: LockedUser, session: SessionDependency) -> OwnReview:
+async def save_review(
+    body: ReviewInput, user: CurrentUser, session: SessionDependency
+) -> OwnReview:
     """Create the review, or overwrite the caller's review that has the same id.
 
     Answer `duplicate-review` if the caller has reviewed the product under another id.
@@ -57,12 +57,12 @@ async def save_review(body: ReviewInput, user: LockedUser, session: SessionDepen
 
 @router.patch("/reviews/{reviewId}", dependencies=[DELETE_RELEASED_PHOTOS])
 async def update_review(
-    review_id: ReviewId, body: ReviewChanges, user: LockedUser, session: SessionDependency
+    review_id: ReviewId, body: ReviewChanges, user: CurrentUser, session: SessionDependency
 ) -> OwnReview:
     return await own_reviews.update_review(session, user, review_id, body)
 
 
 @router.delete("/reviews/{reviewId}", status_code=204, dependencies=[DELETE_RELEASED_PHOTOS])
-async def delete_review(review_id: ReviewId, user: LockedUser, session: SessionDependency) -> None:
+async def delete_review(review_id: ReviewId, user: CurrentUser, session: SessionDependency) -> None:
     """Delete the caller's review with its photos and votes. An absent review is not an error."""
     await own_reviews.delete_review(session, user.id, review_id)

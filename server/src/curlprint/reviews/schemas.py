@@ -7,8 +7,8 @@ from uuid import UUID
 
 from pydantic import Field
 
+from curlprint.catalog.references import ProductReference
 from curlprint.profiles.schemas import CurlPattern, Porosity
-from curlprint.progress.schemas import ProductReference
 from curlprint.schemas import STORABLE, UNIQUE, ApiModel, PageQuery
 
 MIN_STARS = 1

@@ -1,6 +1,6 @@
 """The rule table: the single definition of the score, for both the app and the SQL filters."""
 
-from curlprint.ingredients.functions import IngredientFunction as Function
+from curlprint.dictionary.functions import IngredientFunction as Function
 from curlprint.profiles.schemas import AvoidGroup, CurlPattern, Goal, HairProfile, Porosity, Scalp
 from curlprint.scoring.schemas import (
     AvoidGroupRule,

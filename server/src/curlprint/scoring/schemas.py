@@ -4,7 +4,7 @@ from enum import StrEnum
 
 from pydantic import Field
 
-from curlprint.ingredients.functions import IngredientFunction
+from curlprint.dictionary.functions import IngredientFunction
 from curlprint.profiles.schemas import AvoidGroup, CurlPattern, Goal, Porosity, Scalp
 from curlprint.schemas import ApiModel
 

@@ -17,11 +17,9 @@ from curlprint.submissions.schemas import (
     Submission,
     SubmissionInput,
 )
-from curlprint.tasks.dependencies import enqueue_after_response
-from curlprint.tasks.queue import TaskName
+from curlprint.tasks.dependencies import DELETE_RELEASED_PHOTOS
 
 SUBMISSION_LIMIT = RateLimit("submission", request_count=30, window_seconds=60)
-DELETE_RELEASED_PHOTOS = enqueue_after_response(TaskName.DELETE_QUEUED_FILES)
 
 SubmissionId = Annotated[UUID, Path(alias="submissionId")]
 

@@ -4,11 +4,9 @@ from datetime import UTC, datetime
 from uuid import UUID
 
 from fastapi.concurrency import run_in_threadpool
-from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from curlprint.auth.models import UserRow
-from curlprint.auth.tokens import UnauthenticatedError
 from curlprint.catalog.models import ProductRow
 from curlprint.catalog.schemas import ProductContent, ProductStatus
 from curlprint.catalog.service import ProductNotFoundError
@@ -46,7 +44,6 @@ async def list_submissions(session: AsyncSession, user: UserRow) -> list[Submiss
 async def submit_product(
     session: AsyncSession, user: UserRow, request: ProductSubmissionInput
 ) -> Submission:
-    await _lock_member(session, user)
     submission = await lock_submission(session, request.id)
     if submission is None:
         if await session.get(ProductRow, request.id):
@@ -69,7 +66,6 @@ async def submit_product(
 async def submit_correction(
     session: AsyncSession, user: UserRow, product_id: UUID, request: SubmissionInput
 ) -> Submission:
-    await _lock_member(session, user)
     product = await session.get(ProductRow, product_id)
     if product is None or product.status is not ProductStatus.PUBLISHED:
         raise ProductNotFoundError(product_id)
@@ -90,7 +86,6 @@ async def submit_correction(
 
 
 async def delete_submission(session: AsyncSession, user: UserRow, submission_id: UUID) -> None:
-    await _lock_member(session, user)
     submission = await lock_submission(session, submission_id)
     if submission is None or submission.user_id != user.id:
         return
@@ -100,13 +95,6 @@ async def delete_submission(session: AsyncSession, user: UserRow, submission_id:
     if submission.kind is SubmissionKind.PRODUCT:
         await session.delete(submission.product)
     await publish_submission_change(session, submission)
-
-
-async def _lock_member(session: AsyncSession, user: UserRow) -> None:
-    """Serialize the member's writes, so that concurrent ones cannot exceed the pending limit."""
-    statement = select(UserRow.id).filter_by(id=user.id).with_for_update(key_share=True)
-    if await session.scalar(statement) is None:
-        raise UnauthenticatedError("The account was deleted")
 
 
 def _build_submission(

@@ -15,3 +15,7 @@ def enqueue_after_response(task_name: TaskName) -> params.Depends:
         background_tasks.add_task(services.task_queue.enqueue_task, task_name)
 
     return params.Depends(add_background_task)
+
+
+DELETE_RELEASED_PHOTOS = enqueue_after_response(TaskName.DELETE_QUEUED_FILES)
+"""The dependency of every route that can remove a photo."""

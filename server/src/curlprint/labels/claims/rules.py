@@ -3,7 +3,7 @@
 from collections.abc import Callable
 from dataclasses import dataclass, field
 
-from curlprint.ingredients.functions import IngredientFunction as Function
+from curlprint.dictionary.functions import IngredientFunction as Function
 from curlprint.labels.match_words import extract_match_words
 from curlprint.labels.schemas import ClaimEvidence, ClaimKind, FreeOfGroup, LabelItem
 from curlprint.labels.schemas import ClaimReason as Reason

@@ -2,7 +2,7 @@
 
 import re
 
-from curlprint.ingredients.functions import IngredientFunction as Function
+from curlprint.dictionary.functions import IngredientFunction as Function
 from curlprint.labels.matching.items import Match
 from curlprint.labels.matching.plants import (
     PLANT_FORMS,

@@ -7,7 +7,7 @@ rejects most names before the slow part of a pattern runs.
 
 import re
 
-from curlprint.ingredients.functions import IngredientFunction as Function
+from curlprint.dictionary.functions import IngredientFunction as Function
 from curlprint.labels.matching.items import Match
 from curlprint.labels.matching.nomenclature import (
     ANION,

@@ -2,8 +2,8 @@
 
 from dataclasses import dataclass
 
-from curlprint.ingredients.dictionary import IngredientEntry
-from curlprint.ingredients.functions import IngredientFunction
+from curlprint.dictionary.entries import IngredientEntry
+from curlprint.dictionary.functions import IngredientFunction
 from curlprint.labels.schemas import MatchKind
 
 # The functions behind the avoid groups, and the one that withholds the score.

@@ -4,7 +4,7 @@ import re
 
 from rapidfuzz.distance import OSA
 
-from curlprint.ingredients.dictionary import IngredientEntry
+from curlprint.dictionary.entries import IngredientEntry
 from curlprint.labels.index import IngredientIndex
 
 _MIN_NAME_LENGTH = 6

@@ -3,8 +3,8 @@
 from collections import defaultdict
 from collections.abc import Iterable, Sequence
 
-from curlprint.ingredients.dictionary import IngredientEntry
-from curlprint.ingredients.functions import IngredientFunction
+from curlprint.dictionary.entries import IngredientEntry
+from curlprint.dictionary.functions import IngredientFunction
 
 _PARTS = """
     seed kernel nut germ bran pulp fruit berry bean leaf leaves flower blossom petal bud peel rind

@@ -3,7 +3,7 @@
 import re
 from dataclasses import dataclass
 
-from curlprint.ingredients.dictionary import IngredientEntry
+from curlprint.dictionary.entries import IngredientEntry
 from curlprint.labels.match_words import extract_words
 from curlprint.labels.matching.plants import get_plant_words
 from curlprint.labels.text.splitting import PARENTHETICAL

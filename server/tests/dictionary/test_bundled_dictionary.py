@@ -6,8 +6,8 @@ from collections import Counter
 
 import pytest
 
-from curlprint.ingredients.dictionary import DATA_DIRECTORY, load_bundled_entries
-from curlprint.ingredients.functions import IngredientFunction
+from curlprint.dictionary.entries import DATA_DIRECTORY, load_bundled_entries
+from curlprint.dictionary.functions import IngredientFunction
 from curlprint.labels.index import extract_entry_match_words
 from curlprint.labels.match_words import extract_words
 

@@ -5,7 +5,7 @@ from dataclasses import dataclass
 from functools import cache
 from pathlib import Path
 
-from curlprint.ingredients.functions import IngredientFunction
+from curlprint.dictionary.functions import IngredientFunction
 
 DATA_DIRECTORY = Path(__file__).parent / "data"
 
