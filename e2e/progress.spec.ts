@@ -1,4 +1,4 @@
-import { getPastDate } from '@test/factories/progressEntries';
+import { getPastDate } from '@test/factories/dates';
 
 import { createMember, readData } from './support/accounts';
 import { expect, test } from './support/fixtures';

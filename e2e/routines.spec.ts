@@ -1,4 +1,8 @@
+import { randomUUID } from 'node:crypto';
+
 import type { Page } from '@playwright/test';
+
+import { getPastDate } from '@test/factories/dates';
 
 import { createMember, readData } from './support/accounts';
 import { expect, test } from './support/fixtures';
@@ -77,6 +81,30 @@ test('a routine built and completed offline survives a restart, then syncs', asy
   expect(await fetchRoutines(member)).toMatchObject([
     { name: 'Gym day', steps: [{ text: 'Rinse' }] },
   ]);
+});
+
+test('saving an outdated routine keeps the past days of a step from another device', async ({
+  app,
+  page,
+  network,
+}) => {
+  const member = await createMember();
+  const routineId = randomUUID();
+  await createRoutine(member, { routineId, steps: [] });
+  await app.openAs(member);
+  await getRoutineTab(page).tap();
+  await getButton(page, 'Edit Wash day').tap();
+  await network.goOffline();
+  await createRoutine(member, { routineId, steps: [{ validFrom: getPastDate(3) }] });
+
+  await getSheetButton(page, 'Rename routine').tap();
+  await getField(page, 'Name').fill('Night');
+  await getSheetButton(page, 'Save name').tap();
+  await expect(page.getByText('Waiting to sync', { exact: true })).toBeVisible();
+  await network.goOnline();
+
+  await expect.poll(() => fetchRoutines(member)).toMatchObject([{ name: 'Night', steps: [] }]);
+  await expect(page.getByRole('radio', { name: /Missed$/ })).toHaveCount(3);
 });
 
 test('a product added to a wash routine is in the progress entry that Home offers', async ({

@@ -1,10 +1,13 @@
+import { randomUUID } from 'node:crypto';
+
 import type { Page } from '@playwright/test';
 
-import { getPastDate } from '@test/factories/progressEntries';
+import { getPastDate } from '@test/factories/dates';
 
 import { createMember } from '../support/accounts';
 import { expect, test } from '../support/fixtures';
 import { getButton, getField, getSheetButton } from '../support/locators';
+import { createErrorResponse } from '../support/network';
 import { createHairPhoto } from '../support/photos';
 import {
   addPhotos,
@@ -15,11 +18,6 @@ import {
 } from '../support/progress';
 import { TEST_LOGINS } from '../support/sampleData';
 import { saveScreenshot } from '../support/screenshots';
-
-const REFUSAL = {
-  status: 422,
-  json: { code: 'validation-failed', message: 'Simulated', fields: [], productId: null },
-};
 
 function scrollTimeline(page: Page, offset: number) {
   return page.getByTestId('timeline').evaluate((list, top) => void (list.scrollTop = top), offset);
@@ -97,7 +95,7 @@ test('a first entry, offline and then refused', async ({ app, page, network }) =
   await saveScreenshot(page, 'progress-entry-pending');
 
   await network.goOnline();
-  await network.failRoute('POST /progress', REFUSAL);
+  await network.failRoute('POST /progress', createErrorResponse(422, 'validation-failed'));
   await getButton(page, 'Edit entry').tap();
   await getField(page, 'Note').fill('Trying a new leave-in.');
   await getButton(page, 'Save entry').tap();
@@ -131,4 +129,27 @@ test('a failed load, then old and sparse entries', async ({ app, page, network }
   await saveScreenshot(page, 'progress-sparse');
   await page.getByRole('radio', { name: 'Past month' }).tap();
   await saveScreenshot(page, 'progress-empty-range');
+});
+
+test('a denied camera, and an entry deleted on another device', async ({ app, page, network }) => {
+  const member = await createMember();
+  const entryId = randomUUID();
+  await seedEntry(member, { id: entryId });
+  await app.denyPermissions();
+  await app.openAs(member);
+  await openProgress(page);
+  await getButton(page, 'Add entry').tap();
+  await getButton(page, 'Add a photo').tap();
+  await getSheetButton(page, 'Take a photo').tap();
+  await getButton(page, 'Open settings').waitFor();
+  await saveScreenshot(page, 'progress-form-camera-denied');
+
+  await page.getByRole('dialog').waitFor({ state: 'hidden' });
+  await getButton(page, 'Close').tap();
+  await getEntryCards(page).tap();
+  await network.goOffline();
+  await member.api.DELETE('/progress/{entryId}', { params: { path: { entryId } } });
+  await network.goOnline();
+  await getButton(page, 'Go back').waitFor();
+  await saveScreenshot(page, 'progress-entry-missing');
 });

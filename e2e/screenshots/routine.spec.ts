@@ -1,16 +1,13 @@
 import type { Locator, Page } from '@playwright/test';
 
+import { getPastDate } from '@test/factories/dates';
+
 import { createMember } from '../support/accounts';
 import { openFromMe } from '../support/accountSteps';
 import { test } from '../support/fixtures';
 import { getButton, getField, getSheetButton } from '../support/locators';
 import { openProduct } from '../support/products';
-import {
-  createRoutine,
-  getRelativeDate,
-  getRoutineTab,
-  saveWashSchedule,
-} from '../support/routines';
+import { createRoutine, getRoutineTab, saveWashSchedule } from '../support/routines';
 import { getSampleProduct, TEST_LOGINS } from '../support/sampleData';
 import { saveScreenshot } from '../support/screenshots';
 
@@ -77,7 +74,7 @@ test('wash days, pause, rename and delete', async ({ app, page }) => {
   await createRoutine(member, {
     steps: [
       { action: 'cleanse', text: 'Co-wash in sections', frequency: 'wash-day' },
-      { action: 'treat', frequency: 'custom', everyNDays: 14, startDate: getRelativeDate(3) },
+      { action: 'treat', frequency: 'custom', everyNDays: 14, startDate: getPastDate(-3) },
     ],
   });
   await app.openAs(member);

@@ -3,31 +3,34 @@ import { randomUUID } from 'node:crypto';
 import type { Page } from '@playwright/test';
 
 import type { RoutineStep, WashSchedule } from '@/api/schema';
-import { addDays, toCalendarDate } from '@/domain/calendarDate';
+import { getPastDate } from '@test/factories/dates';
 import { createStep, createWashSchedule } from '@test/factories/routines';
 
 import { readData, type Account } from './accounts';
 
-export function getRelativeDate(dayOffset: number) {
-  return addDays(toCalendarDate(new Date()), dayOffset);
+interface RoutineOptions {
+  /** The id of a routine to replace. */
+  routineId?: string;
+  name?: string;
+  steps?: Partial<RoutineStep>[];
 }
 
 /** Steps are daily and valid from today by default. Returns their ids. */
 export async function createRoutine(
   { api }: Account,
-  { name = 'Wash day', steps = [{}] }: { name?: string; steps?: Partial<RoutineStep>[] } = {},
+  { routineId = randomUUID(), name = 'Wash day', steps = [{}] }: RoutineOptions = {},
 ): Promise<string[]> {
-  const validFrom = getRelativeDate(0);
+  const validFrom = getPastDate(0);
   const savedSteps = steps.map((step) => createStep({ validFrom, ...step }));
   const stepEditDates = Object.fromEntries(savedSteps.map((step) => [step.id, step.validFrom]));
   const body = { name, steps: savedSteps, stepEditDates, today: validFrom };
-  await api.PUT('/routines/{routineId}', { params: { path: { routineId: randomUUID() } }, body });
+  await api.PUT('/routines/{routineId}', { params: { path: { routineId } }, body });
   return body.steps.map(({ id }) => id);
 }
 
 /** By default, today and every seventh day after it are wash days. */
 export async function saveWashSchedule({ api }: Account, overrides: Partial<WashSchedule> = {}) {
-  const validFrom = getRelativeDate(0);
+  const validFrom = getPastDate(0);
   const body = createWashSchedule({ everyNDays: 7, startDate: validFrom, ...overrides });
   await api.PUT('/wash-schedules/{validFrom}', { params: { path: { validFrom } }, body });
 }

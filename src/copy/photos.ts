@@ -10,7 +10,7 @@ export const photosCopy = {
       'Curlprint doesn’t have access to your camera. Allow it in Settings, or choose a photo from your library.',
     library: 'Curlprint doesn’t have access to your photos. Allow it in Settings to add one.',
   },
-  openSettings: 'Open Settings',
+  openSettings: 'Open settings',
   describeUnreadable: (count: number) =>
     count === 1
       ? 'We couldn’t read one photo, so it wasn’t added. Try another.'

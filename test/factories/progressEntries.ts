@@ -1,11 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import type { ProgressEntry, ProgressEntryInput } from '@/api/schema';
-import { addDays, toCalendarDate, type CalendarDate } from '@/domain/calendarDate';
-
-export function getPastDate(daysAgo: number): CalendarDate {
-  return addDays(toCalendarDate(new Date()), -daysAgo);
-}
+import { addDays } from '@/domain/calendarDate';
 
 export function createEntryInput(overrides: Partial<ProgressEntryInput> = {}): ProgressEntryInput {
   return {

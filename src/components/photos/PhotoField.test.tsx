@@ -64,7 +64,7 @@ test('offers the system settings when the camera is denied', async () => {
   await pickPhotos(context, { status: 'denied' }, 'Take a photo');
 
   expect(await screen.findByText(/access to your camera/)).toBeOnTheScreen();
-  await fireEvent.press(screen.getByRole('button', { name: 'Open Settings' }));
+  await fireEvent.press(screen.getByRole('button', { name: 'Open settings' }));
 
   expect(context.services.openSystemSettings).toHaveBeenCalled();
 });

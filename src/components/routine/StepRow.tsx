@@ -34,7 +34,7 @@ export function StepRow({ step, detail, marker, trailing }: StepRowProps) {
       <View style={styles.lines}>
         <Text variant="heading">{actionLabels[step.action]}</Text>
         {productName !== null && (
-          <Text variant="caption" color={step.text ? 'primary' : 'secondary'} numberOfLines={2}>
+          <Text variant="caption" color={step.text ? 'primary' : 'secondary'} numberOfLines={3}>
             {productName}
           </Text>
         )}

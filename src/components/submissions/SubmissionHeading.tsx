@@ -46,8 +46,8 @@ export function SubmissionHeading({ submission }: { submission: EditorQueueItem 
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
+  row: { flexDirection: 'row', gap: spacing.lg },
   imageColumn: { width: '32%' },
   image: { aspectRatio: 5 / 6 },
-  textColumn: { flex: 1, gap: spacing.xs },
+  textColumn: { flex: 1, justifyContent: 'center', gap: spacing.xs },
 });

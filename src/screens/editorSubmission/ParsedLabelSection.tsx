@@ -6,11 +6,15 @@ import { Card } from '@/components/ui/Card';
 import { Notice } from '@/components/ui/Notice';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { Text } from '@/components/ui/Text';
+import { useIsNarrow } from '@/components/ui/useIsNarrow';
 import { unscoredReasonLabels } from '@/copy/catalog';
 import { editorSubmissionCopy as copy } from '@/copy/editor';
 import { getPrintedName } from '@/copy/ingredientNames';
 import { ingredientsCopy } from '@/copy/ingredients';
 import { spacing } from '@/theme/layout';
+
+/** Matches a word that is wider than one of two columns. */
+const LONG_WORD_PATTERN = /\w{17}/;
 
 interface ParsedLabelSectionProps {
   label: LabelAnalysis;
@@ -58,8 +62,9 @@ export function ParsedLabelSection({ label, photoId }: ParsedLabelSectionProps) 
 
 function ParsedItem({ item, marker }: { item: LabelItem; marker: string }) {
   const warning = getWarning(item);
+  const isFullWidth = useIsNarrow() || LONG_WORD_PATTERN.test(item.name);
   return (
-    <View accessible style={styles.item}>
+    <View accessible style={[styles.item, isFullWidth && styles.fullWidth]}>
       <Text variant="caption" color="secondary" style={styles.marker}>
         {marker}
       </Text>
@@ -84,8 +89,8 @@ function getWarning({ matchKind, inciName }: LabelItem): string | null {
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  // On a narrow phone, two columns would break long names.
-  item: { flexGrow: 1, flexBasis: '45%', minWidth: 140, flexDirection: 'row' },
+  item: { flexGrow: 1, flexBasis: '45%', flexDirection: 'row' },
+  fullWidth: { flexBasis: '100%' },
   marker: { minWidth: 22 },
   name: { flex: 1 },
 });

@@ -6,10 +6,12 @@ import type { ProgressEntry } from '@/api/schema';
 import { Photo } from '@/components/photos/Photo';
 import { BeforeAfterSlider } from '@/components/progress/BeforeAfterSlider';
 import { Badge } from '@/components/ui/Badge';
+import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Pressable } from '@/components/ui/Pressable';
 import { Text } from '@/components/ui/Text';
 import { Title } from '@/components/ui/Title';
+import { useIsNarrow } from '@/components/ui/useIsNarrow';
 import { progressComparisonCopy as copy } from '@/copy/progressComparison';
 import {
   chooseDefaultComparison,
@@ -17,6 +19,9 @@ import {
   listEntryPhotos,
 } from '@/domain/progress/photoComparison';
 import { radii, spacing } from '@/theme/layout';
+
+/** The width that fits the button beside the privacy badge. */
+const MIN_OVERLAY_WIDTH = 290;
 
 interface ComparisonCardProps {
   entries: readonly ProgressEntry[];
@@ -26,22 +31,34 @@ interface ComparisonCardProps {
 
 export function ComparisonCard({ entries, rangeEntries }: ComparisonCardProps) {
   const { navigate } = useNavigation();
+  const isNarrow = useIsNarrow(MIN_OVERLAY_WIDTH);
   const comparison = chooseDefaultComparison(rangeEntries) ?? chooseDefaultComparison(entries);
   if (!comparison) {
     const [photo] = listEntryPhotos(entries);
     return photo ? <FirstPhotoCard photoId={photo.photoId} /> : null;
   }
 
+  const openComparison = () => navigate('ProgressComparison', getComparedPhotoIds(comparison));
   return (
-    <View>
+    <View style={styles.section}>
       <BeforeAfterSlider comparison={comparison} style={styles.slider} />
-      <Pressable
-        aria-label={copy.choosePhotos}
-        onPress={() => navigate('ProgressComparison', getComparedPhotoIds(comparison))}
-        style={styles.chooseButton}
-      >
-        <Badge tone="onDark" icon={ImagesIcon} label={copy.choosePhotos} />
-      </Pressable>
+      {isNarrow ? (
+        <Button
+          compact
+          variant="secondary"
+          icon={ImagesIcon}
+          label={copy.choosePhotos}
+          onPress={openComparison}
+        />
+      ) : (
+        <Pressable
+          aria-label={copy.choosePhotos}
+          onPress={openComparison}
+          style={styles.chooseButton}
+        >
+          <Badge tone="onDark" icon={ImagesIcon} label={copy.choosePhotos} />
+        </Pressable>
+      )}
     </View>
   );
 }
@@ -63,6 +80,7 @@ function FirstPhotoCard({ photoId }: { photoId: string }) {
 }
 
 const styles = StyleSheet.create({
+  section: { gap: spacing.md },
   slider: { aspectRatio: 4 / 3 },
   chooseButton: { position: 'absolute', bottom: 0, maxWidth: '60%', padding: spacing.md },
   firstPhotoCard: { flexDirection: 'row', alignItems: 'center', padding: spacing.md },

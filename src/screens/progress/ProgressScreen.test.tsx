@@ -1,12 +1,12 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
-
 import type { ProgressEntry } from '@/api/schema';
 import { createProgressContext } from '@test/createProgressContext';
 import { createTestContext } from '@test/createTestContext';
+import { getPastDate } from '@test/factories/dates';
 import { createProduct } from '@test/factories/products';
-import { createDailyEntries, createEntry, getPastDate } from '@test/factories/progressEntries';
+import { createDailyEntries, createEntry } from '@test/factories/progressEntries';
 import { createErrorResponse } from '@test/fakeApi';
 import { renderScreen } from '@test/renderWithApp';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { ProgressScreen } from './ProgressScreen';
 

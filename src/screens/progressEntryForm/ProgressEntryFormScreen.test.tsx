@@ -1,13 +1,13 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-
 import type { ProgressEntry } from '@/api/schema';
 import { parseCalendarDate } from '@/domain/calendarDate';
 import type { LengthUnit } from '@/domain/progress/length';
 import type { RootStackParamList } from '@/navigation/routes';
 import { createProgressContext } from '@test/createProgressContext';
+import { getPastDate } from '@test/factories/dates';
 import { createProduct } from '@test/factories/products';
-import { createEntry, getPastDate } from '@test/factories/progressEntries';
+import { createEntry } from '@test/factories/progressEntries';
 import { renderScreen } from '@test/renderWithApp';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { ProgressEntryFormScreen } from './ProgressEntryFormScreen';
 

@@ -102,7 +102,7 @@ export function RoutineCard({ routine, day, scrollRef }: RoutineCardProps) {
       />
       <View style={styles.footer}>
         <Button variant="link" icon={PlusIcon} label={copy.addStep} onPress={addStep} />
-        <SyncBadge status={syncStatus} />
+        <SyncBadge status={syncStatus} style={styles.syncBadge} />
       </View>
     </StepsCard>
   );
@@ -128,4 +128,5 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     marginTop: spacing.xs,
   },
+  syncBadge: { marginVertical: spacing.sm },
 });

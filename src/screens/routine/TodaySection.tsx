@@ -35,7 +35,7 @@ export function TodaySection({ selectedRoutineId, onSelectRoutine, ...props }: T
         onSelect={onSelectRoutine}
       />
       <RoutineCard key={selectedRoutine.id} {...props} routine={selectedRoutine} />
-      {/* Below the steps, so that they do not move when an offline completion adds it. */}
+      {/* Below the steps, so that they do not move when it appears. */}
       <SyncNotice />
       <ProgressOffer day={day} />
       {suggestionTarget && <StepSuggestion {...suggestionTarget} />}
