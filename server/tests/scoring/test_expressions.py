@@ -107,3 +107,16 @@ async def test_custom_term_needs_all_its_words_in_one_item(session, term, ingred
     result = await evaluate_label(session, f"Water, {ingredients}, Citric Acid", customAvoid=[term])
 
     assert result.is_avoided is expected
+
+
+def test_different_profiles_share_one_statement():
+    profile_bodies = [
+        build_profile_body(porosity="low", avoid=["sulfates"], customAvoid=["mica"]),
+        build_profile_body(curlPattern="4C", customAvoid=["oat", "aloe"], **MOISTURE_PROFILE),
+    ]
+
+    statements = {
+        str(build_score(ProductRow, HairProfile.model_validate(body))) for body in profile_bodies
+    }
+
+    assert len(statements) == 1

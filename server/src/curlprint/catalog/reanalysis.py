@@ -32,10 +32,7 @@ def build_affected_condition(ingredient_names: Iterable[str]) -> ColumnElement[b
 
     `ingredient_names` holds the entry's names and aliases from before and after the edit.
     """
-    return or_(
-        ProductRow.has_inexact_match,
-        build_term_condition(ProductRow, ingredient_names, include_may_contain=True),
-    )
+    return or_(ProductRow.has_inexact_match, build_term_condition(ProductRow, ingredient_names))
 
 
 async def reanalyze_products(session: AsyncSession, condition: ColumnElement[bool]) -> int:

@@ -69,10 +69,10 @@ async def list_alternatives(
     session: AsyncSession, product_id: UUID, viewer: UserRow, profile: HairProfile
 ) -> list[ProductSummary]:
     """Return better matches in the product's category. An unscored product has none."""
-    score = build_score(ProductRow, profile)
     # Any acceptable product is better than an avoided one, whatever that one scores.
     min_score = case(
-        (build_avoided_condition(ProductRow, profile), SCORING_RULES.ok_min_score), else_=score + 1
+        (build_avoided_condition(ProductRow, profile), SCORING_RULES.ok_min_score),
+        else_=build_score(ProductRow, profile) + 1,
     )
     statement = select(
         ProductRow.category, ProductRow.is_scorable, min_score.label("min_score")
@@ -83,6 +83,7 @@ async def list_alternatives(
     if not product.is_scorable:
         return []
 
+    score = build_compliant_score(ProductRow, profile)
     return await fetch_summaries(
         session,
         select(*SUMMARY_COLUMNS)

@@ -1,9 +1,13 @@
-"""Builds the score and the avoid status as SQL expressions, from the rule table."""
+"""Builds the score and the avoid status as SQL expressions, from the rule table.
+
+A profile sets the parameters of an expression, and as little of its structure as possible, because
+SQLAlchemy compiles each structure and keeps it in memory.
+"""
 
 from collections.abc import Iterable
 
-from sqlalchemy import ColumnElement, Integer, any_, case, cast, false, func, literal, true
-from sqlalchemy.dialects.postgresql import TSQUERY
+from sqlalchemy import ColumnElement, Integer, any_, case, cast, false, func, literal, select, true
+from sqlalchemy.dialects.postgresql import ARRAY, TSQUERY
 
 from curlprint.profiles.schemas import AvoidGroup, HairProfile
 from curlprint.scoring.match_vector import build_match_query
@@ -22,16 +26,9 @@ def build_score(model: ScoredModel, profile: HairProfile) -> ColumnElement[int]:
     """Return the score of a row. It is meaningful only where `is_scorable` is true."""
     # Integer arithmetic rounds half up. Rounding a float would round half to even.
     score: ColumnElement[int] = (_build_half_points(model, profile) + 1) // HALF_POINTS_PER_POINT
-    for violation in _build_violations(model, profile):
-        score -= case((violation, SCORING_RULES.avoid_penalty), else_=0)
-
-    # LEAST ignores the NULL of a cap that does not apply.
-    score_caps = [
-        case((_build_group_condition(model, [rule.group]), rule.score_cap))
-        for rule in SCORING_RULES.avoid_groups
-        if rule.group in profile.avoid and rule.score_cap is not None
-    ]
-    capped_score = func.least(score, SCORING_RULES.max_score, *score_caps)
+    if profile.avoid or profile.custom_avoid:
+        score = _apply_avoid_list(score, model, profile)
+    capped_score = func.least(score, SCORING_RULES.max_score)
     return func.greatest(capped_score, SCORING_RULES.min_score, type_=Integer)
 
 
@@ -43,7 +40,7 @@ def build_compliant_score(model: ScoredModel, profile: HairProfile) -> ColumnEle
 def build_avoided_condition(model: ScoredModel, profile: HairProfile) -> ColumnElement[bool]:
     """Return whether a row lists, or may contain, an entry of the profile's avoid-list."""
     has_group = _build_group_condition(model, profile.avoid, include_may_contain=True)
-    has_term = build_term_condition(model, profile.custom_avoid, include_may_contain=True)
+    has_term = build_term_condition(model, profile.custom_avoid)
     # With OR, the planner may run the far slower term match first.
     return case((has_group, true()), else_=has_term)
 
@@ -55,11 +52,9 @@ def build_supported_goal_count(model: ScoredModel, profile: HairProfile) -> Colu
     return goal_count
 
 
-def build_term_condition(
-    model: ScoredModel, terms: Iterable[str], *, include_may_contain: bool = False
-) -> ColumnElement[bool]:
-    """Return whether one label item of a row has every word of one of `terms`."""
-    match_query = build_match_query(terms, include_may_contain=include_may_contain)
+def build_term_condition(model: ScoredModel, terms: Iterable[str]) -> ColumnElement[bool]:
+    """Return whether one listed or "may contain" item has every word of one of `terms`."""
+    match_query = build_match_query(terms, include_may_contain=True)
     if not match_query:
         return false()
     return model.match_vector.bool_op("@@")(cast(match_query, TSQUERY))
@@ -68,16 +63,37 @@ def build_term_condition(
 def _build_half_points(model: ScoredModel, profile: HairProfile) -> ColumnElement[int]:
     half_points: ColumnElement[int] = literal(SCORING_RULES.base_score * HALF_POINTS_PER_POINT)
     for rule in SCORING_RULES.rules:
-        if is_rule_applicable(rule, profile):
-            half_points += getattr(model, get_weight_column_name(rule)) * rule.points
+        points = rule.points if is_rule_applicable(rule, profile) else 0
+        half_points += getattr(model, get_weight_column_name(rule)) * points
     return half_points
 
 
-def _build_violations(model: ScoredModel, profile: HairProfile) -> list[ColumnElement[bool]]:
-    """Return a condition for each avoid-list entry, because each costs its own penalty."""
-    group_violations = [_build_group_condition(model, [group]) for group in profile.avoid]
-    term_violations = [build_term_condition(model, [term]) for term in profile.custom_avoid]
-    return group_violations + term_violations
+def _apply_avoid_list(
+    score: ColumnElement[int], model: ScoredModel, profile: HairProfile
+) -> ColumnElement[int]:
+    """Subtract a penalty for each avoid-list entry that a row lists, then apply the score caps."""
+    violation_count = _build_term_count(model, profile.custom_avoid)
+    score_caps = []
+    for rule in SCORING_RULES.avoid_groups:
+        is_violated = _build_group_condition(model, {rule.group}.intersection(profile.avoid))
+        violation_count += cast(is_violated, Integer)
+        if rule.score_cap is not None:
+            score_caps.append(case((is_violated, rule.score_cap)))
+    # LEAST ignores the NULL of a cap that does not apply.
+    return func.least(score - violation_count * SCORING_RULES.avoid_penalty, *score_caps)
+
+
+def _build_term_count(model: ScoredModel, terms: Iterable[str]) -> ColumnElement[int]:
+    match_queries = [
+        match_query
+        for term in terms
+        if (match_query := build_match_query([term], include_may_contain=False))
+    ]
+    if not match_queries:
+        return literal(0)
+    each_query = func.unnest(cast(match_queries, ARRAY(TSQUERY))).column_valued()
+    is_match = model.match_vector.bool_op("@@")(each_query)
+    return select(func.count()).where(is_match).correlate(model).scalar_subquery()
 
 
 def _build_group_condition(
