@@ -1,5 +1,6 @@
 """The production entry of the API: `python -m curlprint.main`."""
 
+import gc
 import logging
 
 import uvicorn
@@ -32,7 +33,10 @@ def create_production_app() -> FastAPI:
         rate_limit_storage=FailoverRedisStorage(str(settings.redis_url)),
         text_recognizer=SubprocessTextRecognizer(),
     )
-    return create_app(settings, services)
+    app = create_app(settings, services)
+    # A full collection blocks every request, so it skips the objects that live until exit.
+    gc.freeze()
+    return app
 
 
 def run_server() -> None:
