@@ -25,7 +25,12 @@ export default defineConfig({
     screenshot: 'only-on-failure',
   },
   projects: [
-    { name: 'e2e', testIgnore: ['e2e/screenshots/**', 'e2e/benchmarks/**'] },
+    {
+      name: 'e2e',
+      testIgnore: ['e2e/screenshots/**', 'e2e/benchmarks/**'],
+      // Opens sheets without animation, because a tap on a moving sheet can reach another row.
+      use: { contextOptions: { reducedMotion: 'reduce' } },
+    },
     { name: 'benchmarks', testDir: 'e2e/benchmarks', workers: 1 },
     { name: 'screenshots-390', testDir: 'e2e/screenshots', use: { deviceScaleFactor: 2 } },
     {

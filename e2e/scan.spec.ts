@@ -32,7 +32,7 @@ test('acceptance 10: manual entry works when the camera is denied', async ({ app
   await app.openAsMember();
   await openScanner(page);
   await expect(page.getByRole('heading', { name: 'Camera access is off' })).toBeVisible();
-  await expect(getButton(page, 'Open Settings')).toBeVisible();
+  await expect(getButton(page, 'Open settings')).toBeVisible();
 
   await enterBarcode(page, CREAM.barcode);
 

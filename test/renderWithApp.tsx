@@ -1,5 +1,6 @@
 import { NavigationContainer, type NavigationAction } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { notifyManager } from '@tanstack/react-query';
 import { render } from '@testing-library/react-native';
 import type { ComponentType, ReactElement } from 'react';
 
@@ -8,6 +9,9 @@ import { SignInFlow } from '@/components/account/SignInFlow';
 import { UiProviders } from '@/components/ui/UiProviders';
 
 import type { TestContext } from './createTestContext';
+
+// The default scheduler is a timer, which delivers query results after `act` has returned.
+notifyManager.setScheduler(queueMicrotask);
 
 const Stack = createNativeStackNavigator();
 

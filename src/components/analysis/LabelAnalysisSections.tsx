@@ -21,7 +21,7 @@ interface LabelAnalysisSectionsProps {
   isPartial?: boolean;
   /** A link beside the dial. */
   scoreAction?: Action;
-  /** The remedy for a label that is missing or incomplete. */
+  /** Offered for a label that is missing or incomplete. */
   unscoredAction?: Action;
   belowScore?: ReactNode;
 }

@@ -22,7 +22,7 @@ export const UNSCORED_REASON_ICONS: Record<UnscoredReason, IconComponent> = {
 };
 
 export function UnscoredCard({ reason, action }: { reason: UnscoredReason; action?: Action }) {
-  // A better label gives a chemical treatment no score either, so `action` is no remedy for it.
+  // A better label gives a chemical treatment no score either, so `action` is hidden.
   const isTreatment = reason === 'chemical-treatment';
   return (
     <Card>

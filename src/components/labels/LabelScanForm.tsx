@@ -6,6 +6,7 @@ import { z } from 'zod';
 import { INPUT_LIMITS } from '@/api/limits';
 import { useStores } from '@/AppProvider';
 import { createTextSchema } from '@/components/forms/createTextSchema';
+import { useFormSubmission } from '@/components/forms/useFormSubmission';
 import type { Action } from '@/components/ui/action';
 import { Button } from '@/components/ui/Button';
 import { FormTextField } from '@/components/ui/FormTextField';
@@ -13,8 +14,6 @@ import { ListCard } from '@/components/ui/ListCard';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { SwitchRow } from '@/components/ui/SwitchRow';
-import { useErrorToast } from '@/components/ui/useErrorToast';
-import { useUnsavedChangesGuard } from '@/components/ui/useUnsavedChangesGuard';
 import { photoOutcomeCopy } from '@/copy/labels';
 import { labelFormCopy as copy } from '@/copy/labelScan';
 import type { ScanTarget } from '@/domain/scanTarget';
@@ -34,6 +33,7 @@ interface LabelScanFormProps {
   target: ScanTarget;
   /** Is offered for a partly read photo. */
   retakeAction?: Action;
+  /** Omitted where the scan's new status replaces the form. */
   onSaved?: (scanId: string) => void;
 }
 
@@ -41,11 +41,10 @@ interface LabelScanFormProps {
 export function LabelScanForm({ target, retakeAction, onSaved }: LabelScanFormProps) {
   const { goBack } = useNavigation();
   const { labelScans } = useStores();
-  const showError = useErrorToast();
   const scan = useLabelScan(target.scanId);
   const draft = scan && 'text' in scan ? scan : undefined;
   const photoId = scan?.status === 'unreadable' ? undefined : scan?.photoId;
-  const { control, formState, handleSubmit } = useForm({
+  const form = useForm({
     resolver: zodResolver(formSchema),
     defaultValues: {
       text: draft?.text ?? '',
@@ -53,21 +52,15 @@ export function LabelScanForm({ target, retakeAction, onSaved }: LabelScanFormPr
       isComplete: !draft?.isPartial,
     },
   });
-  const { defaultValues, isDirty, isSubmitting } = formState;
-  const { unsavedChangesSheet, allowLeaving } = useUnsavedChangesGuard(isDirty);
+  const { control } = form;
+  const { defaultValues } = form.formState;
+  const { unsavedChangesSheet, submitButtonProps } = useFormSubmission(form, {
+    saveValues: ({ text, productName, isComplete }) =>
+      labelScans.addText({ ...target, productName }, { text, photoId, isPartial: !isComplete }),
+    onSaved: (scanId) => onSaved?.(scanId),
+  });
   // A queued photo can be read while the member types, so the layout follows the initial values.
   const isPartialRead = !defaultValues?.isComplete;
-
-  async function saveText({ text, productName, isComplete }: z.infer<typeof formSchema>) {
-    try {
-      const input = { text, photoId, isPartial: !isComplete };
-      const scanId = await labelScans.addText({ ...target, productName }, input);
-      allowLeaving();
-      onSaved?.(scanId);
-    } catch (error) {
-      showError(error);
-    }
-  }
 
   return (
     <Screen
@@ -75,9 +68,7 @@ export function LabelScanForm({ target, retakeAction, onSaved }: LabelScanFormPr
       onBack={goBack}
       headerLabel={copy.headerLabel}
       titleAccessory={photoId !== undefined && <LabelPhoto photoId={photoId} />}
-      footer={
-        <Button label={copy.submit} loading={isSubmitting} onPress={handleSubmit(saveText)} />
-      }
+      footer={<Button label={copy.submit} {...submitButtonProps} />}
     >
       {isPartialRead && (
         <Notice variant="warning" {...photoOutcomeCopy.partial} action={retakeAction} />

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { ProductSummary } from '@/api/schema';
 import { describeProduct } from '@/components/product/describeProduct';
@@ -20,6 +20,8 @@ import { spacing } from '@/theme/layout';
 const IMAGE_WIDTH = '27%';
 const IMAGE_MIN_HEIGHT = 90;
 const IMAGE_MAX_HEIGHT = 128;
+/** At the default text size. Larger text gets more lines, and so shows as much of the name. */
+const NAME_LINE_COUNT = 3;
 
 interface ProductCardProps extends Omit<PressableProps, 'aria-label' | 'children' | 'style'> {
   product: ProductSummary;
@@ -46,6 +48,7 @@ export function ProductCard({
   ...props
 }: ProductCardProps) {
   const { unscoredReason } = product.label;
+  const nameLineCount = Math.round(NAME_LINE_COUNT * useWindowDimensions().fontScale);
   const badgeLabels = badges.map((badge) => badge.label);
   const footerStyle = Boolean(secondaryAction) && styles.besideAction;
   return (
@@ -61,7 +64,7 @@ export function ProductCard({
             <Text variant="overline" color="secondary" numberOfLines={1}>
               {product.brand}
             </Text>
-            <Text variant="heading" numberOfLines={3}>
+            <Text variant="heading" numberOfLines={nameLineCount}>
               {product.name}
             </Text>
           </View>

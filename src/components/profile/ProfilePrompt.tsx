@@ -13,7 +13,7 @@ import { useProfile } from '@/store/profile';
 import { useScoringModel } from '@/store/scores';
 import { radii } from '@/theme/layout';
 
-/** Says why there are no scores and offers the remedy. Renders nothing once there are scores. */
+/** Explains missing scores, with the action that enables them. Otherwise renders nothing. */
 export function ProfilePrompt() {
   const isMember = useAuth().status === 'member';
   const { status } = useProfile();

@@ -2,8 +2,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { joinLabels } from '@/components/ui/joinLabels';
 import { Text } from '@/components/ui/Text';
+import { useIsNarrow } from '@/components/ui/useIsNarrow';
 import { colors } from '@/theme/colors';
 import { radii, spacing } from '@/theme/layout';
+
+/** The window width that fits four meters side by side. */
+const MIN_SINGLE_ROW_WIDTH = 320;
 
 interface TraitMeterProps<TValue extends string> {
   title: string;
@@ -20,8 +24,14 @@ export function TraitMeter<TValue extends string>({
   labels,
   value,
 }: TraitMeterProps<TValue>) {
+  const isNarrow = useIsNarrow(MIN_SINGLE_ROW_WIDTH);
   return (
-    <View accessible role="img" aria-label={joinLabels(title, labels[value])} style={styles.meter}>
+    <View
+      accessible
+      role="img"
+      aria-label={joinLabels(title, labels[value])}
+      style={[styles.meter, isNarrow && styles.halfRow]}
+    >
       <View style={styles.segments}>
         {values.map((segmentValue) => (
           <View
@@ -42,6 +52,7 @@ export function TraitMeter<TValue extends string>({
 
 const styles = StyleSheet.create({
   meter: { flexGrow: 1 },
+  halfRow: { flexBasis: '40%' },
   segments: { flexDirection: 'row', gap: spacing.xxs, marginBottom: 6 },
   segment: {
     flex: 1,

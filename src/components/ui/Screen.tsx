@@ -13,7 +13,7 @@ import { spacing } from '@/theme/layout';
 
 /** The scroll offset past which the header repeats the large title. */
 const TITLE_COLLAPSE_OFFSET = 56;
-/** Room under a focused input for its hint or error. */
+/** Space below a focused input for its hint or error. */
 const FOCUSED_INPUT_MARGIN = 56;
 
 type ScrollViewProps = ComponentProps<typeof KeyboardAwareScrollView>;

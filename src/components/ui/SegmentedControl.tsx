@@ -69,7 +69,7 @@ const styles = StyleSheet.create({
   segment: {
     flexGrow: 1,
     justifyContent: 'center',
-    paddingHorizontal: 10,
+    paddingHorizontal: 6,
     borderRadius: radii.capsule,
   },
   selected: { backgroundColor: colors.card, boxShadow: shadows.control },

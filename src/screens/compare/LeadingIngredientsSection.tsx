@@ -3,10 +3,9 @@ import { StyleSheet, View } from 'react-native';
 import type { ProductSummary } from '@/api/schema';
 import { FavoriteButton } from '@/components/favorites/FavoriteButton';
 import { FlagIcon } from '@/components/product/FlagIcon';
-import { ProductImage } from '@/components/product/ProductImage';
+import { ProductRow } from '@/components/product/ProductRow';
 import { BadgeRow } from '@/components/ui/BadgeRow';
 import { joinLabels } from '@/components/ui/joinLabels';
-import { ListRow } from '@/components/ui/ListRow';
 import { ListSection } from '@/components/ui/ListSection';
 import { Text } from '@/components/ui/Text';
 import { flagLabels, unscoredReasonLabels } from '@/copy/catalog';
@@ -45,13 +44,7 @@ function ProductIngredients({ product, model }: { product: ProductSummary; model
 
   return (
     <View style={styles.product}>
-      <ListRow
-        title={product.name}
-        maxTitleLineCount={2}
-        subtitle={product.brand}
-        leading={<ProductImage product={product} size={44} />}
-        trailing={<FavoriteButton product={product} />}
-      />
+      <ProductRow product={product} trailing={<FavoriteButton product={product} />} />
       <BadgeRow>
         {leadingItems.map((flaggedItem) => (
           <IngredientTag key={flaggedItem.position} flaggedItem={flaggedItem} />

@@ -134,6 +134,6 @@ function Cell({ product, description, children }: CellProps) {
 
 const styles = StyleSheet.create({
   cell: { alignItems: 'center', gap: spacing.xxs },
-  flags: { width: '90%', flexDirection: 'row', justifyContent: 'center' },
-  flag: { flex: 1, maxWidth: 21, alignItems: 'center', gap: spacing.xxs },
+  flags: { minWidth: '90%', flexDirection: 'row', justifyContent: 'center' },
+  flag: { flexGrow: 1, maxWidth: 21, alignItems: 'center', gap: spacing.xxs },
 });

@@ -16,7 +16,7 @@ import { useRecentScans, type RecentScan } from '@/store/recentScans';
 import { PanelHeading } from './PanelHeading';
 
 interface BarcodeControlsProps {
-  /** Without a camera, its explanation takes the room of the recent scans. */
+  /** Without a camera, CameraAccessPrompt replaces the recent scans. */
   hasCamera: boolean;
   pendingBarcode: string | null;
   onCancelLookup: () => void;

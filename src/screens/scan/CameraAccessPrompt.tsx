@@ -10,18 +10,18 @@ import { commonCopy } from '@/copy/common';
 import { cameraAccessCopy as copy } from '@/copy/scan';
 
 import { PanelHeading } from './PanelHeading';
-import type { Camera, CameraProblem } from './useCamera';
+import type { Camera, CameraUnavailableReason } from './useCamera';
 
 interface CameraAccessPromptProps {
-  problem: CameraProblem;
+  unavailableReason: CameraUnavailableReason;
   camera: Camera;
 }
 
-/** Why there is no camera, and the remedy. */
-export function CameraAccessPrompt({ problem, camera }: CameraAccessPromptProps) {
+/** Explains `unavailableReason` and offers the action that resolves it. */
+export function CameraAccessPrompt({ unavailableReason, camera }: CameraAccessPromptProps) {
   const { openSystemSettings } = useAppContext().services;
   const { canAskAgain, requestPermission, resetSession } = camera;
-  const actions: Record<CameraProblem, Action> = {
+  const actions: Record<CameraUnavailableReason, Action> = {
     undetermined: { label: copy.requestPermission, icon: CameraIcon, onPress: requestPermission },
     denied: { label: copy.openSettings, icon: GearSixIcon, onPress: openSystemSettings },
     failed: { label: commonCopy.retry, icon: ArrowClockwiseIcon, onPress: resetSession },
@@ -29,11 +29,11 @@ export function CameraAccessPrompt({ problem, camera }: CameraAccessPromptProps)
 
   return (
     <>
-      <PanelHeading {...copy[problem]} />
+      <PanelHeading {...copy[unavailableReason]} />
       <ButtonRow>
-        <Button {...actions[problem]} />
+        <Button {...actions[unavailableReason]} />
         {/* Android prompts once more after a first refusal. */}
-        {problem === 'denied' && canAskAgain && (
+        {unavailableReason === 'denied' && canAskAgain && (
           <Button variant="secondary" label={copy.requestAgain} onPress={requestPermission} />
         )}
       </ButtonRow>

@@ -58,7 +58,7 @@ export function IngredientsControls({
           disabled={isCapturing}
           onPress={() => capturePhoto('library')}
         />
-        {!camera.problem && (
+        {!camera.unavailableReason && (
           <Pressable
             aria-label={copy.takePhoto}
             aria-busy={isCapturing}

@@ -184,7 +184,7 @@ describe('camera', () => {
   test('links to the system settings when denied', async () => {
     const { services } = await renderScanner({ permission: 'denied' });
 
-    await pressButton('Open Settings');
+    await pressButton('Open settings');
 
     expect(services.openSystemSettings).toHaveBeenCalled();
   });

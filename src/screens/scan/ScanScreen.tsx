@@ -102,15 +102,17 @@ export function ScanScreen({ navigation, route }: RootScreenProps<'Scan'>) {
       <ScrollView bounces={false} contentContainerStyle={styles.content}>
         <Viewfinder
           mode={mode}
-          hasCamera={!camera.problem}
+          hasCamera={!camera.unavailableReason}
           isScanning={isScanning}
           isLastReadRepeat={reader.isLastReadRepeat}
         />
         <View style={[styles.panel, { paddingBottom: insets.bottom + spacing.lg }]}>
-          {camera.problem && <CameraAccessPrompt problem={camera.problem} camera={camera} />}
+          {camera.unavailableReason && (
+            <CameraAccessPrompt unavailableReason={camera.unavailableReason} camera={camera} />
+          )}
           {mode === 'barcode' ? (
             <BarcodeControls
-              hasCamera={!camera.problem}
+              hasCamera={!camera.unavailableReason}
               pendingBarcode={pendingBarcode}
               onCancelLookup={resetLookup}
               onEnterBarcode={() => openSheet('manualEntry')}

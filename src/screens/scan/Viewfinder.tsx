@@ -19,7 +19,7 @@ const CORNER_STYLES = [
 
 interface ViewfinderProps {
   mode: ScanMode;
-  /** Without a camera, a drawing stands in the frame. */
+  /** Without a camera, the frame shows LabelArt. */
   hasCamera: boolean;
   isScanning: boolean;
   isLastReadRepeat: boolean;

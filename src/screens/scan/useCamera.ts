@@ -4,7 +4,7 @@ import { useCallback, useEffect, useState } from 'react';
 
 import { useAppContext } from '@/AppProvider';
 
-export type CameraProblem = 'undetermined' | 'denied' | 'failed';
+export type CameraUnavailableReason = 'undetermined' | 'denied' | 'failed';
 
 export type Camera = ReturnType<typeof useCamera>;
 
@@ -30,17 +30,17 @@ export function useCamera() {
     [subscribeToForeground, refreshPermission],
   );
 
-  function getProblem(): CameraProblem | null {
+  function getUnavailableReason(): CameraUnavailableReason | null {
     if (!permission) return null;
     if (permission.granted) return sessionStatus === 'failed' ? 'failed' : null;
     return permission.status === 'denied' ? 'denied' : 'undetermined';
   }
 
-  const problem = getProblem();
-  const isActive = isFocused && permission !== null && problem === null;
+  const unavailableReason = getUnavailableReason();
+  const isActive = isFocused && permission !== null && unavailableReason === null;
 
   return {
-    problem,
+    unavailableReason,
     isActive,
     isReady: isActive && sessionStatus === 'ready',
     canAskAgain: permission?.canAskAgain ?? false,

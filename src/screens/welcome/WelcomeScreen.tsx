@@ -66,7 +66,7 @@ export function WelcomeScreen({ navigation }: RootScreenProps<'Welcome'>) {
 
 const styles = StyleSheet.create({
   screen: { flexGrow: 1 },
-  hero: { flex: 1, minHeight: 200 },
+  hero: { flex: 1, minHeight: 240 },
   body: { gap: spacing.xl, padding: spacing.xl, paddingBottom: spacing.xs },
   group: { gap: spacing.sm },
 });
