@@ -5,6 +5,7 @@ import { openFromMe } from '../support/accountSteps';
 import { expect, test } from '../support/fixtures';
 import { getButton, getField, getSheetButton } from '../support/locators';
 import { saveScreenshot } from '../support/screenshots';
+import { tapInSheet } from '../support/sheets';
 import {
   approveSubmission,
   getSubmissionCard,
@@ -37,13 +38,13 @@ test('editor: reviewing a product', async ({ app, page, network }) => {
   await scrollToHeading(page, 'On the pack');
   await saveScreenshot(page, 'editor-edit-claims');
   await getButton(page, 'Close').tap();
-  await getSheetButton(page, 'Discard changes').tap();
+  await tapInSheet(getButton(page, 'Discard changes'));
 
   await getButton(page, 'Approve').tap();
   await saveScreenshot(page, 'editor-approve');
   await getSheetButton(page, 'Cancel').tap();
   await getButton(page, 'Reject').tap();
-  await getSheetButton(page, 'List differs').tap();
+  await tapInSheet(getButton(page, 'List differs'));
   await saveScreenshot(page, 'editor-reject');
   await network.goOffline();
   await saveScreenshot(page, 'editor-reject-offline');
@@ -121,7 +122,7 @@ test('editor: the dictionary', async ({ app, page }) => {
   await scrollToHeading(page, 'How it’s found');
   await saveScreenshot(page, 'dictionary-duplicate-alias');
   await getButton(page, 'Close').tap();
-  await getSheetButton(page, 'Discard changes').tap();
+  await tapInSheet(getButton(page, 'Discard changes'));
 
   await page.getByRole('radio', { name: 'Unknown names' }).tap();
   await expect(page.getByText('commonest first')).toBeVisible();

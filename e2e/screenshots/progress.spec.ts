@@ -18,6 +18,7 @@ import {
 } from '../support/progress';
 import { TEST_LOGINS } from '../support/sampleData';
 import { saveScreenshot } from '../support/screenshots';
+import { tapInSheet } from '../support/sheets';
 
 function scrollTimeline(page: Page, offset: number) {
   return page.getByTestId('timeline').evaluate((list, top) => void (list.scrollTop = top), offset);
@@ -140,7 +141,7 @@ test('a denied camera, and an entry deleted on another device', async ({ app, pa
   await openProgress(page);
   await getButton(page, 'Add entry').tap();
   await getButton(page, 'Add a photo').tap();
-  await getSheetButton(page, 'Take a photo').tap();
+  await tapInSheet(getButton(page, 'Take a photo'));
   await getButton(page, 'Open settings').waitFor();
   await saveScreenshot(page, 'progress-form-camera-denied');
 

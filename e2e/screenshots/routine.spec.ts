@@ -10,6 +10,7 @@ import { openProduct } from '../support/products';
 import { createRoutine, getRoutineTab, saveWashSchedule } from '../support/routines';
 import { getSampleProduct, TEST_LOGINS } from '../support/sampleData';
 import { saveScreenshot } from '../support/screenshots';
+import { tapInSheet } from '../support/sheets';
 
 function getRadio(page: Page, name: string | RegExp) {
   return page.getByRole('radio', { name, exact: true });
@@ -97,7 +98,7 @@ test('wash days, pause, rename and delete', async ({ app, page }) => {
   await saveScreenshot(page, 'routine-rename');
   await getSheetButton(page, 'Save name').tap();
   await getButton(page, 'Edit Wash day').tap();
-  await getSheetButton(page, 'Delete routine').tap();
+  await tapInSheet(getButton(page, 'Delete routine'));
   await saveScreenshot(page, 'routine-delete');
 });
 
@@ -113,7 +114,7 @@ test('adding a product and finishing a wash offline', async ({ app, page, networ
   await getButton(page, 'Add to routine').tap();
   await saveScreenshot(page, 'routine-add-product');
   await network.goOffline();
-  await getSheetButton(page, /^Wash day/).tap();
+  await tapInSheet(getButton(page, /^Wash day/));
   await getButton(page, 'Edit step').waitFor();
   await app.restart();
   await getRoutineTab(page).tap();

@@ -8,8 +8,8 @@ import { createEntryInput } from '@test/factories/progressEntries';
 
 import type { Account } from './accounts';
 import { openFromMe } from './accountSteps';
-import { getButton, getSheetButton } from './locators';
-import { choosePhotos } from './photos';
+import { getButton } from './locators';
+import { pickFromLibrary } from './photoPicker';
 
 export function openProgress(page: Page) {
   return openFromMe(page, /^Progress/);
@@ -21,9 +21,7 @@ export function getEntryCards(page: Page) {
 
 /** Adds `photos` to the PhotoField on screen. */
 export async function addPhotos(page: Page, photos: Buffer[]) {
-  await getButton(page, 'Add a photo').tap();
-  await choosePhotos(getSheetButton(page, 'Choose from library'), photos);
-  await page.getByRole('dialog').waitFor({ state: 'hidden' });
+  await pickFromLibrary(getButton(page, 'Add a photo'), photos);
   await getButton(page, 'Adding your photo').waitFor({ state: 'hidden' });
 }
 

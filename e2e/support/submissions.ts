@@ -6,8 +6,8 @@ import type { ProductSubmissionInput, Submission } from '@/api/schema';
 import { createBarcode } from '@test/factories/products';
 
 import { readData, signIn, type Account } from './accounts';
-import { getButton, getField, getSheetButton } from './locators';
-import { choosePhotos } from './photos';
+import { getButton, getField } from './locators';
+import { pickFromLibrary } from './photoPicker';
 import { TEST_LOGINS } from './sampleData';
 
 /** Scores below the great-match threshold, so that it changes no other test's recommendations. */
@@ -68,10 +68,8 @@ export async function addSubmissionPhoto(
   subject: 'front' | 'ingredients',
   photo: Buffer,
 ) {
-  await getButton(page, `Add a photo of the ${subject}`).tap();
-  await choosePhotos(getSheetButton(page, 'Choose from library'), [photo]);
+  await pickFromLibrary(getButton(page, `Add a photo of the ${subject}`), [photo]);
   await getButton(page, `Open the photo of the ${subject}`).waitFor();
-  await page.getByRole('dialog').waitFor({ state: 'hidden' });
 }
 
 /** Returns the card of a submission in My submissions or in the editor's queue. */

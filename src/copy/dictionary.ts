@@ -7,7 +7,7 @@ export const dictionaryCopy = {
   tabsLabel: 'List',
   tabs: { ingredients: 'Ingredients', unknownNames: 'Unknown names' },
   search: 'Search ingredients',
-  searchPlaceholder: 'Name, alias or keyword',
+  searchPlaceholder: 'Name or alias',
   edited: 'Edited',
   noMatch: {
     title: 'Not in the dictionary',

@@ -17,7 +17,7 @@ export const editorCopy = {
 };
 
 export function describeSubmitter(item: EditorQueueItem, today: CalendarDate): string {
-  return `From ${item.submitterName} · ${formatTimestamp(item.submittedAt, today)}`;
+  return `${formatTimestamp(item.submittedAt, today)} · From ${item.submitterName}`;
 }
 
 export const editorQueueCopy = {
