@@ -67,7 +67,7 @@ test('offline, pending and failed changes', async ({ app, page, network }) => {
   await getButton(page, `Add a note for ${cream.name}`).tap();
   await getField(page, 'Your note').fill('A little goes a long way.');
   await getSheetButton(page, 'Save note').tap();
-  await expect(page.getByText('Waiting to sync')).toBeVisible();
+  await expect(page.getByText('Waiting to sync', { exact: true })).toBeVisible();
   await saveScreenshot(page, 'favorites-offline-pending');
   await getFavoriteCard(page, cream).tap();
   await expect(page.getByRole('heading', { name: cream.name })).toBeVisible();

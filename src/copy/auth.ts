@@ -1,4 +1,4 @@
-import { guestCopy } from '@/copy/guest';
+import { guestCopy } from './guest';
 
 export const credentialsCopy = {
   email: 'Email',

@@ -1,10 +1,10 @@
 import type { ScoringItem } from '@/api/schema';
-import { formatIngredientNames } from '@/copy/ingredientNames';
-import { avoidGroupLabels } from '@/copy/profile';
 import type { AvoidViolation } from '@/domain/score/explainScore';
 import type { AvoidCriterion } from '@/domain/score/scoringModel';
 
 import { capitalizeText, joinWords } from './format';
+import { formatIngredientNames } from './ingredientNames';
+import { avoidGroupLabels } from './profile';
 
 /** Returns an avoid-list entry for use inside a sentence: "sulfates", or the member's own term. */
 export function getAvoidEntryName(criterion: AvoidCriterion): string {

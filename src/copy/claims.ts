@@ -1,12 +1,12 @@
 import type { ClaimCheck, ClaimKind, ClaimStatus, LabelAnalysis } from '@/api/schema';
+
+import { capitalizeText, formatCount } from './format';
 import {
   formatIngredientNames,
   formatPosition,
   getDisplayName,
   type NamedItem,
-} from '@/copy/ingredientNames';
-
-import { capitalizeText, formatCount } from './format';
+} from './ingredientNames';
 
 export const claimsCopy = {
   title: 'What the label promises',

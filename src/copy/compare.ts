@@ -1,9 +1,9 @@
 import type { HairProfile } from '@/api/schema';
-import { summarizeScore } from '@/copy/score';
 import { MAX_COMPARE_COUNT, type ComparisonOutcome } from '@/domain/comparison';
 import type { IngredientFlag } from '@/domain/score/flagIngredients';
 
 import { formatCount, joinWords } from './format';
+import { summarizeScore } from './score';
 
 const ADD_LABELS = ['Add a product', 'Add a second', 'Add a third', 'Add a fourth'];
 const PRICE_TIER_LABELS = ['Budget', 'Mid-range', 'Premium'];

@@ -1,10 +1,10 @@
 import type { EditorQueueItem, SubmissionKind } from '@/api/schema';
-import { formatTimestamp } from '@/copy/dates';
-import { formatFunctions } from '@/copy/ingredientNames';
 import type { CalendarDate } from '@/domain/calendarDate';
 import type { LabelChange } from '@/domain/labelChanges';
 
+import { formatTimestamp } from './dates';
 import { formatCount, formatOrdinal } from './format';
+import { formatFunctions } from './ingredientNames';
 
 export const editorCopy = {
   offline: {

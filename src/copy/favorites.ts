@@ -1,9 +1,9 @@
-import { categoryLabels } from '@/copy/catalog';
 import { MAX_COMPARE_COUNT } from '@/domain/comparison';
 import type { MatchLevelCounts } from '@/domain/favorites/countMatchLevels';
 import type { FavoriteFilter } from '@/domain/favorites/groupFavorites';
 import type { FavoriteSortOrder } from '@/domain/favorites/sortFavorites';
 
+import { categoryLabels } from './catalog';
 import { formatCount, formatNumber } from './format';
 
 const COUNT_WORDS = [

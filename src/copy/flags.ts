@@ -1,7 +1,8 @@
 import type { IngredientFunction } from '@/api/schema';
-import { getAvoidEntryName, isSulfonateViolation } from '@/copy/avoidWarnings';
-import { ingredientsCopy } from '@/copy/ingredients';
 import type { FlaggedItem } from '@/domain/score/flagIngredients';
+
+import { getAvoidEntryName, isSulfonateViolation } from './avoidWarnings';
+import { ingredientsCopy } from './ingredients';
 
 const DEFAULT_CAUTION = 'Some people with textured hair prefer to limit it.';
 

@@ -1,7 +1,8 @@
 import type { ScoringRule, ScoringRules, UnscoredReason } from '@/api/schema';
-import { formatFunctions } from '@/copy/ingredientNames';
-import { ruleCopy } from '@/copy/scoringRules';
 import type { IngredientFlag } from '@/domain/score/flagIngredients';
+
+import { formatFunctions } from './ingredientNames';
+import { ruleCopy } from './scoringRules';
 
 export const howScoresWorkCopy = {
   title: 'How scores work',

@@ -1,7 +1,7 @@
 import type { IngredientFunction, LabelItem } from '@/api/schema';
-import { functionLabels } from '@/copy/ingredients';
 
 import { capitalizeText, formatOrdinal, joinWords } from './format';
+import { functionLabels } from './ingredients';
 
 /** An unrecognized "name" can be a whole sentence of pack text. */
 const MAX_NAME_LENGTH = 72;

@@ -1,6 +1,6 @@
 import type { ProductSummary } from '@/api/schema';
-import { catalogCopy, categoryLabels } from '@/copy/catalog';
 
+import { catalogCopy, categoryLabels } from './catalog';
 import { formatCount } from './format';
 
 export const productCopy = {

@@ -1,17 +1,17 @@
 import type { Goal, HairProfile, Porosity, Scalp } from '@/api/schema';
+import { getCurlFamily, type CurlFamily, type ProductWeight } from '@/domain/profile/analysis';
+import type { ProfileStep } from '@/domain/profile/steps';
+
 import {
   densityLabels,
   goalLabels,
+  listAvoidLabels,
   porosityLabels,
   profileFieldLabels,
   scalpLabels,
   thicknessLabels,
-} from '@/copy/profile';
-import { curlPatternHints } from '@/copy/profileSetup';
-import { getCurlFamily, type CurlFamily, type ProductWeight } from '@/domain/profile/analysis';
-import type { ProfileStep } from '@/domain/profile/steps';
-
-import { listAvoidLabels } from './profile';
+} from './profile';
+import { curlPatternHints } from './profileSetup';
 
 const curlFamilyNouns: Record<CurlFamily, string> = {
   wavy: 'waves',

@@ -1,5 +1,3 @@
-import { formatDate, formatDatePattern } from '@/copy/dates';
-import { formatLength } from '@/copy/length';
 import {
   countDaysBetween,
   getMonthStart,
@@ -10,7 +8,9 @@ import { MIN_PRODUCT_ENTRY_COUNT } from '@/domain/progress/bestDays';
 import type { Growth } from '@/domain/progress/growth';
 import { convertLength, type LengthUnit } from '@/domain/progress/length';
 
+import { formatDate, formatDatePattern } from './dates';
 import { formatCount } from './format';
+import { formatLength } from './length';
 
 const YEAR_DAY_COUNT = 365;
 const UNIT_NAMES: Record<LengthUnit, string> = { cm: 'cm', in: 'inches' };

@@ -1,6 +1,6 @@
-import { formatDatePattern } from '@/copy/dates';
 import type { CalendarDate } from '@/domain/calendarDate';
 
+import { formatDatePattern } from './dates';
 import { formatCount } from './format';
 
 export const progressEntryCopy = {

@@ -1,9 +1,9 @@
 import type { CurlPattern } from '@/api/schema';
-import { goalLabels } from '@/copy/profile';
-import { ruleCopy } from '@/copy/scoringRules';
 import type { Recommendation } from '@/domain/recommendations';
 
 import { joinWords } from './format';
+import { goalLabels } from './profile';
+import { ruleCopy } from './scoringRules';
 
 export const recommendationsCopy = {
   formatTitle: (curlPattern: CurlPattern) => `Picked for your ${curlPattern} hair`,

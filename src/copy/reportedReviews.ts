@@ -1,7 +1,7 @@
 import type { ReasonCount } from '@/api/schema';
-import { reportReasonCopy } from '@/copy/reviewFeedback';
 
 import { formatCount, formatNumber } from './format';
+import { reportReasonCopy } from './reviewFeedback';
 
 export const reportedReviewsCopy = {
   formatReportCount: (count: number) => formatCount(count, 'report'),

@@ -1,7 +1,7 @@
 import type { CurlPattern, HairType, Porosity, ReviewAuthor, StarCount } from '@/api/schema';
-import { describePorosity } from '@/copy/profile';
 
 import { formatCount, formatNumber } from './format';
+import { describePorosity } from './profile';
 
 export function getAuthorName(author: ReviewAuthor | null): string {
   return author?.displayName ?? 'Former member';

@@ -1,4 +1,4 @@
-import { photosCopy } from '@/copy/photos';
+import { photosCopy } from './photos';
 
 export const scanCopy = {
   modeGroup: 'What to scan',

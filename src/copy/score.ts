@@ -1,11 +1,12 @@
 import type { HairProfile, UnscoredReason } from '@/api/schema';
-import { getAvoidEntryName } from '@/copy/avoidWarnings';
-import { describePorosity } from '@/copy/profile';
-import { ruleCopy } from '@/copy/scoringRules';
 import type { ScoreExplanation } from '@/domain/score/explainScore';
 import { findDecidingRule } from '@/domain/score/findDecidingRule';
 import type { ScoreAdjustment } from '@/domain/score/listScoreAdjustments';
 import type { Criterion } from '@/domain/score/scoringModel';
+
+import { getAvoidEntryName } from './avoidWarnings';
+import { describePorosity } from './profile';
+import { ruleCopy } from './scoringRules';
 
 export const scoreCopy = {
   nothingAvoided: 'Nothing you avoid',

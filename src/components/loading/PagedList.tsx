@@ -20,6 +20,8 @@ interface PagedListProps<TItem> extends Pick<LoadingStateProps, 'offlineCopy'> {
   emptyState: ReactElement;
   nextPageErrorTitle: string;
   header?: ReactNode;
+  /** Dims the rows. By default they are dimmed while they belong to the previous query. */
+  isOutdated?: boolean;
   /** A line under the last page, such as the number of items. */
   endText?: string;
   ref?: Ref<FlashListRef<TItem>>;
@@ -37,6 +39,7 @@ export function PagedList<TItem extends { id: string }>({
   nextPageErrorTitle,
   offlineCopy,
   header,
+  isOutdated = query.isPlaceholderData,
   endText,
   ref,
   hasFooter,
@@ -64,7 +67,7 @@ export function PagedList<TItem extends { id: string }>({
         <Skeleton rowCount={1} />
       );
     }
-    if (!endText || isPlaceholderData) return null;
+    if (!endText || isOutdated) return null;
     return (
       <Text variant="caption" color="secondary" align="center">
         {endText}
@@ -79,7 +82,7 @@ export function PagedList<TItem extends { id: string }>({
       data={items}
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => (
-        <View style={[styles.row, isPlaceholderData && styles.outdated]}>{renderItem(item)}</View>
+        <View style={[styles.row, isOutdated && styles.outdated]}>{renderItem(item)}</View>
       )}
       onEndReached={loadNextPage}
       onEndReachedThreshold={1}

@@ -10,7 +10,7 @@ import type {
 
 import { extractMatchWords } from './matchWords';
 
-export type RuleCriterion = { kind: 'rule'; ruleId: ScoringRuleId; points: number };
+type RuleCriterion = { kind: 'rule'; ruleId: ScoringRuleId; points: number };
 type AvoidGroupCriterion = { kind: 'avoidGroup'; group: AvoidGroup; scoreCap: number | null };
 type AvoidTermCriterion = { kind: 'avoidTerm'; term: string; words: string[] };
 

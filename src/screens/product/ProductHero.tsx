@@ -8,7 +8,7 @@ import { radii, spacing } from '@/theme/layout';
 import { useHeroLayout } from './useHeroLayout';
 
 /** Keeps a wide jar clear of the header's buttons. */
-const IMAGE_INSET = 100;
+const IMAGE_INSET = 84;
 
 interface ProductHeroProps {
   product: ProductSummary;

@@ -29,7 +29,8 @@ export function SearchResults({ queryText, filters, onResetFilters }: SearchResu
   const search = useProductSearch(queryText, filters);
   const isOnline = useIsOnline();
   const hasServerResults = search.data !== undefined && !search.isPlaceholderData;
-  const isUnreachable = !hasServerResults && (!isOnline || search.error instanceof NetworkError);
+  const isUnreachable =
+    !hasServerResults && (!isOnline || search.failureReason instanceof NetworkError);
   const offlineResults = useOfflineResults(queryText, filters, isUnreachable);
   const serverResults = isUnreachable ? undefined : search.data;
   const { products = offlineResults, isFuzzyMatch, pageCount } = serverResults ?? {};
@@ -52,6 +53,7 @@ export function SearchResults({ queryText, filters, onResetFilters }: SearchResu
       testID="search-results"
       query={search}
       items={products}
+      isOutdated={search.isPlaceholderData && !isUnreachable}
       renderItem={(product) => <ScoredProductCard product={product} />}
       Skeleton={ProductListSkeleton}
       nextPageErrorTitle={copy.nextPageFailed}
