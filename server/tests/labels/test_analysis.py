@@ -68,3 +68,17 @@ def test_refuses_too_many_ingredients(index):
 def test_refuses_too_long_a_label(index):
     with pytest.raises(LabelLimitError, match="<= 10000 characters, got 10001"):
         analyze_label("a" * (MAX_LABEL_LENGTH + 1), index)
+
+
+@pytest.mark.parametrize("name", ["Aniseed Oil", "Agarwood Oil", "Cedar Oil", "Fennel Seed Oil"])
+def test_reads_the_common_name_of_an_essential_oil_as_fragrance(name, index):
+    [item] = analyze_label(name, index).ingredients
+
+    assert item.functions == ["fragrance"]
+
+
+@pytest.mark.parametrize("name", ["Chilean Rose Hip Oil", "Egyptian Black Cumin Oil"])
+def test_classifies_an_oil_by_its_longest_plant_name(name, index):
+    [item] = analyze_label(name, index).ingredients
+
+    assert item.functions == ["oil", "emollient"]

@@ -80,3 +80,15 @@ def test_keeps_the_names_between_a_stray_period_and_marketing(parse_names):
 
 def test_keeps_a_list_that_describes_every_name(parse_names):
     assert "Dimethicone" in parse_names("Water - hydrates. Dimethicone - smooths. Honey - softens.")
+
+
+def test_drops_a_summary_that_repeats_listed_names(parse_names):
+    names = "Olive Oil, Argan Oil, Castor Oil, Jojoba Oil, Avocado Oil, Coconut Oil"
+
+    assert parse_names(f"{names}. Our mix includes: {names}") == names.split(", ")
+
+
+def test_keeps_a_summary_that_adds_a_name(parse_names):
+    names = "Olive Oil, Argan Oil, Castor Oil, Jojoba Oil, Avocado Oil"
+
+    assert "Dimethicone" in parse_names(f"Water, {names}. Our mix includes: {names}, Dimethicone")

@@ -12,6 +12,7 @@ def test_rejoins_a_hyphenated_word(index):
     [
         ("Cetearyl, Alcohol", "Cetearyl Alcohol"),
         ("Tridecyl\nAlcohol", "Tridecyl Alcohol"),
+        ("Erucyl Trimonium, Chloride", "Erucyl Trimonium Chloride"),
         ("Sodium Laureth. Sulfate", "Sodium Laureth Sulfate"),
     ],
 )

@@ -39,7 +39,7 @@ _MIN_INGREDIENT_WORD_LENGTH = 5
 
 def select_list_items(sentences: list[Sentence], index: IngredientIndex) -> list[ParsedItem]:
     """Return the items of the list. Unknown text inside the list is kept."""
-    sentences = _remove_benefit_statements(sentences)
+    sentences = _remove_summaries(_remove_benefit_statements(sentences))
     list_indexes = _find_list_sentences(sentences)
     if not list_indexes:
         return [
@@ -80,6 +80,26 @@ def _is_benefit_statement(sentence: Sentence) -> bool:
         return True
     # Other prose may be a new sentence, after the end of a list that lacks its period.
     return begins_with_predicate(prose_texts[0], is_mixed_case=not items[0].name.islower())
+
+
+def _remove_summaries(sentences: list[Sentence]) -> list[Sentence]:
+    """Remove each sentence that opens as prose and then only repeats earlier ingredients."""
+    kept_sentences = []
+    listed_inci_names: set[str] = set()
+    for sentence in sentences:
+        first_item, *other_items = items = flatten_fragments(sentence)
+        is_repetition = all(_get_inci_name(item) in listed_inci_names for item in other_items)
+        opens_as_prose = _is_prose_item(first_item)
+        if not (opens_as_prose and other_items and is_repetition):
+            kept_sentences.append(sentence)
+        # Names in prose may be trimmed later, so they do not count as listed.
+        if not opens_as_prose:
+            listed_inci_names.update(filter(None, map(_get_inci_name, items)))
+    return kept_sentences
+
+
+def _get_inci_name(item: ParsedItem) -> str | None:
+    return item.match.entry.inci_name if item.match and item.match.entry else None
 
 
 def _find_list_sentences(sentences: list[Sentence]) -> list[int]:

@@ -6,8 +6,10 @@ from curlprint.dictionary.functions import IngredientFunction
 from curlprint.labels.index import IngredientIndex
 from curlprint.labels.matching.items import Fragment, Match, ParsedItem, Sentence
 from curlprint.labels.matching.names import match_name
+from curlprint.labels.matching.nomenclature import ANION
 from curlprint.labels.text.names import extract_name_words
 
+_ANION = re.compile(ANION, re.IGNORECASE)
 _SPACED_HYPHEN = re.compile(r"\b([^\W\d]++) ?- (?=([^\W\d]++))")
 
 
@@ -42,6 +44,8 @@ def _join_items(first: ParsedItem, second: ParsedItem, index: IngredientIndex) -
     if match is None:
         return None
     item = ParsedItem(name, match)
+    if _ANION.fullmatch(second.name):
+        return item
     if part_match := first.match or second.match:
         return item if _replaces_part(match, part_match) else None
     return item if match.entry or item.warning_functions else None

@@ -24,9 +24,16 @@ def test_cleans_the_name(text, expected):
     [
         "Certified Organic Olive Oil",
         "Cold-Pressed Extra Virgin Olive Oil",
+        "Infused Olive Oil",
+        "Powdered Olive Oil",
         "Olive (Olea Europaea) Oil",
         "Olive Oil sourced from Greece",
     ],
 )
 def test_name_words_omit_qualifiers_and_parentheticals(name):
     assert extract_name_words(name) == ["olive", "oil"]
+
+
+@pytest.mark.parametrize("form", ["Granular", "Anhydrous", "Monohydrate"])
+def test_name_words_omit_the_physical_form(form):
+    assert extract_name_words(f"Sodium Citrate {form}") == ["sodium", "citrate"]

@@ -44,7 +44,9 @@ _PROTEIN_NAME = rf"""
       | hydrol[iy][sz]ed\s (?:silk|(?:chenopodium\s)?quinoa|oats?|soy(?:bean)?|wheat) (?:\sseed)?
       | (?:(?:{INNER_WORD}\s){{1,3}}(?:seed|kernel|germ|bran|gluten)|{INNER_WORD})
             \s(?:protein|(?:poly)?peptide)s?
-      | (?:(?:[sr]h|sr)\s)? [a-z]+peptide\s{NUMBER} (?:\s(?:sp|amide|acetate|dimer|hcl)){{0,2}})
+      | (?:(?:[sr]h|sr|copper|manganese)\s)? [a-z]+peptide (?:\s{NUMBER})?
+            (?:(?:\s{SUBSTITUENT})?
+               \s(?:sp|(?:benzyl)?amide|(?:di)?acetate|dimer|ester|hcl)){{0,2}})
     (?:\spg\spropyl\s[a-z]*silane[a-z]+|\shydrolysate|\sextract)?
 """
 
@@ -115,8 +117,9 @@ _RULES = (
     ),
     _define_rule(
         rf"""quaternium\s?{NUMBER} | [a-z]+amidopropyl\sdimethylamine(?:\slactate)?
-        | (?:(?:{SUBSTITUENT}|{POLYETHER}|guar|starch|cassia)\s){{0,3}}
-          [a-z]*(?:imonium|ylmonium|alkonium) (?:\s{ANION}(?:\sphosphate)?)?""",
+        | (?:{CATION}\s)? (?:(?:{SUBSTITUENT}|{POLYETHER}|guar|starch|cassia|coco)\s){{0,3}}
+          [a-z]*(?:imonium|ylmonium|alkonium)
+          (?:\s{ANION}(?:\sphosphate)? | \shydroxypropyl\s(?:{INNER_WORD}\s){{1,2}}starch)?""",
         "a conditioning agent, which clings to hair and eases detangling",
         Function.CONDITIONING_AGENT,
     ),
@@ -125,6 +128,7 @@ _RULES = (
         | (?:{FATTY_ALKYL}\s){{1,2}} glucoside | [a-z]+amine\soxide
         | (?:iso)?{FATTY_STEM}amide\s(?:[dm]ea|[dm]ipa)
         | {CATION}\s [a-z]+oyl\s (?:{INNER_WORD}\s|{PROTEIN}\s)? amino\sacids
+        | {CATION}\s (?:{INNER_WORD}\s){{1,3}} [a-z]*glucosides?\s {POLYMER}
         | {CATION}\s [a-z]+ampho(?:di)?(?:acetate|propionate)
         | {CATION}\s (?:(?:{SUBSTITUENT}|{POLYETHER}|{ETHOXYLATE}(?:\s{NUMBER})?|mea|mipa)\s){{1,3}}
           (?:isethionate|taurate|glutamate|glycinate|sarcosinate|alaninate|sulfosuccinate
@@ -152,7 +156,8 @@ _RULES = (
     _define_rule(
         rf"""(?!ascorbyl|retinyl|tocopheryl)
         (?:[a-z]{{3,}}yl|{CARBON_RANGE}\salkyl|[a-z]+\sglycol) (?:\s{FATTY_ACID_ESTER}){{1,3}}
-        | {CARBON_RANGE}\s(?:iso)?(?:alkanes?|paraffin)""",
+        | {CARBON_RANGE}\s(?:iso)?(?:alkanes?|paraffin)
+        | (?:iso)?(?:un|do|tri|tetra|penta|hexa|hepta|octa)dec[ae]ne""",
         "an emollient, which softens hair and adds slip",
         Function.EMOLLIENT,
     ),

@@ -63,11 +63,16 @@ class PlantVocabulary:
         return not self._chemical_words.isdisjoint(words)
 
     def get_oil_functions(self, words: Sequence[str]) -> set[IngredientFunction]:
-        """Return the functions of the dictionary's oils from the plants named in `words`."""
+        """Return the functions of the dictionary's oils from the plants named in `words`.
+
+        A plant name inside a longer one, such as "rose" in "rose hip", does not count.
+        """
+        plant_names = self._oil_functions.keys() & _list_phrases(words)
         return {
             function
-            for phrase in _list_phrases(words)
-            for function in self._oil_functions.get(phrase, ())
+            for name in plant_names
+            if not any(f" {name} " in f" {other_name} " for other_name in plant_names - {name})
+            for function in self._oil_functions[name]
         }
 
 

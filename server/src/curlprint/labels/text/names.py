@@ -17,6 +17,8 @@ _QUALIFIER = re.compile(
         certified|cert|usda|organic(?:ally\sgrown)?|org|bio|biologique|(?:fair|community)\s?traded?
       | (?:100\s)?pure|raw|(?:extra\s)?virgin|(?:un)?refined|(?:cold|expeller)\spressed|fresh
       | wild\s?(?:crafted|harvested)|non\sgmo|vegan|(?:food|cosmetic)\sgrade|usp|nf
+      | granular|granulated|powdered|(?:freeze\s)?dried|anhydrous|(?:mono|di)hydrate
+      | ^infused(?!\swith)
       | proprietary|signature|botanical|blend\sof
       | de\s?ioni[sz]ed|distilled|purified|filtered|deminerali[sz]ed
       | (?:plant|vegetable|coconut|corn|naturally)\s(?:derived|based|sourced)|(?:all\s)?natural
