@@ -11,6 +11,18 @@ def test_reports_how_each_name_was_matched(index):
     assert [item.match_kind for item in items] == ["exact", "misspelling", "inferred", "unknown"]
 
 
+def test_reads_a_family_name_one_edit_from_an_entry_as_that_entry(index):
+    [item] = analyze_label("Cocomidopropyl Betaine", index).ingredients
+
+    assert item.inci_name == "Cocamidopropyl Betaine"
+
+
+def test_infers_a_family_name_two_edits_from_an_entry(index):
+    [item] = analyze_label("Soyamidopropyl Betaine", index).ingredients
+
+    assert item.match_kind == "inferred"
+
+
 def test_gives_the_common_name_of_the_matched_entry(index):
     [item] = analyze_label("Butyrospermum Parkii (Shea) Butter", index).ingredients
 

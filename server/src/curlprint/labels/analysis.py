@@ -20,7 +20,7 @@ from curlprint.labels.schemas import (
 )
 from curlprint.labels.unscored import determine_unscored_reason
 
-PARSER_VERSION = 3
+PARSER_VERSION = 4
 """Increment when the same text and dictionary give a different analysis."""
 
 

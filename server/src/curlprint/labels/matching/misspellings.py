@@ -25,13 +25,15 @@ _CHEMICAL_INFIX = re.compile(
 )
 
 
-def find_misspelled_entry(words: list[str], index: IngredientIndex) -> IngredientEntry | None:
+def find_misspelled_entry(
+    words: list[str], index: IngredientIndex, *, edit_limit: int = _MAX_NAME_DISTANCE
+) -> IngredientEntry | None:
     """Return the only entry closest to `words`, unless they may name another ingredient."""
     length = sum(map(len, words))
     correct_words = [word for word in words if _is_dictionary_word(word, index)]
     if length < _MIN_NAME_LENGTH or correct_words == words:
         return None
-    max_distance = min(1 + length // _CHARACTERS_PER_EDIT, _MAX_NAME_DISTANCE)
+    max_distance = min(1 + length // _CHARACTERS_PER_EDIT, edit_limit)
     candidates = index.find_similar_names(words, max_distance, correct_words=correct_words)
     closest_names = [name for name, distance in candidates if distance == candidates[0][1]]
     if len({name.entry.inci_name for name in closest_names}) != 1:

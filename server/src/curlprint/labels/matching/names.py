@@ -22,8 +22,8 @@ def match_name(words: list[str], index: IngredientIndex) -> Match | None:
 def match_unlisted_name(words: list[str], index: IngredientIndex) -> Match | None:
     """Match `words`, which are no dictionary name, as a misspelling or by a family rule.
 
-    A well-formed chemical name is no misspelling, so those rules precede the misspelling search.
-    The botanical rules follow it, since they accept a misspelled plant too.
+    A well-formed chemical name is a misspelling only at one edit: two separate "soyamidopropyl"
+    from "cocamidopropyl". The botanical rules come last, since they accept a misspelled plant too.
     """
     if not 0 < len(words) <= _MAX_NAME_WORD_COUNT:
         return None
@@ -32,7 +32,8 @@ def match_unlisted_name(words: list[str], index: IngredientIndex) -> Match | Non
     if entry := index.find_entry_by_homoglyphs(words):
         return Match.from_entry(entry, MatchKind.MISSPELLING)
     if match := match_chemical_family(words, index):
-        return match
+        entry = find_misspelled_entry(words, index, edit_limit=1)
+        return Match.from_entry(entry, MatchKind.MISSPELLING) if entry else match
     if entry := find_misspelled_entry(words, index):
         return Match.from_entry(entry, MatchKind.MISSPELLING)
     return match_botanical_family(words, index)
