@@ -32,7 +32,7 @@ def list_doubtful_names(analysis: LabelAnalysis, index: IngredientIndex) -> list
 def is_doubtful(item: LabelItem, index: IngredientIndex) -> bool:
     if item.match_kind is not MatchKind.INFERRED:
         return item.match_kind is not MatchKind.EXACT
-    # A family rule also accepts some misspellings: "Behetrimonium Chloride", "Laureth-9O".
+    # A family rule also accepts some misspellings: "Cocomidapropyl Betaine", "Laureth-9O".
     return (
         _LETTER_IN_NUMBER.search(item.name) is not None
         or find_misspelled_entry(extract_name_words(item.name), index) is not None
