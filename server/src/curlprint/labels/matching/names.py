@@ -22,8 +22,9 @@ def match_name(words: list[str], index: IngredientIndex) -> Match | None:
 def match_unlisted_name(words: list[str], index: IngredientIndex) -> Match | None:
     """Match `words`, which are no dictionary name, as a misspelling or by a family rule.
 
-    A well-formed chemical name is a misspelling only at one edit: two separate "soyamidopropyl"
-    from "cocamidopropyl". The botanical rules come last, since they accept a misspelled plant too.
+    A name that fits a chemical family is corrected only at edit distance 1, because distance 2
+    can be another ingredient ("soyamidopropyl", "cocamidopropyl"). The botanical rules come last,
+    since they accept a misspelled plant too.
     """
     if not 0 < len(words) <= _MAX_NAME_WORD_COUNT:
         return None
